@@ -1,0 +1,66 @@
+import js from '@eslint/js';
+import expoConfig from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const TEST_FILES = ['**/test/**', 'e2e/**'];
+
+function restrictImports(...patterns) {
+  const standIns = { regex: '(^|/)(dev|test)(/|$)', message: 'src/ must not import from dev/ or test/.' };
+  return { 'no-restricted-imports': ['error', { patterns: [standIns, ...patterns] }] };
+}
+
+export default defineConfig(
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    '**/.data/',
+    'apps/mobile/android/',
+    'apps/mobile/ios/',
+    'test-results/',
+  ]),
+  { files: ['apps/mobile/**'], extends: [expoConfig] },
+  js.configs.recommended,
+  typescript.configs.recommended,
+  { languageOptions: { globals: globals.node }, rules: { eqeqeq: 'error', 'no-nested-ternary': 'error' } },
+  {
+    // TypeScript resolves imports, and does so faster.
+    files: ['apps/mobile/**'],
+    rules: {
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    extends: [typescript.configs.strictTypeChecked],
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
+    rules: {
+      '@typescript-eslint/consistent-type-assertions': ['error', { assertionStyle: 'never' }],
+      '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
+      '@typescript-eslint/switch-exhaustiveness-check': [
+        'error',
+        { considerDefaultExhaustiveForUnions: true },
+      ],
+    },
+  },
+  { files: ['**/*.cjs', 'apps/mobile/**/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  { files: ['apps/mobile/test/**'], languageOptions: { globals: globals.jest } },
+  { files: ['apps/*/src/**', 'apps/mobile/index.ts'], rules: restrictImports() },
+  {
+    files: ['packages/*/src/**'],
+    rules: restrictImports({
+      regex: '^(@messenger/(server|mobile)|react|expo)|/apps/',
+      message: 'A package must not import from an app or from React.',
+    }),
+  },
+);
