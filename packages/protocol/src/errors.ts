@@ -1,0 +1,53 @@
+import { z } from 'zod';
+
+/** Every error code of the API, with its HTTP status. Socket acknowledgements use the same codes. */
+export const STATUS_BY_ERROR_CODE = {
+  malformed_request: 400,
+  invalid_access_token: 401,
+  invalid_refresh_token: 401,
+  invalid_credentials: 401,
+  invalid_code: 401,
+  wrong_password: 403,
+  not_a_member: 403,
+  permission_denied: 403,
+  route_not_found: 404,
+  user_not_found: 404,
+  message_not_found: 404,
+  login_taken: 409,
+  username_taken: 409,
+  client_id_reused: 409,
+  payload_too_large: 413,
+  validation_failed: 422,
+  rate_limited: 429,
+  internal_error: 500,
+  mail_unavailable: 503,
+} as const;
+
+export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
+
+// code is a string rather than an enum, so that an installed app can parse a code from a newer server.
+export const errorResponseSchema = z
+  .object({ error: z.object({ code: z.string(), message: z.string() }) })
+  .meta({ id: 'ErrorResponse' });
+export type ErrorResponse = z.infer<typeof errorResponseSchema>;
+
+export function isErrorCode(code: string): code is ErrorCode {
+  return Object.hasOwn(STATUS_BY_ERROR_CODE, code);
+}
+
+/** An error that the server reports to its caller. The server throws it and the client rethrows it. */
+export class ApiError extends Error {
+  override readonly name = 'ApiError';
+  readonly code: ErrorCode;
+  readonly status: number;
+
+  constructor(code: ErrorCode, message: string, options?: ErrorOptions) {
+    super(message, options);
+    this.code = code;
+    this.status = STATUS_BY_ERROR_CODE[code];
+  }
+
+  toResponse(): ErrorResponse {
+    return { error: { code: this.code, message: this.message } };
+  }
+}

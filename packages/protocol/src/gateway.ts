@@ -1,0 +1,21 @@
+import { z } from 'zod';
+import type { ChatServerEvents } from './chats';
+import type { MessageClientEvents, MessageServerEvents } from './messages';
+import type { ReceiptServerEvents } from './receipts';
+import type { UserServerEvents } from './users';
+
+/** The limit for one JSON request body or one socket frame. */
+export const MAX_PAYLOAD_BYTES = 1024 * 1024;
+
+const deviceKindSchema = z.enum(['phone', 'desktop']);
+export type DeviceKind = z.infer<typeof deviceKindSchema>;
+
+export const handshakeSchema = z.object({
+  accessToken: z.string(),
+  deviceKind: deviceKindSchema.catch('phone'),
+});
+export type Handshake = z.infer<typeof handshakeSchema>;
+
+export type ClientEvents = MessageClientEvents;
+
+export type ServerEvents = ChatServerEvents & MessageServerEvents & ReceiptServerEvents & UserServerEvents;

@@ -1,0 +1,95 @@
+import { z } from 'zod';
+import type { Endpoint } from './endpoint';
+import { normalizeTypedText } from './login';
+import { createNameSchema, idSchema, searchQuerySchema } from './primitives';
+
+export const MAX_NAME_LENGTH = 64;
+
+export const displayNameSchema = createNameSchema(MAX_NAME_LENGTH);
+
+export function normalizeUsername(input: string): string {
+  return normalizeTypedText(input).replace(/^@/, '');
+}
+
+export const usernameSchema = z
+  .string()
+  .overwrite(normalizeUsername)
+  .regex(/^\w{5,32}$/, 'expected 5 to 32 ASCII letters, digits or underscores');
+
+export const visibilitySchema = z.enum(['everyone', 'contacts', 'nobody']);
+export type Visibility = z.infer<typeof visibilitySchema>;
+
+/** A profile as the requesting user may see it. */
+export const userSchema = z
+  .object({
+    id: idSchema,
+    displayName: z.string().describe('Empty until the user completes profile setup.'),
+    username: z.string().nullable(),
+    phone: z.string().optional().describe('Omitted unless the requesting user may see it.'),
+  })
+  .meta({ id: 'User' });
+export type User = z.infer<typeof userSchema>;
+
+/** The requesting user's own profile, with its private fields. */
+export const accountSchema = userSchema
+  .extend({
+    email: z.string().nullable(),
+    isEmailVerified: z.boolean(),
+    hasPassword: z.boolean(),
+    phoneVisible: visibilitySchema,
+  })
+  .meta({ id: 'Account' });
+export type Account = z.infer<typeof accountSchema>;
+
+export const accountResponseSchema = z.object({ user: accountSchema });
+
+const accountChangesSchema = z
+  .object({
+    displayName: displayNameSchema,
+    username: usernameSchema.nullable(),
+    phoneVisible: visibilitySchema,
+  })
+  .partial();
+export type AccountChanges = z.infer<typeof accountChangesSchema>;
+
+export const userParamsSchema = z.object({ userId: idSchema });
+
+export const userEndpoints = {
+  getAccount: {
+    method: 'GET',
+    url: '/users/me',
+    schema: { summary: 'Get the own account', response: { 200: accountResponseSchema } },
+  },
+  updateAccount: {
+    method: 'PATCH',
+    url: '/users/me',
+    schema: {
+      summary: 'Update the own account',
+      body: accountChangesSchema,
+      response: { 200: accountResponseSchema },
+    },
+  },
+  getUser: {
+    method: 'GET',
+    url: '/users/:userId',
+    schema: {
+      summary: 'Get a profile',
+      params: userParamsSchema,
+      response: { 200: z.object({ user: userSchema }) },
+    },
+  },
+  searchUsers: {
+    method: 'GET',
+    url: '/users',
+    schema: {
+      summary: 'Find users by username prefix or by complete phone number',
+      querystring: z.object({ query: searchQuerySchema }),
+      response: { 200: z.object({ users: z.array(userSchema) }) },
+    },
+  },
+} as const satisfies Record<string, Endpoint>;
+
+export interface UserServerEvents {
+  /** The own account changed. The client fetches it again. */
+  accountChanged: () => void;
+}
