@@ -1,0 +1,29 @@
+import { z } from 'zod';
+
+export const portSchema = z.coerce.number().int().min(0).max(65_535);
+export const databaseUrlSchema = z.url({ protocol: /^postgres(ql)?$/, error: 'expected a postgres:// URL' });
+
+const environmentSchema = z.object({
+  HOST: z.string().default('0.0.0.0'),
+  PORT: portSchema.default(3000),
+  DATABASE_URL: databaseUrlSchema,
+  TOKEN_SECRET: z.string('expected a random string of at least 32 characters').min(32),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp:// or smtps:// URL' }),
+  MAIL_FROM: z.string('expected the sender address of outgoing mail').min(3),
+  TRUSTED_PROXIES: z.string().optional(),
+  RATE_LIMIT_MULTIPLIER: z.coerce.number().positive().default(1),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+});
+
+/** The validated environment variables. docs/configuration.md describes each one. */
+export type Config = z.infer<typeof environmentSchema>;
+
+/** A fault in the server's settings. Its message names the setting, and is printed without a stack trace. */
+export class ConfigError extends Error {}
+
+export function parseConfig(environment: NodeJS.ProcessEnv): Config {
+  const result = environmentSchema.safeParse(environment);
+  if (!result.success)
+    throw new ConfigError(`Invalid environment variables:\n${z.prettifyError(result.error)}`);
+  return result.data;
+}

@@ -1,0 +1,29 @@
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import type { Mailer } from './adapters/smtp-mailer';
+import type { Config } from './config';
+import type { Database } from './database/connection';
+import type { MessageBatcher } from './features/messages/send-message';
+import type { Gateway } from './gateway/gateway-types';
+import type { RateLimiter } from './rate-limiter';
+
+export interface Clock {
+  now: () => Date;
+}
+
+/** What an entry point passes to createServer. */
+export interface ServerDependencies {
+  config: Config;
+  databasePool: Pool;
+  clock: Clock;
+  mailer: Mailer;
+  logger: Logger;
+}
+
+/** The first parameter of every feature function. */
+export interface ServerContext extends ServerDependencies {
+  database: Database;
+  gateway: Gateway;
+  rateLimiter: RateLimiter;
+  messageBatcher: MessageBatcher;
+}

@@ -1,0 +1,44 @@
+import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction as KyselyTransaction } from 'kysely';
+import { DatabaseError, Pool } from 'pg';
+import type { Logger } from 'pino';
+import { ConfigError } from '../config';
+import type { Tables } from './tables';
+
+/** The query builder. A Transaction is also a Database. */
+export type Database = Kysely<Tables>;
+export type Transaction = KyselyTransaction<Tables>;
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+/** Returns a pool that has connected once. Throws a ConfigError if PostgreSQL is unreachable or refuses the login. */
+export async function connectToDatabase(databaseUrl: string, logger: Logger): Promise<Pool> {
+  const pool = new Pool({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+  // An 'error' event without a listener ends the process. The pool emits it only for idle connections.
+  pool.on('error', (error) => logger.debug({ err: error }, 'idle database connection removed from the pool'));
+  pool.on('connect', (client) =>
+    client.on('error', (error) => logger.warn({ err: error }, 'database connection failed')),
+  );
+  try {
+    await pool.query('select 1');
+    return pool;
+  } catch (error) {
+    await pool.end();
+    const reason = error instanceof AggregateError ? error.errors.join('; ') : String(error);
+    throw new ConfigError(
+      `Cannot connect to PostgreSQL at ${new URL(databaseUrl).host} (${reason}).\n` +
+        'Start PostgreSQL, or set DATABASE_URL to postgres://USER:PASSWORD@HOST:PORT/DATABASE.',
+      { cause: error },
+    );
+  }
+}
+
+export function createDatabase(pool: Pool): Database {
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}
+
+export function isConstraintViolation(error: unknown, constraintName: string): boolean {
+  return error instanceof DatabaseError && error.constraint === constraintName;
+}

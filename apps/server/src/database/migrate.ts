@@ -1,0 +1,32 @@
+import { type Migration, Migrator, sql } from 'kysely';
+import type { Pool } from 'pg';
+import { createDatabase } from './connection';
+import { accountsMigration } from './migrations/001-accounts';
+import { chatsMigration } from './migrations/002-chats';
+
+// A released migration never changes. Add a new one instead.
+const SQL_BY_MIGRATION_NAME = {
+  '001-accounts': accountsMigration,
+  '002-chats': chatsMigration,
+};
+
+function createMigration(statements: string): Migration {
+  return {
+    async up(database) {
+      await sql.raw(statements).execute(database);
+    },
+  };
+}
+
+/** Applies the pending migrations in one transaction. Kysely's advisory lock serializes concurrent callers. */
+export async function migrateDatabase(pool: Pool): Promise<void> {
+  const migrations = Object.fromEntries(
+    Object.entries(SQL_BY_MIGRATION_NAME).map(([name, statements]) => [name, createMigration(statements)]),
+  );
+  const migrator = new Migrator({
+    db: createDatabase(pool),
+    provider: { getMigrations: () => Promise.resolve(migrations) },
+  });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw new Error('database migration failed', { cause: error });
+}

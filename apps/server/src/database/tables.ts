@@ -1,0 +1,7 @@
+import type { AuthTables } from '../features/auth/tables';
+import type { ChatTables } from '../features/chats/tables';
+import type { MessageTables } from '../features/messages/tables';
+import type { UserTables } from '../features/users/tables';
+
+/** The schema after all migrations. Names are camelCase here and snake_case in SQL. */
+export type Tables = AuthTables & ChatTables & MessageTables & UserTables;

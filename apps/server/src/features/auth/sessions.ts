@@ -1,0 +1,94 @@
+import { ApiError, type Session, type Tokens } from '@messenger/protocol';
+import type { ServerContext } from '../../context';
+import type { Database } from '../../database/connection';
+import { getSessionRoom, selectRooms } from '../../gateway/rooms';
+import { serializeAccount } from '../users/accounts';
+import type { UserRow } from '../users/tables';
+import { issueTokens, verifyRefreshToken } from './tokens';
+
+/** Throws invalid_credentials if the password changed after `user` was read, so that a sign-in cannot outlive a revocation. */
+export async function createSession(
+  context: ServerContext,
+  user: UserRow,
+  deviceName?: string,
+): Promise<Session> {
+  const now = context.clock.now();
+  const session = await context.database.transaction().execute(async (transaction) => {
+    const { passwordHash } = await transaction
+      .selectFrom('users')
+      .select('passwordHash')
+      .where('id', '=', user.id)
+      .forShare()
+      .executeTakeFirstOrThrow();
+    if (passwordHash !== user.passwordHash)
+      throw new ApiError('invalid_credentials', 'password changed during sign-in');
+    return transaction
+      .insertInto('sessions')
+      .values({ userId: user.id, deviceName, createdAt: now, refreshedAt: now })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+  });
+  const tokens = await issueTokens(context, { userId: user.id, sessionId: session.id, generation: 0 });
+  return { ...tokens, user: serializeAccount(user) };
+}
+
+/** Accepts the session's newest refresh token, and the one before it in case the previous response was lost. */
+export async function refreshSession(context: ServerContext, refreshToken: string): Promise<Tokens> {
+  const claims = await verifyRefreshToken(context, refreshToken);
+  const nextGeneration = claims.generation + 1;
+  const { numUpdatedRows } = await context.database
+    .updateTable('sessions')
+    .set({ refreshGeneration: nextGeneration, refreshedAt: context.clock.now() })
+    .where('id', '=', claims.sessionId)
+    .where('refreshGeneration', 'in', [claims.generation, nextGeneration])
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows === 0n)
+    throw new ApiError('invalid_refresh_token', 'refreshToken is revoked or superseded');
+  return issueTokens(context, { ...claims, generation: nextGeneration });
+}
+
+export function disconnectSessions(context: ServerContext, sessionIds: string[]): void {
+  selectRooms(context.gateway, sessionIds.map(getSessionRoom)).disconnectSockets(true);
+}
+
+export async function revokeSession(
+  context: ServerContext,
+  userId: string,
+  sessionId: string,
+): Promise<void> {
+  const sessions = await context.database
+    .deleteFrom('sessions')
+    .where('id', '=', sessionId)
+    .where('userId', '=', userId)
+    .returning('id')
+    .execute();
+  disconnectSessions(
+    context,
+    sessions.map((session) => session.id),
+  );
+}
+
+function createRevokedSessionError(sessionId: string): ApiError {
+  return new ApiError('invalid_access_token', `session ${sessionId} is revoked`);
+}
+
+export async function assertSessionExists(database: Database, sessionId: string): Promise<void> {
+  const session = await database
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', '=', sessionId)
+    .executeTakeFirst();
+  if (!session) throw createRevokedSessionError(sessionId);
+}
+
+/** Returns the chats of the session's user. Throws invalid_access_token if the session is revoked. */
+export async function listSessionChatIds(database: Database, sessionId: string): Promise<string[]> {
+  const rows = await database
+    .selectFrom('sessions')
+    .leftJoin('memberships', 'memberships.userId', 'sessions.userId')
+    .select('memberships.chatId')
+    .where('sessions.id', '=', sessionId)
+    .execute();
+  if (rows.length === 0) throw createRevokedSessionError(sessionId);
+  return rows.flatMap((row) => row.chatId ?? []);
+}

@@ -1,0 +1,58 @@
+import { ApiError, type Tokens } from '@messenger/protocol';
+import { jwtVerify, SignJWT } from 'jose';
+import { z } from 'zod';
+import type { ServerContext } from '../../context';
+
+export const ACCESS_TOKEN_LIFETIME_MS = 15 * 60_000;
+
+const identitySchema = z.object({ userId: z.string(), sessionId: z.string() });
+export type Identity = z.infer<typeof identitySchema>;
+
+const refreshClaimsSchema = identitySchema.extend({ generation: z.int() });
+type RefreshClaims = z.infer<typeof refreshClaimsSchema>;
+
+function getSigningKey(context: ServerContext): Uint8Array {
+  return Buffer.from(context.config.TOKEN_SECRET);
+}
+
+/** The refresh token depends only on claims, so a repeated refresh returns the same token. */
+export async function issueTokens(context: ServerContext, claims: RefreshClaims): Promise<Tokens> {
+  const { userId, sessionId, generation } = claims;
+  const accessToken = await new SignJWT({ userId, sessionId })
+    .setProtectedHeader({ alg: 'HS256' })
+    .setAudience('access')
+    .setExpirationTime(new Date(context.clock.now().getTime() + ACCESS_TOKEN_LIFETIME_MS))
+    .sign(getSigningKey(context));
+  const refreshToken = await new SignJWT({ userId, sessionId, generation })
+    .setProtectedHeader({ alg: 'HS256' })
+    .setAudience('refresh')
+    .sign(getSigningKey(context));
+  return { accessToken, refreshToken };
+}
+
+async function verifyToken(
+  context: ServerContext,
+  token: string,
+  audience: 'access' | 'refresh',
+): Promise<unknown> {
+  try {
+    const options = { audience, algorithms: ['HS256'], currentDate: context.clock.now() };
+    return (await jwtVerify(token, getSigningKey(context), options)).payload;
+  } catch (error) {
+    throw new ApiError(`invalid_${audience}_token`, `${audience}Token is missing, malformed or expired`, {
+      cause: error,
+    });
+  }
+}
+
+/** Checks the signature and the expiry, but not whether the session still exists. */
+export async function verifyAccessToken(context: ServerContext, accessToken: string): Promise<Identity> {
+  return identitySchema.parse(await verifyToken(context, accessToken, 'access'));
+}
+
+export async function verifyRefreshToken(
+  context: ServerContext,
+  refreshToken: string,
+): Promise<RefreshClaims> {
+  return refreshClaimsSchema.parse(await verifyToken(context, refreshToken, 'refresh'));
+}

@@ -1,0 +1,30 @@
+import type { ReadHorizonEvent, Receipt } from '@messenger/protocol';
+import { sql } from 'kysely';
+import type { ServerContext } from '../../context';
+import { getChatRoom } from '../../gateway/rooms';
+
+/** Raises the receipts of userId, capped at each chat's last_seq. A read message also counts as delivered. */
+export async function updateReceipts(
+  context: ServerContext,
+  userId: string,
+  receipts: Receipt[],
+): Promise<void> {
+  const { rows } = await sql<ReadHorizonEvent>`
+    update memberships set
+      last_delivered_seq = greatest(last_delivered_seq, capped.delivered_seq),
+      last_read_seq = greatest(last_read_seq, capped.read_seq)
+    from (
+      select chats.id,
+        least(greatest("lastDeliveredSeq", "lastReadSeq"), chats.last_seq) as delivered_seq,
+        least("lastReadSeq", chats.last_seq) as read_seq
+      from json_to_recordset(${JSON.stringify(receipts)})
+        as receipts ("chatId" uuid, "lastDeliveredSeq" integer, "lastReadSeq" integer)
+      join chats on chats.id = receipts."chatId"
+    ) capped
+    where chat_id = capped.id and user_id = ${userId}
+      and (last_delivered_seq < capped.delivered_seq or last_read_seq < capped.read_seq)
+    returning chat_id, user_id, last_delivered_seq, last_read_seq
+  `.execute(context.database);
+
+  for (const event of rows) context.gateway.to(getChatRoom(event.chatId)).emit('readHorizonUpdated', event);
+}

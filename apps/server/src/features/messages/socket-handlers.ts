@@ -1,0 +1,23 @@
+import { type MessageClientEvents, sendMessageRequestSchema, typingRequestSchema } from '@messenger/protocol';
+import type { ServerContext } from '../../context';
+import { type EventHandlers, parseEventPayload } from '../../gateway/event-dispatch';
+import { getChatRoom, getUserRoom } from '../../gateway/rooms';
+import { requireMembership } from '../chats/memberships';
+import { sendMessage } from './send-message';
+
+export function createMessageEventHandlers(context: ServerContext): EventHandlers<MessageClientEvents> {
+  return {
+    async sendMessage(socket, payload) {
+      const request = parseEventPayload(sendMessageRequestSchema, payload);
+      return { message: await sendMessage(context, socket.data.userId, request) };
+    },
+
+    async typing(socket, payload) {
+      const { chatId } = parseEventPayload(typingRequestSchema, payload);
+      const { userId } = socket.data;
+      await requireMembership(context.database, chatId, userId);
+      context.gateway.to(getChatRoom(chatId)).except(getUserRoom(userId)).emit('typing', { chatId, userId });
+      return {};
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import { type Account, ApiError, isEmailLogin } from '@messenger/protocol';
+import type { ServerContext } from '../../context';
+import { type Database, isConstraintViolation } from '../../database/connection';
+import { getUserRoom } from '../../gateway/rooms';
+import { notifyDirectChatPeers } from '../chats/chat-events';
+import type { UserRow } from './tables';
+
+export function serializeAccount(user: UserRow): Account {
+  return {
+    id: user.id,
+    displayName: user.displayName,
+    username: user.username,
+    phone: user.phone ?? undefined,
+    email: user.email,
+    isEmailVerified: user.isEmailVerified,
+    hasPassword: user.passwordHash !== null,
+    phoneVisible: user.phoneVisible,
+  };
+}
+
+export function getUserRow(database: Database, userId: string): Promise<UserRow> {
+  return database.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
+}
+
+export function findUserByLogin(database: Database, login: string): Promise<UserRow | undefined> {
+  return database
+    .selectFrom('users')
+    .selectAll()
+    .where(isEmailLogin(login) ? 'email' : 'phone', '=', login)
+    .executeTakeFirst();
+}
+
+export async function updateAccount(
+  context: ServerContext,
+  userId: string,
+  changes: Partial<UserRow>,
+): Promise<Account> {
+  if (Object.keys(changes).length > 0) {
+    try {
+      await context.database.updateTable('users').set(changes).where('id', '=', userId).execute();
+    } catch (error) {
+      if (!isConstraintViolation(error, 'users_username_key')) throw error;
+      throw new ApiError('username_taken', `username ${String(changes.username)} belongs to another user`);
+    }
+    context.gateway.to(getUserRoom(userId)).emit('accountChanged');
+    await notifyDirectChatPeers(context, userId);
+  }
+  return serializeAccount(await getUserRow(context.database, userId));
+}

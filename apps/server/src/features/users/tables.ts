@@ -1,0 +1,18 @@
+import type { Visibility } from '@messenger/protocol';
+import type { Generated, Selectable } from 'kysely';
+
+export interface UserTables {
+  users: {
+    id: Generated<string>;
+    email: string | null;
+    isEmailVerified: Generated<boolean>;
+    phone: string | null;
+    passwordHash: string | null;
+    displayName: Generated<string>;
+    username: string | null;
+    phoneVisible: Generated<Visibility>;
+    createdAt: Date;
+  };
+}
+
+export type UserRow = Selectable<UserTables['users']>;

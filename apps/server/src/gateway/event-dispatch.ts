@@ -1,0 +1,46 @@
+import { ApiError, type ClientEvents } from '@messenger/protocol';
+import { z } from 'zod';
+import type { ServerContext } from '../context';
+import { toApiError } from '../http/error-handler';
+import type { GatewaySocket } from './gateway-types';
+
+/** Returns the payload of the acknowledgement. */
+type EventHandler = (socket: GatewaySocket, payload: unknown) => Promise<object> | object;
+
+export type EventHandlers<Events> = Record<keyof Events, EventHandler>;
+
+export function parseEventPayload<Payload>(schema: z.ZodType<Payload>, payload: unknown): Payload {
+  const result = schema.safeParse(payload);
+  if (!result.success) throw new ApiError('validation_failed', z.prettifyError(result.error));
+  return result.data;
+}
+
+function isAcknowledgement(value: unknown): value is (response: object) => void {
+  return typeof value === 'function';
+}
+
+function hasHandler(
+  handlers: EventHandlers<ClientEvents>,
+  eventName: string,
+): eventName is keyof ClientEvents {
+  return Object.hasOwn(handlers, eventName);
+}
+
+/** Runs the handler of eventName, and acknowledges with its result or with `{ error }`. Never rejects. */
+export async function dispatchEvent(
+  context: ServerContext,
+  handlers: EventHandlers<ClientEvents>,
+  socket: GatewaySocket,
+  eventName: string,
+  eventArguments: unknown[],
+): Promise<void> {
+  let response: object;
+  try {
+    await context.rateLimiter.consumePoint('socketEventPerSession', socket.data.sessionId);
+    if (!hasHandler(handlers, eventName)) throw new ApiError('route_not_found', `unknown event ${eventName}`);
+    response = await handlers[eventName](socket, eventArguments[0]);
+  } catch (error) {
+    response = toApiError(error, context.logger).toResponse();
+  }
+  eventArguments.find(isAcknowledgement)?.(response);
+}

@@ -1,0 +1,80 @@
+import { ApiError, type ClientEvents, handshakeSchema, MAX_PAYLOAD_BYTES } from '@messenger/protocol';
+import { Server } from 'socket.io';
+import type { ServerContext } from '../context';
+import { listSessionChatIds } from '../features/auth/sessions';
+import { verifyAccessToken } from '../features/auth/tokens';
+import { toApiError } from '../http/error-handler';
+import type { HttpServer } from '../http/http-server';
+import { dispatchEvent, type EventHandlers } from './event-dispatch';
+import type { Gateway, GatewaySocket } from './gateway-types';
+import { getChatRoom, getSessionRoom, getUserRoom, isChatRoom } from './rooms';
+
+// Both sides detect a connection that died without closing within the sum of these two values.
+const PING_INTERVAL_MS = 15_000;
+const PING_TIMEOUT_MS = 10_000;
+
+export function createGateway(http: HttpServer): Gateway {
+  const gateway: Gateway = new Server(http.server, {
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: MAX_PAYLOAD_BYTES,
+    pingInterval: PING_INTERVAL_MS,
+    pingTimeout: PING_TIMEOUT_MS,
+  });
+  // Closing the transports makes clients reconnect. disconnectSockets() would tell them not to.
+  http.addHook('preClose', (done) => {
+    gateway.engine.close();
+    done();
+  });
+  return gateway;
+}
+
+/** Runs before the client sees `connect`, so a client that then fetches the chat list misses no change. */
+async function authenticateSocket(context: ServerContext, socket: GatewaySocket): Promise<void> {
+  const handshake = handshakeSchema.safeParse(socket.handshake.auth);
+  if (!handshake.success) throw new ApiError('invalid_access_token', 'auth.accessToken must be a string');
+  const identity = await verifyAccessToken(context, handshake.data.accessToken);
+  const chatIds = await listSessionChatIds(context.database, identity.sessionId);
+  socket.data = { ...identity, deviceKind: handshake.data.deviceKind };
+  await socket.join([
+    getUserRoom(identity.userId),
+    getSessionRoom(identity.sessionId),
+    ...chatIds.map(getChatRoom),
+  ]);
+}
+
+/**
+ * socketsJoin, socketsLeave and disconnectSockets skip a socket that is still in its handshake.
+ * This applies a membership change or revocation that committed during the handshake.
+ */
+async function reconcileRooms(context: ServerContext, socket: GatewaySocket): Promise<void> {
+  const joinedRooms = new Set([...socket.rooms].filter(isChatRoom));
+  const chatIds = await listSessionChatIds(context.database, socket.data.sessionId);
+  const expectedRooms = new Set(chatIds.map(getChatRoom));
+  await socket.join([...expectedRooms].filter((room) => !joinedRooms.has(room)));
+  for (const room of joinedRooms) {
+    if (!expectedRooms.has(room)) await socket.leave(room);
+  }
+}
+
+export function acceptConnections(context: ServerContext, handlers: EventHandlers<ClientEvents>): void {
+  context.gateway.use((socket, next) => {
+    authenticateSocket(context, socket).then(
+      () => next(),
+      (error: unknown) => {
+        const apiError = toApiError(error, context.logger);
+        next(Object.assign(new Error(apiError.code), { data: apiError.toResponse() }));
+      },
+    );
+  });
+
+  context.gateway.on('connection', (socket) => {
+    socket.onAny((eventName: unknown, ...eventArguments: unknown[]) => {
+      void dispatchEvent(context, handlers, socket, String(eventName), eventArguments);
+    });
+    reconcileRooms(context, socket).catch((error: unknown) => {
+      context.logger.warn({ err: error }, 'closing a socket whose rooms could not be reconciled');
+      socket.conn.close();
+    });
+  });
+}

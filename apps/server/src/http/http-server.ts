@@ -1,0 +1,64 @@
+import swagger from '@fastify/swagger';
+import { ApiError, emptyResponseSchema, MAX_PAYLOAD_BYTES } from '@messenger/protocol';
+import fastify, {
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+  LogController,
+  type RawReplyDefaultExpression,
+  type RawRequestDefaultExpression,
+  type RawServerDefault,
+} from 'fastify';
+import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { ServerDependencies } from '../context';
+import { handleRequestError } from './error-handler';
+import { openApiOptions } from './openapi';
+
+export type HttpServer = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+// Fastify's own request log holds the URL, whose query string can contain a phone number or search text.
+function logResponse(request: FastifyRequest, reply: FastifyReply, done: () => void): void {
+  const { method, routeOptions } = request;
+  request.log.info(
+    { method, route: routeOptions.url, status: reply.statusCode, durationMs: reply.elapsedTime },
+    'request completed',
+  );
+  done();
+}
+
+export async function createHttpServer({ config, logger }: ServerDependencies): Promise<HttpServer> {
+  const loggerInstance: FastifyBaseLogger = logger;
+  const http = fastify({
+    loggerInstance,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_PAYLOAD_BYTES,
+    trustProxy: config.TRUSTED_PROXIES ?? false,
+    frameworkErrors: handleRequestError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  http.setValidatorCompiler(validatorCompiler);
+  http.setSerializerCompiler(serializerCompiler);
+  http.setErrorHandler(handleRequestError);
+  http.setNotFoundHandler((request) => {
+    throw new ApiError('route_not_found', `no route matches ${request.method} ${request.url}`);
+  });
+  http.addHook('onResponse', logResponse);
+  await http.register(swagger, openApiOptions);
+
+  http.get(
+    '/health',
+    {
+      config: { isPublic: true },
+      schema: { summary: 'Check that the process is running', response: { 200: emptyResponseSchema } },
+    },
+    () => ({}),
+  );
+  return http;
+}

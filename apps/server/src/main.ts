@@ -1,0 +1,25 @@
+import { createSmtpMailer } from './adapters/smtp-mailer';
+import { parseConfig } from './config';
+import { createServer } from './create-server';
+import { connectToDatabase } from './database/connection';
+import { migrateDatabase } from './database/migrate';
+import { createLogger } from './logger';
+import { exitWithError, listenUntilSignal } from './process-lifecycle';
+
+async function main(): Promise<void> {
+  const config = parseConfig(process.env);
+  const logger = createLogger(config.LOG_LEVEL, process.stdout);
+  const databasePool = await connectToDatabase(config.DATABASE_URL, logger);
+  await migrateDatabase(databasePool);
+
+  const server = await createServer({
+    config,
+    databasePool,
+    clock: { now: () => new Date() },
+    mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    logger,
+  });
+  await listenUntilSignal(server);
+}
+
+main().catch(exitWithError);

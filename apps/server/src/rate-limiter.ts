@@ -1,0 +1,44 @@
+import { ApiError } from '@messenger/protocol';
+import { RateLimiterMemory, RateLimiterRes } from 'rate-limiter-flexible';
+
+/** Each limit allows `points` operations per key in `duration` seconds. */
+export const RATE_LIMITS = {
+  signUpPerAddress: { points: 20, duration: 3600 },
+  signUpPerLogin: { points: 10, duration: 3600 },
+  credentialsPerAddress: { points: 100, duration: 900 },
+  passwordPerAccount: { points: 10, duration: 900 },
+  codeRequestPerAddress: { points: 30, duration: 3600 },
+  codeRequestPerEmail: { points: 5, duration: 3600 },
+  lookupPerAddress: { points: 600, duration: 60 },
+  lookupPerUser: { points: 60, duration: 60 },
+  requestPerSession: { points: 1200, duration: 60 },
+  socketEventPerSession: { points: 600, duration: 10 },
+};
+
+export type RateLimitName = keyof typeof RATE_LIMITS;
+
+export class RateLimiter {
+  private readonly limiterByName = new Map<RateLimitName, RateLimiterMemory>();
+
+  constructor(private readonly multiplier: number) {}
+
+  /** Counts one operation, and throws rate_limited when key is over the limit. */
+  async consumePoint(name: RateLimitName, key: string): Promise<void> {
+    try {
+      await this.getLimiter(name).consume(key);
+    } catch (error) {
+      if (!(error instanceof RateLimiterRes)) throw error;
+      throw new ApiError('rate_limited', `rate limit ${name} exceeded: retry in ${error.msBeforeNext} ms`);
+    }
+  }
+
+  private getLimiter(name: RateLimitName): RateLimiterMemory {
+    let limiter = this.limiterByName.get(name);
+    if (!limiter) {
+      const { points, duration } = RATE_LIMITS[name];
+      limiter = new RateLimiterMemory({ points: Math.ceil(points * this.multiplier), duration });
+      this.limiterByName.set(name, limiter);
+    }
+    return limiter;
+  }
+}

@@ -1,0 +1,54 @@
+import { createTemporaryDatabase } from '../../dev/development-database';
+import { type ReceivedMail, startMailbox } from '../../dev/mailbox';
+import { createSmtpMailer } from '../../src/adapters/smtp-mailer';
+import { parseConfig } from '../../src/config';
+import { createServer } from '../../src/create-server';
+import { connectToDatabase } from '../../src/database/connection';
+import { migrateDatabase } from '../../src/database/migrate';
+import { createLogger } from '../../src/logger';
+
+export type TestServer = Awaited<ReturnType<typeof createTestServer>>;
+
+/** Starts the real server on a free port, with a temporary database, a local mailbox and a clock that can be advanced. */
+export async function createTestServer(environment: Record<string, string> = {}) {
+  const temporaryDatabase = await createTemporaryDatabase();
+  const mails: ReceivedMail[] = [];
+  const mailbox = await startMailbox((mail) => mails.push(mail));
+  const config = parseConfig({
+    DATABASE_URL: temporaryDatabase.url,
+    TOKEN_SECRET: 'test-secret-that-has-32-characters',
+    SMTP_URL: mailbox.smtpUrl,
+    MAIL_FROM: 'codes@example.com',
+    RATE_LIMIT_MULTIPLIER: '10000',
+    ...environment,
+  });
+  const logLines: string[] = [];
+  const logger = createLogger('debug', { write: (line) => logLines.push(line) });
+  const databasePool = await connectToDatabase(config.DATABASE_URL, logger);
+  await migrateDatabase(databasePool);
+
+  let clockOffsetMs = 0;
+  const { http, context } = await createServer({
+    config,
+    databasePool,
+    clock: { now: () => new Date(Date.now() + clockOffsetMs) },
+    mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    logger,
+  });
+
+  return {
+    url: await http.listen({ host: '127.0.0.1', port: 0 }),
+    http,
+    context,
+    mails,
+    logLines,
+    advanceClock(durationMs: number) {
+      clockOffsetMs += durationMs;
+    },
+    async close() {
+      await http.close();
+      await Promise.all([databasePool.end(), mailbox.close()]);
+      await temporaryDatabase.dropDatabase();
+    },
+  };
+}
