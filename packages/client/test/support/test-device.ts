@@ -1,0 +1,132 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { BehaviorSubject } from 'rxjs';
+import {
+  type ClientDependencies,
+  databaseAdapterOptions,
+  SessionManager,
+  signIn,
+  signUp,
+  updateAccount,
+} from '../../src';
+import { FakeClock } from './fake-clock';
+import { NetworkProxy } from './network-proxy';
+
+const requireModule = createRequire(import.meta.url);
+const SQLiteAdapter = requireModule('@nozbe/watermelondb/adapters/sqlite').default;
+requireModule('@nozbe/watermelondb/utils/common/logger').default.silence();
+
+export const TEST_PASSWORD = 'correct horse battery';
+
+/** One simulated phone: its storage, clock and network outlive each launch of the client. */
+export class TestDevice {
+  readonly clock = new FakeClock();
+  readonly hasNetwork = new BehaviorSubject(true);
+  readonly isForeground = new BehaviorSubject(true);
+  readonly storedValues = new Map<string, string>();
+  readonly reportedErrors: unknown[] = [];
+  readonly directory = mkdtempSync(join(tmpdir(), 'messenger-device-'));
+  sessionManager?: SessionManager;
+
+  constructor(readonly proxy: NetworkProxy) {}
+
+  get client() {
+    const client = this.sessionManager?.client.value;
+    if (!client) throw new Error('the device is signed out or not launched');
+    return client;
+  }
+
+  get account() {
+    return this.client.session.value.user;
+  }
+
+  /** Returns the dependencies for one launch, with a new connection to the device's SQLite file. */
+  createDependencies(): ClientDependencies {
+    return {
+      serverUrl: this.proxy.url,
+      deviceKind: 'phone',
+      deviceName: 'Test phone',
+      clock: this.clock,
+      keyValueStore: {
+        getString: (key) => this.storedValues.get(key),
+        set: (key, value) => this.storedValues.set(key, value),
+        remove: (key) => this.storedValues.delete(key),
+      },
+      databaseAdapter: new SQLiteAdapter({
+        ...databaseAdapterOptions,
+        dbName: join(this.directory, 'messenger.db'),
+      }),
+      hasNetwork: this.hasNetwork,
+      isForeground: this.isForeground,
+      createUuid: randomUUID,
+      reportError: (error) => this.reportedErrors.push(error),
+    };
+  }
+
+  launchClient() {
+    this.sessionManager = new SessionManager(this.createDependencies());
+    return this.sessionManager;
+  }
+
+  /** Only what the client has committed to storage remains. */
+  async killClient() {
+    await this.sessionManager?.stop();
+    this.sessionManager = undefined;
+  }
+
+  async restartClient() {
+    await this.killClient();
+    this.launchClient();
+  }
+
+  /** Airplane mode on. */
+  disableNetwork() {
+    this.proxy.refuseConnections();
+    this.hasNetwork.next(false);
+  }
+
+  enableNetwork() {
+    this.proxy.acceptConnections();
+    this.hasNetwork.next(true);
+  }
+
+  /** Throws if the client reported an unexpected error. */
+  async close() {
+    await this.killClient();
+    await this.proxy.close();
+    rmSync(this.directory, { recursive: true, force: true });
+    if (this.reportedErrors.length > 0) throw this.reportedErrors[0];
+  }
+}
+
+const openDevices: TestDevice[] = [];
+
+export async function createTestDevice(server: { url: string }) {
+  const device = new TestDevice(await new NetworkProxy(server.url).start());
+  openDevices.push(device);
+  return device;
+}
+
+/** Call after each test. */
+export async function closeTestDevices() {
+  await Promise.all(openDevices.splice(0).map((device) => device.close()));
+}
+
+/** Returns a running device that is signed in to a new account. */
+export async function createSignedInDevice(server: { url: string }, displayName = 'Test User') {
+  const device = await createTestDevice(server);
+  const username = `user_${randomUUID().slice(0, 8)}`;
+  await signUp(device.launchClient(), { login: `${username}@example.com`, password: TEST_PASSWORD });
+  await updateAccount(device.client, { displayName, username });
+  return device;
+}
+
+/** Returns a running device that is signed in to the same account as existingDevice. */
+export async function createSecondDevice(server: { url: string }, existingDevice: TestDevice) {
+  const device = await createTestDevice(server);
+  await signIn(device.launchClient(), { login: existingDevice.account.email, password: TEST_PASSWORD });
+  return device;
+}
