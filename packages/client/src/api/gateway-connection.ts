@@ -141,6 +141,8 @@ export class GatewayConnection {
   }
 
   private waitForServer(): void {
+    // A refreshed token can expire before the server is reachable again.
+    this.hasRefreshedToken = false;
     this.setState('offline');
     if (!this.socket.active && !this.isClosed)
       this.reconnectTimer.scheduleCallback(RECONNECT_DELAY_MS, () => this.connect());

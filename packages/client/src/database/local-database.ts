@@ -90,7 +90,12 @@ export class LocalDatabase {
     const recordsByStoreIndex = changes.map((change) => change.prepareRecords());
     const changedStores = stores.filter((_store, index) => recordsByStoreIndex[index]?.length);
     if (changedStores.length === 0) return;
-    await this.database.batch(recordsByStoreIndex.flat());
+    try {
+      await this.database.batch(recordsByStoreIndex.flat());
+    } catch (error) {
+      changes.forEach((change) => change.restoreRecords());
+      throw error;
+    }
     changes.forEach((change) => change.publishValues());
     this.committed.next(changedStores);
   }

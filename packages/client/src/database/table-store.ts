@@ -8,6 +8,8 @@ export interface PreparedChanges {
   prepareRecords: () => Model[];
   /** Makes the new values visible to reads. Called after the batch commits. */
   publishValues: () => void;
+  /** Must be called if the batch fails, because WatermelonDB refuses to update a record that it marked as deleted. */
+  restoreRecords: () => void;
 }
 
 /** Reads one table as plain values. A value keeps its identity until it changes. */
@@ -49,6 +51,7 @@ export class TableStore<Value extends Entity> {
       .query(Q.where('id', Q.oneOf([...this.stagedValueById.keys()])))
       .fetch();
     const recordById = new Map(records.map((record) => [record.id, record]));
+    const statusByRecord = new Map(records.map((record) => [record, record.syncStatus]));
     const newValueByRecord = new Map<Model, Value>();
     return {
       prepareRecords: () =>
@@ -62,6 +65,9 @@ export class TableStore<Value extends Entity> {
         }),
       publishValues: () =>
         newValueByRecord.forEach((value, record) => this.committedValueByRecord.set(record, value)),
+      restoreRecords: () => {
+        for (const [record, status] of statusByRecord) record._raw._status = status;
+      },
     };
   }
 

@@ -7,6 +7,7 @@ export function createLocalChat(snapshot: Chat, startVersion: number, previousCh
     ...snapshot,
     version: startVersion,
     cacheStartVersion: startVersion,
+    maxMessageVersion: 0,
     existsOnServer: true,
     hasPendingReceipt: false,
     draft: previousChat?.draft ?? '',
@@ -14,24 +15,40 @@ export function createLocalChat(snapshot: Chat, startVersion: number, previousCh
   };
 }
 
+type ChatReceipts = Pick<
+  LocalChat,
+  'lastDeliveredSeq' | 'lastReadSeq' | 'peerDeliveredSeq' | 'peerReadSeq' | 'hasPendingReceipt'
+>;
+
+/** Receipts only increase. An own receipt that snapshot lacks is marked as unsent. */
+export function mergeReceipts(chat: LocalChat, snapshot: Chat): ChatReceipts {
+  const isReceiptAhead =
+    chat.lastDeliveredSeq > snapshot.lastDeliveredSeq || chat.lastReadSeq > snapshot.lastReadSeq;
+  return {
+    lastDeliveredSeq: Math.max(chat.lastDeliveredSeq, snapshot.lastDeliveredSeq),
+    lastReadSeq: Math.max(chat.lastReadSeq, snapshot.lastReadSeq),
+    peerDeliveredSeq: Math.max(chat.peerDeliveredSeq, snapshot.peerDeliveredSeq),
+    peerReadSeq: Math.max(chat.peerReadSeq, snapshot.peerReadSeq),
+    hasPendingReceipt: chat.hasPendingReceipt || isReceiptAhead,
+  };
+}
+
 /**
- * Merges a snapshot that can be older or newer than chat. Receipts only increase. lastMessage and
+ * Merges a snapshot that can be older or newer than chat. lastMessage and
  * unreadCount are taken only from a snapshot of the same version, because changes maintain them otherwise.
  */
 export function mergeSnapshot(chat: LocalChat, snapshot: Chat): LocalChat {
   const isSameVersion = snapshot.version === chat.version;
+  const includesCachedMessages = snapshot.version >= chat.maxMessageVersion;
   return {
     ...chat,
     ...snapshot,
     version: chat.version,
     lastSeq: isSameVersion ? snapshot.lastSeq : chat.lastSeq,
-    lastMessage: isSameVersion ? snapshot.lastMessage : chat.lastMessage,
+    lastMessage: isSameVersion && includesCachedMessages ? snapshot.lastMessage : chat.lastMessage,
     unreadCount:
       isSameVersion && snapshot.lastReadSeq >= chat.lastReadSeq ? snapshot.unreadCount : chat.unreadCount,
-    lastDeliveredSeq: Math.max(chat.lastDeliveredSeq, snapshot.lastDeliveredSeq),
-    lastReadSeq: Math.max(chat.lastReadSeq, snapshot.lastReadSeq),
-    peerDeliveredSeq: Math.max(chat.peerDeliveredSeq, snapshot.peerDeliveredSeq),
-    peerReadSeq: Math.max(chat.peerReadSeq, snapshot.peerReadSeq),
+    ...mergeReceipts(chat, snapshot),
   };
 }
 

@@ -38,8 +38,8 @@ async function catchUpWithSnapshots(
 ): Promise<void> {
   const snapshotById = new Map(snapshots.map((snapshot) => [snapshot.id, snapshot]));
   // A version decreases only when the server is restored from a backup. The chat is then loaded as a new one.
-  for (const { id, version } of previousChats) {
-    if ((snapshotById.get(id)?.version ?? version) < version)
+  for (const { id, version, maxMessageVersion } of previousChats) {
+    if ((snapshotById.get(id)?.version ?? Infinity) < Math.max(version, maxMessageVersion))
       await updateLocalChat(context, id, () => ({ existsOnServer: false }));
   }
 

@@ -1,8 +1,8 @@
 import type { Message } from '@messenger/protocol';
-import { Q } from '@nozbe/watermelondb';
 import type { ClientContext } from '../client';
 import type { Transaction } from '../database/local-database';
 import type { LocalChat } from '../features/chats/chats-table';
+import { findLastCachedMessage } from '../features/messages/message-queries';
 import { advanceChat } from './chat-state';
 
 function findNewestMessage(messages: Message[]): Message | null {
@@ -23,14 +23,8 @@ async function findLastMessage(
 
   // The last message was deleted. The cache supplies a replacement now, and the server confirms it.
   context.chatInvalidated.next(chat.id);
-  const cachedMessages = await context.database.messages.queryValues(
-    Q.where('chat_id', chat.id),
-    Q.where('is_deleted', false),
-    Q.where('id', Q.notIn(changedIds)),
-    Q.sortBy('seq', Q.desc),
-    Q.take(1),
-  );
-  return findNewestMessage([...cachedMessages, ...changedMessages]);
+  const cachedMessage = await findLastCachedMessage(context.database, chat.id, changedIds);
+  return findNewestMessage(cachedMessage ? [cachedMessage, ...changedMessages] : changedMessages);
 }
 
 /**
@@ -57,7 +51,11 @@ export async function stageMessages(
     (message) => message.version > (cachedVersionById.get(message.id) ?? 0),
   );
   for (const message of changedMessages) transaction.saveValue(database.messages, message);
-  return { ...chat, lastMessage: await findLastMessage(context, chat, changedMessages) };
+  return {
+    ...chat,
+    lastMessage: await findLastMessage(context, chat, changedMessages),
+    maxMessageVersion: Math.max(chat.maxMessageVersion, ...changedMessages.map((message) => message.version)),
+  };
 }
 
 /** All changes of one chat whose version is above afterVersion and at most version. */

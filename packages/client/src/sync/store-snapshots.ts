@@ -3,8 +3,9 @@ import { Q } from '@nozbe/watermelondb';
 import type { ClientContext } from '../client';
 import type { Transaction } from '../database/local-database';
 import type { LocalChat } from '../features/chats/chats-table';
+import { buildEmptyDirectChat } from '../features/chats/local-chats';
 import { queryOutboxItems } from '../outbox/outbox-items';
-import { createLocalChat, mergeSnapshot } from './chat-state';
+import { createLocalChat, mergeReceipts, mergeSnapshot } from './chat-state';
 
 /** A chat that is further behind than this drops its cached messages instead of fetching every change. */
 export const MAX_VERSION_GAP = 1000;
@@ -38,7 +39,8 @@ async function stageSnapshot(
   }
   if (cachedChat) await stageCacheDeletion(context, transaction, snapshot.id);
   if (snapshot.lastMessage) transaction.saveValue(context.database.messages, snapshot.lastMessage);
-  return createLocalChat(snapshot, getStartVersion(snapshot, context.clock.now()), cachedChat);
+  const chat = createLocalChat(snapshot, getStartVersion(snapshot, context.clock.now()), cachedChat);
+  return cachedChat?.existsOnServer ? { ...chat, ...mergeReceipts(cachedChat, snapshot) } : chat;
 }
 
 /** Stores snapshots in one batch, and returns a cursor for each chat whose messages are behind its snapshot. */
@@ -68,6 +70,17 @@ export function deleteLocalChat(context: ClientContext, chatId: string): Promise
   const { database } = context;
   return database.runTransaction(async (transaction) => {
     await stageCacheDeletion(context, transaction, chatId);
+    const chat = await database.chats.findById(chatId);
+    if (chat?.peer) {
+      // Only a restored backup removes a direct chat. Its unsent text stays, and the next send creates it again.
+      const { peer, createdAt, draft, lastLocalActivityAt } = chat;
+      transaction.saveValue(database.chats, {
+        ...buildEmptyDirectChat(chatId, peer, createdAt),
+        draft,
+        lastLocalActivityAt,
+      });
+      return;
+    }
     for (const item of await queryOutboxItems(database, chatId))
       transaction.deleteValue(database.outbox, item.id);
     transaction.deleteValue(database.chats, chatId);

@@ -13,6 +13,11 @@ export class FakeClock implements Clock {
     return () => void this.timers.delete(timer);
   };
 
+  /** Returns the remaining time in ms of each running timer. */
+  listTimerDelays() {
+    return [...this.timers].map((timer) => timer.dueAt - this.time);
+  }
+
   /** Runs the timers that become due, in order. It does not wait for the asynchronous work that they start. */
   advanceClock(durationMs: number) {
     const endTime = this.time + durationMs;

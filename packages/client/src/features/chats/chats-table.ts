@@ -8,6 +8,8 @@ const localChatSchema = chatSchema.extend({
   existsOnServer: z.boolean(),
   /** The value of `version` when the message cache was last empty. Older responses are discarded. */
   cacheStartVersion: z.int(),
+  /** The highest version of a cached message. It is above `version` after an event that skipped a version. */
+  maxMessageVersion: z.int().default(0),
   /** True while lastDeliveredSeq or lastReadSeq is ahead of the server's. */
   hasPendingReceipt: z.boolean(),
   draft: z.string(),

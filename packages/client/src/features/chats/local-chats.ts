@@ -22,7 +22,7 @@ export function saveDraft(context: ClientContext, chatId: string, text: string):
   );
 }
 
-function buildEmptyDirectChat(id: string, peer: User, createdAt: number): LocalChat {
+export function buildEmptyDirectChat(id: string, peer: User, createdAt: number): LocalChat {
   const counters = {
     version: 0,
     lastSeq: 0,

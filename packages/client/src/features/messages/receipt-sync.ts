@@ -65,9 +65,7 @@ export function startReceiptSync(context: ClientContext): void {
 
 /** Resets the chat's unread counter at once. The receipt reaches the server when it is reachable. */
 export function markChatRead(context: ClientContext, chatId: string): Promise<void> {
-  return updateLocalChat(context, chatId, ({ lastSeq, lastReadSeq }) => ({
-    lastReadSeq: Math.max(lastSeq, lastReadSeq),
-    unreadCount: 0,
-    hasPendingReceipt: true,
-  }));
+  return updateLocalChat(context, chatId, ({ lastSeq, lastReadSeq }) =>
+    lastSeq > lastReadSeq ? { lastReadSeq: lastSeq, unreadCount: 0, hasPendingReceipt: true } : {},
+  );
 }

@@ -40,9 +40,11 @@ export function findCachedRange(
   chatLastSeq: number,
 ): CachedRange {
   const cachedSeqs = new Set(cachedMessages.map((message) => message.seq));
-  let firstSeq = window.anchorSeq + 1;
+  // chatLastSeq decreases when the server is restored from a backup.
+  const anchorSeq = Math.min(window.anchorSeq, chatLastSeq);
+  let firstSeq = anchorSeq + 1;
   while (cachedSeqs.has(firstSeq - 1)) firstSeq -= 1;
-  let lastSeq = window.anchorSeq;
+  let lastSeq = anchorSeq;
   while (cachedSeqs.has(lastSeq + 1)) lastSeq += 1;
 
   // A message above chatLastSeq arrived ahead of the catch-up that fills the gap below it.
