@@ -9,7 +9,7 @@ export const MAX_PASSWORD_LENGTH = 256;
 export const CODE_LENGTH = 6;
 
 // Keyboards differ in whether they emit composed or decomposed accents.
-export const passwordSchema = createTextSchema(MAX_PASSWORD_LENGTH).normalize('NFC').min(1);
+export const passwordSchema = z.string().normalize('NFC').pipe(createTextSchema(MAX_PASSWORD_LENGTH).min(1));
 
 export const newPasswordSchema = passwordSchema.refine(
   (password) => countCodePoints(password) >= MIN_PASSWORD_LENGTH,

@@ -100,7 +100,7 @@ export const chatEndpoints = {
     method: 'DELETE',
     url: '/chats/:chatId/members/:userId',
     schema: {
-      summary: 'Remove a member, as an admin',
+      summary: 'Remove a member, as an admin; idempotent',
       params: chatParamsSchema.extend({ userId: idSchema }),
       response: { 200: emptyResponseSchema },
     },

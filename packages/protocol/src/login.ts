@@ -2,7 +2,7 @@ import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-j
 import { z } from 'zod';
 
 // Zero-width and direction marks. Address books and mail clients put them around copied text.
-const INVISIBLE_CHARACTERS = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+const INVISIBLE_CHARACTERS = /[\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 
 // The code point of the digit zero in the Arabic, Persian, Indic, Thai, Lao, Tibetan, Myanmar and Khmer scripts.
 const ZERO_CODE_POINTS = [

@@ -42,13 +42,17 @@ export function createTextSchema(maxLength: number): z.ZodString {
 // A family emoji, one of the longest graphemes in use, has 11 UTF-16 code units.
 const MAX_CODE_UNITS_PER_GRAPHEME = 16;
 
-/** A single-line name of 1 to maxLength graphemes. Runs of whitespace become one space. */
+// Excludes whitespace, control and format characters, and the Hangul fillers, which have no glyph.
+const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Cf}\u115f\u1160\u3164\uffa0]/u;
+
+/** A visible, single-line name of 1 to maxLength graphemes. Runs of whitespace become one space. */
 export function createNameSchema(maxLength: number): z.ZodString {
   return z
     .string()
     .overwrite((name) => sanitizeText(name).normalize('NFC').replace(/\s+/g, ' ').trim())
-    .min(1)
+    .min(1, { abort: true })
     .max(maxLength * MAX_CODE_UNITS_PER_GRAPHEME, { abort: true })
+    .refine((name) => VISIBLE_CHARACTER.test(name), 'expected at least one visible character')
     .refine((name) => countGraphemes(name) <= maxLength, `expected at most ${maxLength} graphemes`);
 }
 
