@@ -1,0 +1,83 @@
+import { randomUUID } from 'node:crypto';
+import { authEndpoints } from '@messenger/protocol';
+import { hashPassword } from '../../src/features/auth/passwords';
+import { createSession } from '../../src/features/auth/sessions';
+import { getUserRow } from '../../src/features/users/accounts';
+import { createHttpClient } from './http-client';
+import { connectSocket } from './test-socket';
+
+export const TEST_PASSWORD = 'correct horse battery';
+
+// Argon2id is slow by design, so all test users share one hash.
+let passwordHash;
+let phoneNumberCount = 0;
+
+export function createUniqueEmail() {
+  return `${randomUUID()}@example.com`;
+}
+
+export function createUniquePhoneNumber() {
+  phoneNumberCount += 1;
+  return `+1202${5_550_000 + phoneNumberCount}`;
+}
+
+export function buildSendRequest(fields) {
+  return { clientId: randomUUID(), kind: 'text', text: 'Hello', ...fields };
+}
+
+/** Wraps a `{ user, accessToken, refreshToken }` response in an HTTP and socket client. */
+export function createSessionClient(server, { user, accessToken, refreshToken }) {
+  let connection;
+
+  /** Emits on the session's default socket, which connects on first use. Returns the acknowledgement. */
+  async function emitEvent(eventName, payload) {
+    connection ??= connectSocket(server, accessToken);
+    return (await connection).emitEvent(eventName, payload);
+  }
+
+  /** Returns the stored message, and throws if the server rejects it. */
+  async function sendMessage(fields) {
+    const { message, error } = await emitEvent('sendMessage', buildSendRequest(fields));
+    if (error) throw new Error(`sendMessage returned ${error.code}: ${error.message}`);
+    return message;
+  }
+
+  return {
+    ...user,
+    ...createHttpClient(server, accessToken),
+    accessToken,
+    refreshToken,
+    connectSocket: () => connectSocket(server, accessToken),
+    emitEvent,
+    sendMessage,
+  };
+}
+
+/** Inserts a verified user whose password is TEST_PASSWORD, and signs in. columns overrides the `users` row. */
+export async function createTestUser(server, columns = {}) {
+  passwordHash ??= hashPassword(TEST_PASSWORD);
+  const row = await server.context.database
+    .insertInto('users')
+    .values({
+      email: createUniqueEmail(),
+      isEmailVerified: true,
+      displayName: 'Test User',
+      passwordHash: await passwordHash,
+      createdAt: server.context.clock.now(),
+      ...columns,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return createSessionClient(server, await createSession(server.context, row));
+}
+
+/** Signs user in on another device. */
+export async function createTestSession(server, user) {
+  const row = await getUserRow(server.context.database, user.id);
+  return createSessionClient(server, await createSession(server.context, row));
+}
+
+/** Returns the `{ status, body, errorCode }` of a password sign-in. */
+export function sendSignInRequest(server, login, password = TEST_PASSWORD) {
+  return createHttpClient(server).sendRequest(authEndpoints.signIn, { body: { login, password } });
+}
