@@ -14,17 +14,25 @@ export function createNotAMemberError(chatId: string, userId: string): ApiError 
   return new ApiError('not_a_member', `user ${userId} is not a member of chat ${chatId}`);
 }
 
-export async function requireMembership(
+export function findMembership(
   database: Database,
   chatId: string,
   userId: string,
-): Promise<Membership> {
-  const membership = await database
+): Promise<Membership | undefined> {
+  return database
     .selectFrom('memberships')
     .innerJoin('chats', 'chats.id', 'memberships.chatId')
     .select(['chatId', 'userId', 'role', 'chats.type as chatType', 'chats.version as chatVersion'])
     .where((builder) => builder.and({ chatId, userId }))
     .executeTakeFirst();
+}
+
+export async function requireMembership(
+  database: Database,
+  chatId: string,
+  userId: string,
+): Promise<Membership> {
+  const membership = await findMembership(database, chatId, userId);
   if (!membership) throw createNotAMemberError(chatId, userId);
   return membership;
 }

@@ -1,7 +1,7 @@
 import { ApiError } from '@messenger/protocol';
 import type { ServerContext } from '../../context';
 import { leaveChatRoom } from './chat-events';
-import { assertAdmin, requireMembership, withChatLock } from './memberships';
+import { assertAdmin, findMembership, withChatLock } from './memberships';
 
 export async function removeMember(
   context: ServerContext,
@@ -9,15 +9,17 @@ export async function removeMember(
   chatId: string,
   userId: string,
 ): Promise<void> {
-  await withChatLock(context.database, chatId, actorId, async (transaction, actor) => {
+  const isRemoved = await withChatLock(context.database, chatId, actorId, async (transaction, actor) => {
     assertAdmin(actor);
-    const member = await requireMembership(transaction, chatId, userId);
+    const member = await findMembership(transaction, chatId, userId);
+    if (!member) return false;
     if (member.role === 'owner')
       throw new ApiError('permission_denied', `user ${userId} owns chat ${chatId}`);
     await transaction
       .deleteFrom('memberships')
       .where((builder) => builder.and({ chatId, userId }))
       .execute();
+    return true;
   });
-  leaveChatRoom(context, chatId, userId);
+  if (isRemoved) leaveChatRoom(context, chatId, userId);
 }
