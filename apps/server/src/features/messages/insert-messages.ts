@@ -57,6 +57,11 @@ const INSERT_MESSAGES_SQL = `
   union all
   select ${MESSAGE_JSON_SQL}, false from duplicates messages`;
 
+// The key includes chatId, so that an unauthorized message cannot replace an authorized one with the same id.
+function getDeduplicationKey({ id, chatId }: NewMessage): string {
+  return id + chatId;
+}
+
 /**
  * Stores newMessages with one prepared statement, and returns one result per element, in order.
  * A result is undefined if the sender is not a member of the chat.
@@ -66,22 +71,23 @@ export async function insertMessages(
   newMessages: NewMessage[],
   createdAt: Date,
 ): Promise<(InsertResult | undefined)[]> {
-  const firstMessageById = new Map<string, NewMessage>();
+  const firstMessageByKey = new Map<string, NewMessage>();
   for (const newMessage of newMessages) {
-    if (!firstMessageById.has(newMessage.id)) firstMessageById.set(newMessage.id, newMessage);
+    const key = getDeduplicationKey(newMessage);
+    if (!firstMessageByKey.has(key)) firstMessageByKey.set(key, newMessage);
   }
 
   // Kysely cannot name a prepared statement, and planning this one takes longer than running it.
   const { rows } = await pool.query<InsertResult>({
     name: 'insert_messages',
     text: INSERT_MESSAGES_SQL,
-    values: [JSON.stringify([...firstMessageById.values()]), createdAt],
+    values: [JSON.stringify([...firstMessageByKey.values()]), createdAt],
   });
 
   const resultById = new Map(rows.map((row) => [row.message.id, row]));
   return newMessages.map((newMessage) => {
     const result = resultById.get(newMessage.id);
-    const isRepeated = firstMessageById.get(newMessage.id) !== newMessage;
+    const isRepeated = firstMessageByKey.get(getDeduplicationKey(newMessage)) !== newMessage;
     return result && isRepeated ? { ...result, isNew: false } : result;
   });
 }

@@ -10,19 +10,26 @@ export async function updateReceipts(
   receipts: Receipt[],
 ): Promise<void> {
   const { rows } = await sql<ReadHorizonEvent>`
-    update memberships set
-      last_delivered_seq = greatest(last_delivered_seq, capped.delivered_seq),
-      last_read_seq = greatest(last_read_seq, capped.read_seq)
-    from (
+    with capped as (
       select chats.id,
-        least(greatest("lastDeliveredSeq", "lastReadSeq"), chats.last_seq) as delivered_seq,
-        least("lastReadSeq", chats.last_seq) as read_seq
+        least(max(greatest("lastDeliveredSeq", "lastReadSeq")), chats.last_seq) as delivered_seq,
+        least(max("lastReadSeq"), chats.last_seq) as read_seq
       from json_to_recordset(${JSON.stringify(receipts)})
         as receipts ("chatId" uuid, "lastDeliveredSeq" integer, "lastReadSeq" integer)
       join chats on chats.id = receipts."chatId"
-    ) capped
-    where chat_id = capped.id and user_id = ${userId}
-      and (last_delivered_seq < capped.delivered_seq or last_read_seq < capped.read_seq)
+      group by chats.id
+    ),
+    -- Locking in chat_id order prevents a deadlock between two devices of one user.
+    locked as (
+      select capped.* from capped join memberships on chat_id = capped.id and user_id = ${userId}
+      where last_delivered_seq < capped.delivered_seq or last_read_seq < capped.read_seq
+      order by chat_id for no key update of memberships
+    )
+    update memberships set
+      last_delivered_seq = greatest(last_delivered_seq, locked.delivered_seq),
+      last_read_seq = greatest(last_read_seq, locked.read_seq)
+    from locked
+    where chat_id = locked.id and user_id = ${userId}
     returning chat_id, user_id, last_delivered_seq, last_read_seq
   `.execute(context.database);
 

@@ -9,14 +9,16 @@ import type { MessageTables } from './tables';
 export type MessageRow = Selectable<MessageTables['messages']>;
 export type MessageUpdate = Pick<MessageRow, 'id' | 'text' | 'details'>;
 
+/** Returns the columns of a message, and its API format as `message`. */
 export async function getMessageRow(
   database: Database,
   chatId: string,
   messageId: string,
-): Promise<MessageRow> {
+): Promise<MessageRow & { message: Message }> {
   const row = await database
     .selectFrom('messages')
     .selectAll()
+    .select(messageJson.as('message'))
     .where((builder) => builder.and({ id: messageId, chatId }))
     .executeTakeFirst();
   if (!row) throw new ApiError('message_not_found', `chat ${chatId} has no message ${messageId}`);
