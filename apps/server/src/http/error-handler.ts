@@ -1,5 +1,7 @@
+import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
 import { ApiError } from '@messenger/protocol';
-import type { FastifyBaseLogger, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { ConnectionError, FastifyBaseLogger, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 /** Logs a server fault, and replaces an unexpected error with internal_error so that no detail reaches the caller. */
 export function toApiError(error: unknown, logger: FastifyBaseLogger): ApiError {
@@ -19,4 +21,24 @@ function convertFastifyError(error: FastifyError): Error {
 export function handleRequestError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const apiError = toApiError(convertFastifyError(error), request.log);
   reply.status(apiError.status).send(apiError.toResponse());
+}
+
+/** Responds to a request that Node's HTTP parser rejected. No FastifyReply exists for such a request. */
+export function handleConnectionError(error: Partial<ConnectionError>, socket: Socket): void {
+  const isParserError = error.code?.startsWith('HPE_');
+  if (isParserError && socket.writable) {
+    const apiError =
+      error.code === 'HPE_HEADER_OVERFLOW'
+        ? new ApiError('payload_too_large', 'the request headers exceed the size limit')
+        : new ApiError('malformed_request', 'the request is not valid HTTP');
+    const body = JSON.stringify(apiError.toResponse());
+    const headerLines = [
+      `HTTP/1.1 ${apiError.status} ${STATUS_CODES[apiError.status] ?? ''}`,
+      'Connection: close',
+      'Content-Type: application/json',
+      `Content-Length: ${Buffer.byteLength(body)}`,
+    ];
+    socket.write(`${headerLines.join('\r\n')}\r\n\r\n${body}`);
+  }
+  socket.destroy();
 }

@@ -12,7 +12,7 @@ import fastify, {
 } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { ServerDependencies } from '../context';
-import { handleRequestError } from './error-handler';
+import { handleConnectionError, handleRequestError } from './error-handler';
 import { openApiOptions } from './openapi';
 
 export type HttpServer = FastifyInstance<
@@ -41,6 +41,7 @@ export async function createHttpServer({ config, logger }: ServerDependencies): 
     bodyLimit: MAX_PAYLOAD_BYTES,
     trustProxy: config.TRUSTED_PROXIES ?? false,
     frameworkErrors: handleRequestError,
+    clientErrorHandler: handleConnectionError,
   }).withTypeProvider<ZodTypeProvider>();
 
   http.setValidatorCompiler(validatorCompiler);
