@@ -1,3 +1,4 @@
+import type { ClientEvents } from '@messenger/protocol';
 import type { ServerContext, ServerDependencies } from './context';
 import { createDatabase } from './database/connection';
 import { registerAuthRoutes } from './features/auth/routes';
@@ -6,6 +7,7 @@ import { registerMessageRoutes } from './features/messages/routes';
 import { createMessageBatcher } from './features/messages/send-message';
 import { createMessageEventHandlers } from './features/messages/socket-handlers';
 import { registerUserRoutes } from './features/users/routes';
+import type { EventHandlers } from './gateway/event-dispatch';
 import { createGateway, acceptConnections } from './gateway/gateway';
 import { registerAuthentication } from './http/authentication';
 import { createHttpServer, type HttpServer } from './http/http-server';
@@ -14,6 +16,10 @@ import { RateLimiter } from './rate-limiter';
 export interface Server {
   http: HttpServer;
   context: ServerContext;
+}
+
+export function createEventHandlers(context: ServerContext): EventHandlers<ClientEvents> {
+  return { ...createMessageEventHandlers(context) };
 }
 
 /** Builds the HTTP API and the gateway. The caller starts listening, and owns the dependencies. */
@@ -33,7 +39,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   registerChatRoutes(http, context);
   registerMessageRoutes(http, context);
 
-  acceptConnections(context, { ...createMessageEventHandlers(context) });
+  acceptConnections(context, createEventHandlers(context));
 
   return { http, context };
 }

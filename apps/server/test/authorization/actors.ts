@@ -1,0 +1,54 @@
+import { connectSocket, createGroup, createHttpClient, createTestUser, removeMember } from '../support';
+
+/** Each function turns a new group into `{ actor }`, and can replace other fields of the fixture, such as chatId. */
+const actorFactories = {
+  anonymous(server) {
+    async function emitEvent(eventName, payload) {
+      try {
+        return await (await connectSocket(server, undefined)).emitEvent(eventName, payload);
+      } catch (handshakeError) {
+        return handshakeError.data;
+      }
+    }
+    return { actor: { ...createHttpClient(server), emitEvent } };
+  },
+
+  async nonMember(server) {
+    return { actor: await createTestUser(server) };
+  },
+
+  async removedMember(_server, { chatId, owner, member }) {
+    // This opens the actor's socket before the removal.
+    await member.emitEvent('typing', { chatId });
+    await removeMember(owner, chatId, member);
+    return { actor: member };
+  },
+
+  member(_server, { member }) {
+    return { actor: member };
+  },
+
+  async admin(server, { chatId, member }) {
+    await server.context.database
+      .updateTable('memberships')
+      .set({ role: 'admin' })
+      .where((builder) => builder.and({ chatId, userId: member.id }))
+      .execute();
+    return { actor: member };
+  },
+};
+
+export const ACTOR_NAMES = Object.keys(actorFactories);
+
+/** Returns the argument of a row's buildRequest. Neither owner nor otherMember is the actor. */
+export async function createFixture(server, actorName) {
+  const group = await createGroup(server, 2);
+  const { chatId, owner, members } = group;
+  return {
+    server,
+    chatId,
+    owner,
+    otherMember: members[1],
+    ...(await actorFactories[actorName](server, group)),
+  };
+}

@@ -1,0 +1,51 @@
+import { describe, expect, it } from 'vitest';
+import { createEventHandlers } from '../../src/create-server';
+import { useTestServer } from '../support';
+import { ACTOR_NAMES, createFixture } from './actors';
+import { authorizationRows } from './tables';
+
+const server = useTestServer();
+
+function getOperationName({ endpoint, eventName }) {
+  return endpoint ? `${endpoint.method} ${endpoint.url}` : eventName;
+}
+
+function listRegisteredRoutes() {
+  return Object.entries(server.http.swagger().paths).flatMap(([path, operations]) =>
+    Object.keys(operations).map((method) => `${method.toUpperCase()} ${path.replace(/\{(\w+)\}/g, ':$1')}`),
+  );
+}
+
+/** Runs the operation of row as fixture.actor. Returns 'allowed', 'ignored' or the error code. */
+async function runOperation(row, fixture) {
+  const request = await row.buildRequest?.(fixture);
+  const responseBody = row.endpoint
+    ? (await fixture.actor.sendRequest(row.endpoint, request)).body
+    : await fixture.actor.emitEvent(row.eventName, request);
+  if (responseBody.error) return responseBody.error.code;
+  if (!row.hasEffect) return 'allowed';
+  return (await row.hasEffect(responseBody, fixture)) ? 'allowed' : 'ignored';
+}
+
+describe('the authorization tables', () => {
+  const operationNames = authorizationRows.map(getOperationName);
+
+  it('have a row for exactly the registered operations', () => {
+    const eventNames = Object.keys(createEventHandlers(server.context));
+
+    expect(new Set(operationNames)).toEqual(new Set([...listRegisteredRoutes(), ...eventNames]));
+  });
+});
+
+for (const row of authorizationRows) {
+  describe(getOperationName(row) + (row.variant ? ` (${row.variant})` : ''), () => {
+    it.each(ACTOR_NAMES.map((actorName) => [actorName, row.policy[actorName]]))(
+      'as %s: %s',
+      async (actorName, expectedResult) => {
+        const fixture = await createFixture(server, actorName);
+
+        expect(await runOperation(row, fixture)).toBe(expectedResult);
+      },
+    );
+  });
+}

@@ -1,0 +1,18 @@
+// A policy maps each actor to its expected result: 'allowed', 'ignored' (a success without effect) or an error code.
+
+export const EVERYONE = {
+  anonymous: 'allowed',
+  nonMember: 'allowed',
+  removedMember: 'allowed',
+  member: 'allowed',
+  admin: 'allowed',
+};
+
+export const SIGNED_IN_USERS = { ...EVERYONE, anonymous: 'invalid_access_token' };
+
+export const MEMBERS = { ...SIGNED_IN_USERS, nonMember: 'not_a_member', removedMember: 'not_a_member' };
+
+/** For a request that lists several chats, and skips those of which the actor is not a member. */
+export const MEMBERS_PER_CHAT = { ...SIGNED_IN_USERS, nonMember: 'ignored', removedMember: 'ignored' };
+
+export const ADMINS = { ...MEMBERS, member: 'permission_denied' };

@@ -1,0 +1,3 @@
+import { EVERYONE } from '../policies';
+
+export const healthRows = [{ endpoint: { method: 'GET', url: '/health' }, policy: EVERYONE }];

@@ -1,0 +1,15 @@
+import { authRows } from './auth';
+import { chatRows } from './chats';
+import { healthRows } from './health';
+import { messageRows } from './messages';
+import { userRows } from './users';
+
+/**
+ * The fields of a row:
+ * - endpoint or eventName: the operation.
+ * - policy: the expected result for each actor.
+ * - buildRequest(fixture), optional: returns a valid request or event payload.
+ * - hasEffect(responseBody, fixture), optional: distinguishes 'allowed' from 'ignored'.
+ * - variant, optional: distinguishes the rows of one operation in test titles.
+ */
+export const authorizationRows = [...authRows, ...chatRows, ...healthRows, ...messageRows, ...userRows];
