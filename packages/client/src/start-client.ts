@@ -25,7 +25,7 @@ export function startClient(
 ): Client {
   const lifetime = new Subscription();
   const session = new BehaviorSubject(initialSession);
-  const api = new ApiClient(dependencies, session, () => {
+  const api = new ApiClient(dependencies, session, lifetime, () => {
     if (!lifetime.closed) onSessionRevoked();
   });
   const context: ClientContext = {

@@ -5,9 +5,9 @@ import {
   type EndpointResponse,
   type Session,
 } from '@messenger/protocol';
-import type { BehaviorSubject } from 'rxjs';
+import type { BehaviorSubject, Subscription } from 'rxjs';
 import type { ClientDependencies } from '../dependencies';
-import { hasErrorCode } from './errors';
+import { hasErrorCode, NetworkError } from './errors';
 import { sendRequest } from './send-request';
 
 /** Sends requests as one session, and refreshes its access token when the server refuses it. */
@@ -17,6 +17,7 @@ export class ApiClient {
   constructor(
     private readonly dependencies: Pick<ClientDependencies, 'serverUrl'>,
     private readonly session: BehaviorSubject<Session>,
+    private readonly lifetime: Subscription,
     private readonly onSessionRevoked: () => void,
   ) {}
 
@@ -51,6 +52,8 @@ export class ApiClient {
   }
 
   private async rotateTokens(): Promise<void> {
+    // A stopped client cannot store the new tokens.
+    if (this.lifetime.closed) throw new NetworkError('cannot refresh the tokens: the client is stopped');
     const { refreshToken } = this.session.value;
     try {
       const tokens = await sendRequest(this.dependencies, authEndpoints.refreshTokens, {

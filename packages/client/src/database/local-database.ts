@@ -61,11 +61,17 @@ export class LocalDatabase {
     });
   }
 
-  /** Emits the result of query now, and again whenever a change to one of stores alters it. query sees no partial write. */
-  observeQuery<Result>(stores: TableStore<Entity>[], query: () => Promise<Result>): Observable<Result> {
+  /** Emits now, and after each commit that changes one of stores. */
+  observeCommits(stores: TableStore<Entity>[]): Observable<unknown> {
     return this.committed.pipe(
       filter((changedStores) => changedStores.some((store) => stores.includes(store))),
       startWith(null),
+    );
+  }
+
+  /** Emits the result of query now, and again whenever a change to one of stores alters it. query sees no partial write. */
+  observeQuery<Result>(stores: TableStore<Entity>[], query: () => Promise<Result>): Observable<Result> {
+    return this.observeCommits(stores).pipe(
       exhaustMapWithTrailing(() => (this.isClosed ? [] : this.database.read(query))),
       distinctUntilChanged<Result>(dequal),
     );

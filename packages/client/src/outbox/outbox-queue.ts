@@ -15,7 +15,7 @@ export class OutboxQueue {
   private readonly retryTimer: Timer;
   private isWaitingToRetry = false;
   /** The time of the last failed attempt, if the device has had a network since then. */
-  private lastRefusalAt: number | null = null;
+  private lastFailureAt: number | null = null;
 
   constructor(
     private readonly context: ClientContext,
@@ -38,7 +38,7 @@ export class OutboxQueue {
 
   /** Called when the network state changes, because time without a network never fails an item. */
   discardRefusedInterval(): void {
-    this.lastRefusalAt = null;
+    this.lastFailureAt = null;
   }
 
   stop(): void {
@@ -60,7 +60,7 @@ export class OutboxQueue {
         throw new NetworkError(`cannot send ${item.action.type}: the socket is disconnected`);
       await executeAction(this.context, item.action);
       await database.runTransaction((transaction) => transaction.deleteValue(database.outbox, item.id));
-      this.lastRefusalAt = null;
+      this.lastFailureAt = null;
     } catch (error) {
       if (lifetime.closed) return;
       if (error instanceof ApiError && !isTransientError(error)) {
@@ -91,13 +91,13 @@ export class OutboxQueue {
     this.retryTimer.scheduleCallback(getRetryDelayMs(attemptCount), () => this.retryNow());
 
     const now = clock.now();
-    const previousRefusalAt = this.lastRefusalAt ?? now;
-    this.lastRefusalAt = hasNetwork.value ? now : null;
+    const previousFailureAt = this.lastFailureAt ?? now;
+    this.lastFailureAt = hasNetwork.value ? now : null;
     await database.runTransaction(async (transaction) => {
       // The items behind the attempted one have waited for the same server, so the interval counts for all.
       for (const item of await this.queryPendingItems()) {
         const countedItem = item.id === attemptedItem.id ? { ...item, attemptCount } : item;
-        transaction.saveValue(database.outbox, addRefusedInterval(countedItem, previousRefusalAt, now));
+        transaction.saveValue(database.outbox, addRefusedInterval(countedItem, previousFailureAt, now));
       }
     });
   }

@@ -14,11 +14,11 @@ export function canFail(action: OutboxAction): boolean {
 }
 
 /**
- * Returns item after its queue was refused at `now`, and before that at previousRefusalAt.
+ * Returns item after its queue was refused at `now`, and before that at previousFailureAt.
  * A longer interval than one retry can take means that the app was suspended or the clock changed, and is not counted.
  */
-export function addRefusedInterval(item: OutboxItem, previousRefusalAt: number, now: number): OutboxItem {
-  const intervalMs = now - Math.max(previousRefusalAt, item.createdAt);
+export function addRefusedInterval(item: OutboxItem, previousFailureAt: number, now: number): OutboxItem {
+  const intervalMs = now - Math.max(previousFailureAt, item.createdAt);
   if (intervalMs < 0 || intervalMs > MAX_RETRY_DELAY_MS + 2 * REQUEST_TIMEOUT_MS) return item;
 
   const refusedDurationMs = item.refusedDurationMs + intervalMs;

@@ -23,9 +23,7 @@ server.context.gateway.use((socket, next) => {
 async function createStoppedDeviceWithExpiredToken() {
   const device = await createSignedInDevice(server);
   await waitForFirstSync(device);
-  device.disableNetwork();
   await device.killClient();
-  device.enableNetwork();
   server.advanceClock(TOKEN_EXPIRY_MS);
   return device;
 }
@@ -82,6 +80,16 @@ describe('a token refresh', () => {
     device.clock.advanceClock(5000);
 
     await expectConnectionState(device, 'connected');
+  });
+
+  it('is not started by a stopped client', async () => {
+    const device = await createSignedInDevice(server);
+    const { api } = device.client;
+    await device.killClient();
+
+    await expect(api.refreshTokens()).rejects.toThrow('the client is stopped');
+
+    expect(countRequests(device, /refresh/)).toBe(0);
   });
 
   it('keeps the session after a 5xx response', async () => {

@@ -53,8 +53,8 @@ function storeReadHorizon(context: ClientContext, event: ReadHorizonEvent): Prom
 export function startReceiptSync(context: ClientContext): void {
   const { database, gateway, lifetime } = context;
   const task = new BackgroundTask(context, lifetime, () => sendPendingReceipts(context));
-  const pendingReceipts = database.observeQuery([database.chats], () => queryPendingReceipts(context));
-  lifetime.add(pendingReceipts.subscribe(() => task.requestRun()));
+  // observeQuery would miss a hasPendingReceipt that is cleared and set again between two of its reads.
+  lifetime.add(database.observeCommits([database.chats]).subscribe(() => task.requestRun()));
   gateway.addEventListener('readHorizonUpdated', readHorizonEventSchema, async (event) => {
     // A snapshot that is on its way for an unknown chat can be older than this event.
     if (!(await database.chats.findById(event.chatId))?.existsOnServer)
