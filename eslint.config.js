@@ -54,6 +54,8 @@ export default defineConfig(
     },
   },
   { files: ['**/*.cjs', 'apps/mobile/**/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  // Playwright reads a fixture's dependencies from its destructured parameter, even when there are none.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
   { files: ['apps/mobile/test/**'], languageOptions: { globals: globals.jest } },
   { files: ['apps/*/src/**', 'apps/mobile/index.ts'], rules: restrictImports() },
   {

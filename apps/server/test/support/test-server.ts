@@ -1,5 +1,6 @@
 import { createTemporaryDatabase } from '../../dev/development-database';
 import { type ReceivedMail, startMailbox } from '../../dev/mailbox';
+import { allowPreviewOrigin } from '../../dev/preview-origin';
 import { createSmtpMailer } from '../../src/adapters/smtp-mailer';
 import { parseConfig } from '../../src/config';
 import { createServer } from '../../src/create-server';
@@ -35,6 +36,8 @@ export async function createTestServer(environment: Record<string, string> = {})
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     logger,
   });
+
+  await allowPreviewOrigin(http);
 
   return {
     url: await http.listen({ host: '127.0.0.1', port: 0 }),

@@ -1,0 +1,47 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.messagingstories';
+
+const config: ExpoConfig = {
+  name: 'Messaging Stories',
+  slug: 'messaging-stories',
+  version: '0.1.0',
+  scheme: 'messagingstories',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSLocalNetworkUsageDescription: 'Messaging Stories connects to your server when it is on this network.',
+    },
+  },
+  android: {
+    package: APPLICATION_ID,
+    // The storage key stays in the device's Keystore, so a restored backup could not be decrypted.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/icon-foreground.png',
+      monochromeImage: './assets/icon-foreground.png',
+      backgroundImage: './assets/icon-background.png',
+    },
+  },
+  plugins: [
+    'expo-router',
+    'expo-localization',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 120,
+        backgroundColor: '#FFFFFF',
+        dark: { backgroundColor: '#0F1118' },
+      },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,31 @@
+import '@expo/metro-runtime';
+import './preview.css';
+import { databaseAdapterOptions, systemClock } from '@messenger/client';
+import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
+import { randomUUID } from 'expo-crypto';
+import { createMMKV } from 'react-native-mmkv';
+import { observeForeground, observeNetwork } from '../src/platform/device-state';
+import { getServerUrl } from '../src/platform/server-url';
+import { startApp } from '../src/shell/start-app';
+import { showBrowserToast } from './browser-toast';
+
+startApp({
+  // The browser tests store the address of their own server.
+  serverUrl: localStorage.getItem('serverUrl') ?? getServerUrl(),
+  deviceKind: 'desktop',
+  deviceName: 'Browser preview',
+  clock: systemClock,
+  keyValueStore: createMMKV({ id: 'messenger' }),
+  databaseAdapter: new LokiJSAdapter({
+    ...databaseAdapterOptions,
+    dbName: 'messenger',
+    useWebWorker: false,
+    useIncrementalIndexedDB: true,
+    extraLokiOptions: { autosaveInterval: 100 },
+  }),
+  hasNetwork: observeNetwork(),
+  isForeground: observeForeground(),
+  createUuid: randomUUID,
+  reportError: console.error,
+  showToast: showBrowserToast,
+});

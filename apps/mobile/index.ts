@@ -1,0 +1,4 @@
+import { createNativeDependencies } from './src/platform/native-dependencies';
+import { startApp } from './src/shell/start-app';
+
+startApp(createNativeDependencies());

@@ -1,0 +1,59 @@
+import { changePassword } from '@messenger/client';
+import { newPasswordSchema, passwordSchema } from '@messenger/protocol';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import { t } from '../../i18n/translate';
+import { useClient, useServices } from '../../shell/app-services';
+import { FormScreen } from '../../ui/form/FormScreen';
+import { SubmitButton } from '../../ui/form/SubmitButton';
+import { TextField } from '../../ui/form/TextField';
+import { useAppForm } from '../../ui/form/use-app-form';
+import { navigateBack } from '../../ui/Header';
+import { useAccount } from '../users/use-account';
+
+const unusedFieldSchema = z.string().transform(() => undefined);
+
+export function ChangePasswordScreen(): ReactNode {
+  const { showToast } = useServices();
+  const client = useClient();
+  const { hasPassword } = useAccount();
+  const form = useAppForm({
+    schema: z.object({
+      currentPassword: hasPassword ? passwordSchema : unusedFieldSchema,
+      newPassword: newPasswordSchema,
+    }),
+    defaultValues: { currentPassword: '', newPassword: '' },
+    fieldByErrorCode: { wrong_password: 'currentPassword' },
+    async onSubmit(passwords) {
+      await changePassword(client, passwords);
+      showToast(t('auth.passwordChanged'), 'success');
+      navigateBack();
+    },
+  });
+
+  return (
+    <FormScreen
+      title={t(hasPassword ? 'auth.changePassword' : 'auth.setPassword')}
+      description={t('auth.changePasswordDescription')}
+    >
+      {hasPassword && (
+        <TextField
+          form={form}
+          name="currentPassword"
+          kind="password"
+          label={t('auth.currentPassword')}
+          invalidText={t('auth.missingPassword')}
+        />
+      )}
+      <TextField
+        form={form}
+        name="newPassword"
+        kind="newPassword"
+        label={t('auth.newPassword')}
+        invalidText={t('auth.invalidNewPassword')}
+        isLast
+      />
+      <SubmitButton form={form} label={t('general.save')} />
+    </FormScreen>
+  );
+}

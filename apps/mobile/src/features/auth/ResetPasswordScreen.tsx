@@ -1,0 +1,46 @@
+import { resetPassword } from '@messenger/client';
+import { codeSchema, newPasswordSchema } from '@messenger/protocol';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import { t } from '../../i18n/translate';
+import { useServices } from '../../shell/app-services';
+import { SubmitButton } from '../../ui/form/SubmitButton';
+import { TextField } from '../../ui/form/TextField';
+import { useAppForm } from '../../ui/form/use-app-form';
+import { AuthScreen } from './AuthScreen';
+import { ResendCodeButton } from './ResendCodeButton';
+
+export function ResetPasswordScreen(): ReactNode {
+  const { email } = useLocalSearchParams<{ email: string }>();
+  const { sessionManager } = useServices();
+  const form = useAppForm({
+    schema: z.object({ code: codeSchema, newPassword: newPasswordSchema }),
+    defaultValues: { code: '', newPassword: '' },
+    fieldByErrorCode: { invalid_code: 'code' },
+    onSubmit: (values) => resetPassword(sessionManager, { email, ...values }),
+  });
+
+  return (
+    <AuthScreen hasBackButton title={t('auth.codeTitle')} description={t('auth.codeDescription', { email })}>
+      <TextField
+        form={form}
+        name="code"
+        kind="code"
+        label={t('auth.code')}
+        invalidText={t('auth.invalidCode')}
+        autoFocus
+      />
+      <TextField
+        form={form}
+        name="newPassword"
+        kind="newPassword"
+        label={t('auth.newPassword')}
+        invalidText={t('auth.invalidNewPassword')}
+        isLast
+      />
+      <SubmitButton form={form} label={t('auth.resetPassword')} />
+      <ResendCodeButton email={email} purpose="resetPassword" />
+    </AuthScreen>
+  );
+}

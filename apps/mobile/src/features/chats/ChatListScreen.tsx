@@ -1,0 +1,84 @@
+import { observeChatList } from '@messenger/client';
+import { router } from 'expo-router';
+import Menu from 'lucide-react-native/icons/menu';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { t } from '../../i18n/translate';
+import { useClient } from '../../shell/app-services';
+import { ConnectionBanner } from '../../shell/ConnectionBanner';
+import { useAppSelector } from '../../store/store';
+import { useObservable } from '../../store/use-observable';
+import { EmptyState, LoadingState } from '../../ui/EmptyState';
+import { List } from '../../ui/List';
+import { IconButton } from '../../ui/IconButton';
+import { useOverlay } from '../../ui/OverlayProvider';
+import { Screen } from '../../ui/Screen';
+import { SearchButton } from '../../ui/SearchField';
+import { Text } from '../../ui/Text';
+import { SCREEN_PADDING } from '../../ui/theme';
+import { StoryStrip } from '../stories/StoryStrip';
+import { CHAT_ROW_HEIGHT, ChatRow } from './ChatRow';
+import { MainMenu } from './MainMenu';
+
+const PAGE_SIZE = 30;
+
+function EmptyChatList(): ReactNode {
+  const isLoading = useAppSelector(
+    ({ session }) => !session.hasSyncedChats && ['connecting', 'connected'].includes(session.connectionState),
+  );
+  if (isLoading) return <LoadingState />;
+  return (
+    <EmptyState
+      icon={MessageCircle}
+      title={t('chats.empty')}
+      action={{ label: t('chats.newChat'), onPress: () => router.push('/search') }}
+    />
+  );
+}
+
+export function ChatListScreen(): ReactNode {
+  const client = useClient();
+  const { showOverlay } = useOverlay();
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const chatList = useObservable(useMemo(() => observeChatList(client, limit), [client, limit]));
+
+  return (
+    <Screen>
+      <View style={styles.header}>
+        <Text role="heading" variant="largeTitle">
+          {t('chats.title')}
+        </Text>
+        <IconButton icon={Menu} label={t('chats.menu')} onPress={() => showOverlay(<MainMenu />)} />
+      </View>
+      <View style={styles.search}>
+        <SearchButton onPress={() => router.push('/search')} />
+      </View>
+      <ConnectionBanner />
+      {chatList && (
+        <List
+          data={chatList.chats}
+          keyExtractor={(chat) => chat.id}
+          renderItem={({ item }) => <ChatRow chat={item} />}
+          estimatedItemSize={CHAT_ROW_HEIGHT}
+          recycleItems
+          onEndReached={chatList.hasMore ? () => setLimit(limit + PAGE_SIZE) : undefined}
+          ListHeaderComponent={StoryStrip}
+          ListEmptyComponent={EmptyChatList}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: 56,
+    paddingLeft: SCREEN_PADDING,
+    paddingRight: 6,
+  },
+  search: { paddingHorizontal: SCREEN_PADDING, paddingBottom: 6 },
+});

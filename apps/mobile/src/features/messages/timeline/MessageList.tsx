@@ -1,0 +1,109 @@
+import type { LegendListRef } from '@legendapp/list/react-native';
+import type { ChatView } from '@messenger/client';
+import { type ReactNode, type Ref, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { type NativeScrollEvent, StyleSheet, View } from 'react-native';
+import { t } from '../../../i18n/translate';
+import { LoadingState } from '../../../ui/EmptyState';
+import { List } from '../../../ui/List';
+import { MessageRow } from './MessageRow';
+import { ScrollToBottomButton } from './ScrollToBottomButton';
+import { buildTimelineRows, type TimelineRow } from './timeline-rows';
+import { TimelineChip } from './TimelineLabels';
+import { type ScrollTarget, useTimeline } from './use-timeline';
+
+const SCROLL_BUTTON_DISTANCE = 240;
+
+export interface MessageListHandle {
+  scrollToEnd: () => void;
+}
+
+function getInitialScrollIndex(
+  rows: TimelineRow[],
+  target: ScrollTarget,
+): { index: number; viewPosition: number } | undefined {
+  if (target.type === 'end') return undefined;
+  const index = rows.findIndex((row) =>
+    target.type === 'unread' ? row.startsUnread : (row.message.seq ?? 0) >= target.seq,
+  );
+  return index === -1 ? undefined : { index, viewPosition: target.type === 'unread' ? 0.1 : 0.5 };
+}
+
+function countIncomingMessages(rows: TimelineRow[], afterSeq: number): number {
+  return rows.filter(({ message }) => message.status === null && (message.seq ?? 0) > afterSeq).length;
+}
+
+export function MessageList({ chat, ref }: { chat: ChatView; ref: Ref<MessageListHandle> }): ReactNode {
+  const listRef = useRef<LegendListRef>(null);
+  const [unreadRange] = useState({
+    afterSeq: chat.unreadCount > 0 ? chat.lastReadSeq : chat.lastSeq,
+    lastSeq: chat.lastSeq,
+  });
+  const { timeline, loadOlder, loadNewer, openWindowAt } = useTimeline(
+    chat,
+    chat.unreadCount > 0 ? { type: 'unread', seq: chat.lastReadSeq + 1 } : { type: 'end' },
+  );
+  const rows = useMemo(
+    () => buildTimelineRows(timeline?.messages ?? [], unreadRange),
+    [timeline?.messages, unreadRange],
+  );
+  // The chat's lastSeq when the user scrolled away from the end, or null while the end is in view.
+  const [lastSeenSeq, setLastSeenSeq] = useState<number | null>(null);
+
+  function scrollToEnd(): void {
+    setLastSeenSeq(null);
+    if (timeline?.hasNewer) openWindowAt({ type: 'end' });
+    else void listRef.current?.scrollToEnd();
+  }
+
+  function handleScroll({ contentSize, contentOffset, layoutMeasurement }: NativeScrollEvent): void {
+    const isAwayFromEnd =
+      contentSize.height - contentOffset.y - layoutMeasurement.height > SCROLL_BUTTON_DISTANCE;
+    setLastSeenSeq((seq) => (isAwayFromEnd ? (seq ?? chat.lastSeq) : null));
+  }
+
+  useImperativeHandle(ref, () => ({ scrollToEnd }));
+
+  if (!timeline) return null;
+  if (rows.length === 0) {
+    return (
+      <View style={styles.empty}>
+        {timeline.missingBeforeSeq === null ? <TimelineChip text={t('messages.empty')} /> : <LoadingState />}
+      </View>
+    );
+  }
+  const initialScrollIndex = getInitialScrollIndex(rows, timeline.target);
+  return (
+    <>
+      <List
+        ref={listRef}
+        data={rows}
+        dataKey={timeline.placementId}
+        keyExtractor={(row) => row.message.id}
+        renderItem={({ item }) => <MessageRow row={item} />}
+        estimatedItemSize={48}
+        alignItemsAtEnd
+        initialScrollAtEnd={!initialScrollIndex}
+        initialScrollIndex={initialScrollIndex}
+        maintainScrollAtEnd={!timeline.hasNewer}
+        maintainVisibleContentPosition
+        onStartReached={loadOlder}
+        onStartReachedThreshold={1.5}
+        onEndReached={loadNewer}
+        onScroll={(event) => handleScroll(event.nativeEvent)}
+        ListHeaderComponent={timeline.hasOlder ? LoadingState : null}
+        contentContainerStyle={styles.content}
+      />
+      {(lastSeenSeq !== null || timeline.hasNewer) && (
+        <ScrollToBottomButton
+          newMessageCount={countIncomingMessages(rows, lastSeenSeq ?? chat.lastSeq)}
+          onPress={scrollToEnd}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { flex: 1, justifyContent: 'center' },
+  content: { paddingBottom: 8 },
+});

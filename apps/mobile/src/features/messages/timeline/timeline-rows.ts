@@ -1,0 +1,51 @@
+import type { MessageView } from '@messenger/client';
+import { getStartOfDay } from '../../../i18n/format-time';
+
+const MAX_JOINED_INTERVAL_MS = 5 * 60_000;
+
+export interface TimelineRow {
+  message: MessageView;
+  startsDay: boolean;
+  startsUnread: boolean;
+  joinsPrevious: boolean;
+  joinsNext: boolean;
+}
+
+/** The messages that were unread when the chat was opened: afterSeq < seq <= lastSeq. */
+export interface UnreadRange {
+  afterSeq: number;
+  lastSeq: number;
+}
+
+function isSameDay(first: MessageView, second: MessageView): boolean {
+  return getStartOfDay(first.createdAt) === getStartOfDay(second.createdAt);
+}
+
+export function buildTimelineRows(
+  messages: MessageView[],
+  { afterSeq, lastSeq }: UnreadRange,
+): TimelineRow[] {
+  const firstUnread = messages.find(
+    ({ seq, status }) => status === null && seq !== null && seq > afterSeq && seq <= lastSeq,
+  );
+
+  function areJoined(earlier?: MessageView, later?: MessageView): boolean {
+    if (!earlier || !later || later === firstUnread) return false;
+    return (
+      earlier.senderId === later.senderId &&
+      isSameDay(earlier, later) &&
+      later.createdAt - earlier.createdAt < MAX_JOINED_INTERVAL_MS
+    );
+  }
+
+  return messages.map((message, index) => {
+    const previous = messages[index - 1];
+    return {
+      message,
+      startsDay: !previous || !isSameDay(previous, message),
+      startsUnread: message === firstUnread,
+      joinsPrevious: areJoined(previous, message),
+      joinsNext: areJoined(message, messages[index + 1]),
+    };
+  });
+}

@@ -1,0 +1,18 @@
+export const general = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  save: 'Save',
+  retry: 'Try again',
+  loading: 'Loading',
+  search: 'Search',
+  clearSearch: 'Clear search',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  waitingForNetwork: 'Waiting for network',
+  connectionRefused: 'The server refused the connection',
+  crashTitle: 'Something went wrong',
+  crashDescription: 'Your messages and drafts are safe.',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+} as const;

@@ -1,0 +1,3 @@
+export const stories = {
+  myStory: 'My story',
+} as const;

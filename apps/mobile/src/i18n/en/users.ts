@@ -1,0 +1,16 @@
+export const users = {
+  setupTitle: 'Set up your profile',
+  setupDescription: 'People see your name, and can find you by your username.',
+  continue: 'Continue',
+  editProfile: 'Edit profile',
+  name: 'Name',
+  invalidName: 'Use 1 to 64 characters.',
+  username: 'Username (optional)',
+  invalidUsername: 'Use 5 to 32 Latin letters, digits or underscores.',
+  unnamed: 'New user',
+  searchPlaceholder: 'Username or phone number',
+  searchHintTitle: 'Find someone',
+  searchHint: 'Type a username, or a full phone number.',
+  noResultsTitle: 'No results',
+  noResults: 'Check the spelling. A phone number finds only people who allow it.',
+} as const;

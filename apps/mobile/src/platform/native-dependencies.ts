@@ -1,0 +1,29 @@
+import { databaseAdapterOptions, systemClock } from '@messenger/client';
+import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
+import { toast } from 'burnt';
+import { randomUUID } from 'expo-crypto';
+import * as Device from 'expo-device';
+import type { AppDependencies, ToastKind } from './app-dependencies';
+import { observeForeground, observeNetwork } from './device-state';
+import { createEncryptedStore } from './encrypted-store';
+import { getServerUrl } from './server-url';
+
+function showToast(text: string, kind: ToastKind): void {
+  toast({ title: text, preset: kind === 'success' ? 'done' : 'error', haptic: kind, duration: 3 });
+}
+
+export function createNativeDependencies(): AppDependencies {
+  return {
+    serverUrl: getServerUrl(),
+    deviceKind: Device.deviceType === Device.DeviceType.DESKTOP ? 'desktop' : 'phone',
+    deviceName: Device.modelName ?? 'Phone',
+    clock: systemClock,
+    keyValueStore: createEncryptedStore(),
+    databaseAdapter: new SQLiteAdapter({ ...databaseAdapterOptions, dbName: 'messenger', jsi: false }),
+    hasNetwork: observeNetwork(),
+    isForeground: observeForeground(),
+    createUuid: randomUUID,
+    reportError: console.error,
+    showToast,
+  };
+}

@@ -1,0 +1,40 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useEffect } from 'react';
+import { useColorScheme } from 'react-native';
+import { t } from '../i18n/translate';
+import { useSubjectValue } from '../store/use-observable';
+import { darkTheme, lightTheme, ThemeContext } from '../ui/theme';
+import { useServices } from './app-services';
+import { getStackOptions } from './stack-options';
+
+export function RootLayout(): ReactNode {
+  const { sessionManager, showToast } = useServices();
+  const isSignedIn = useSubjectValue(sessionManager.client) !== null;
+  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+
+  useEffect(() => {
+    const subscription = sessionManager.sessionRevoked.subscribe(() =>
+      showToast(t('auth.sessionRevoked'), 'error'),
+    );
+    return () => subscription.unsubscribe();
+  }, [sessionManager, showToast]);
+
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+      <Stack screenOptions={getStackOptions(theme)}>
+        <Stack.Protected guard={isSignedIn}>
+          <Stack.Screen name="(main)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isSignedIn}>
+          <Stack.Screen name="(auth)/sign-in" />
+          <Stack.Screen name="(auth)/sign-up" />
+          <Stack.Screen name="(auth)/request-code" />
+          <Stack.Screen name="(auth)/code-sign-in" />
+          <Stack.Screen name="(auth)/reset-password" />
+        </Stack.Protected>
+      </Stack>
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,29 @@
+import { type Client, SessionManager } from '@messenger/client';
+import type { Store } from '@reduxjs/toolkit';
+import { createContext } from 'react';
+import type { AppDependencies } from '../platform/app-dependencies';
+import { createAppStore, type RootState } from '../store/store';
+import { useRequiredContext } from '../ui/use-required-context';
+
+/** What lives as long as the process. It runs without any screen, for example after a launch in the background. */
+export interface AppServices extends AppDependencies {
+  sessionManager: SessionManager;
+  store: Store<RootState>;
+}
+
+export function createAppServices(dependencies: AppDependencies): AppServices {
+  const sessionManager = new SessionManager(dependencies);
+  return { ...dependencies, sessionManager, store: createAppStore(sessionManager) };
+}
+
+export const ServicesContext = createContext<AppServices | null>(null);
+export const SignedInClientContext = createContext<Client | null>(null);
+
+export function useServices(): AppServices {
+  return useRequiredContext(ServicesContext, 'ServicesContext');
+}
+
+/** Available on every screen that requires a session. */
+export function useClient(): Client {
+  return useRequiredContext(SignedInClientContext, 'SignedInClientContext');
+}

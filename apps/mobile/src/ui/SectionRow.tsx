@@ -1,0 +1,87 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
+import { Text } from './Text';
+import { palette, useTheme } from './theme';
+import { Touchable } from './Touchable';
+
+interface RowLabelProps {
+  icon: LucideIcon;
+  iconColor?: string;
+  label: string;
+  isDestructive?: boolean;
+}
+
+function RowLabel({ icon: Icon, iconColor = palette.blue, label, isDestructive }: RowLabelProps): ReactNode {
+  return (
+    <>
+      <View style={[styles.iconTile, { backgroundColor: isDestructive ? palette.red : iconColor }]}>
+        <Icon size={18} color={palette.white} />
+      </View>
+      <Text color={isDestructive ? 'danger' : 'text'} style={styles.label}>
+        {label}
+      </Text>
+    </>
+  );
+}
+
+export function SectionRow({
+  value,
+  onPress,
+  ...labelProps
+}: RowLabelProps & { value?: string; onPress: () => void }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      feedback="highlight"
+      aria-label={labelProps.label}
+      aria-valuetext={value}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <RowLabel {...labelProps} />
+      <Text color="secondaryText" numberOfLines={1} style={styles.value}>
+        {value}
+      </Text>
+      {!labelProps.isDestructive && (
+        <ChevronRight size={18} color={colors.secondaryText} style={styles.chevron} />
+      )}
+    </Touchable>
+  );
+}
+
+export function SwitchRow({
+  isOn,
+  onChange,
+  ...labelProps
+}: RowLabelProps & { isOn: boolean; onChange: (isOn: boolean) => void }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.row}>
+      <RowLabel {...labelProps} />
+      <Switch
+        aria-label={labelProps.label}
+        value={isOn}
+        onValueChange={onChange}
+        thumbColor={palette.white}
+        trackColor={{ true: colors.success, false: colors.secondaryText }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 52,
+    paddingHorizontal: 14,
+    paddingVertical: 6,
+  },
+  iconTile: { padding: 6, borderRadius: 8 },
+  label: { flexGrow: 1, flexShrink: 1 },
+  value: { maxWidth: '45%' },
+  chevron: { marginLeft: -8, marginRight: -4, flexShrink: 0 },
+});

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import { type Theme, useTheme } from './theme';
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typography;
+  color?: keyof Theme['colors'];
+}
+
+export function Text({ variant = 'body', color = 'text', style, ...props }: TextProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...props}
+      style={[typography[variant], { color: colors[color] }, style]}
+    />
+  );
+}
+
+export const typography = StyleSheet.create({
+  largeTitle: { fontSize: 28, fontWeight: '700', letterSpacing: -0.4 },
+  title: { fontSize: 22, fontWeight: '600' },
+  headline: { fontSize: 16.5, fontWeight: '600' },
+  body: { fontSize: 16 },
+  subhead: { fontSize: 15 },
+  label: { fontSize: 13.5, fontWeight: '600' },
+  footnote: { fontSize: 13 },
+  caption: { fontSize: 11.5 },
+});

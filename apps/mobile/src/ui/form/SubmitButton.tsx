@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../Button';
+import { ErrorText } from './ErrorText';
+import type { FormSubmission } from './use-app-form';
+
+export function SubmitButton({ form, label }: { form: FormSubmission; label: string }): ReactNode {
+  return (
+    <View style={styles.container}>
+      <ErrorText text={form.errorText} />
+      <Button label={label} isLoading={form.isSubmitting} onPress={form.submitForm} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { gap: 12, marginTop: 6 } });

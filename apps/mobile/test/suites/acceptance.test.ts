@@ -1,0 +1,3 @@
+import { loadTestDirectory } from '../support/load-tests';
+
+loadTestDirectory('acceptance');

@@ -1,0 +1,4 @@
+import { loadTestDirectory } from '../support/load-tests';
+
+loadTestDirectory('rules');
+loadTestDirectory('screens');

@@ -1,0 +1,40 @@
+import { closeTestDevices, type TestDevice } from '@messenger/client/test/support/test-device';
+import { createTestServer, type TestServer } from '@messenger/server/test/support/test-server';
+import { cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { getMockContext } from 'expo-router/testing-library';
+import { App } from '../../src/shell/App';
+import { createAppServices } from '../../src/shell/app-services';
+
+/** Runs one real server for the calling test file, and closes the app and all devices after each test. */
+export function useTestServer() {
+  const server = {} as TestServer;
+  beforeAll(async () => void Object.assign(server, await createTestServer()));
+  afterEach(async () => {
+    cleanup();
+    await closeTestDevices();
+  });
+  afterAll(() => server.close());
+  return server;
+}
+
+/** Cold-starts the app on device, with whatever the device has stored. A running app or client is killed first. */
+export async function launchApp(device: TestDevice) {
+  cleanup();
+  await device.killClient();
+  const toasts: string[] = [];
+  const services = createAppServices({
+    ...device.createDependencies(),
+    showToast: (text) => toasts.push(text),
+  });
+  device.sessionManager = services.sessionManager;
+  render(<App services={services} routeContext={getMockContext('./src/app')} />);
+  return { services, toasts };
+}
+
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+export async function enterText(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}

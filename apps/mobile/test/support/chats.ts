@@ -1,0 +1,39 @@
+import { observeChat, openDirectChat, sendText } from '@messenger/client';
+import { createSignedInDevice } from '@messenger/client/test/support/test-device';
+import { filter, firstValueFrom } from 'rxjs';
+import { enterText, launchApp, pressButton } from './app';
+
+export function waitForChat(device, chatId, isExpected = (chat) => chat.existsOnServer) {
+  return firstValueFrom(observeChat(device.client, chatId).pipe(filter((chat) => chat && isExpected(chat))));
+}
+
+/** Sends text from a device that has no screens, and waits until the server has stored it. */
+export async function sendFromDevice(device, chatId, text) {
+  await sendText(device.client, chatId, text);
+  return (await waitForChat(device, chatId, (chat) => chat.lastMessage?.text === text)).lastMessage;
+}
+
+/** Alice and Bob have a direct chat in which Bob has written "Hi Alice". */
+export async function createConversation(server) {
+  const [alice, bob] = await Promise.all([
+    createSignedInDevice(server, 'Alice'),
+    createSignedInDevice(server, 'Bob'),
+  ]);
+  const chatId = await openDirectChat(bob.client, alice.account);
+  const greeting = await sendFromDevice(bob, chatId, 'Hi Alice');
+  await waitForChat(alice, chatId, (chat) => chat.version === greeting.version);
+  return { alice, bob, chatId, greeting };
+}
+
+/** Launches the app as Alice, and opens her chat with Bob. */
+export async function openConversation(server) {
+  const conversation = await createConversation(server);
+  const app = await launchApp(conversation.alice);
+  await pressButton(/Bob/);
+  return { ...conversation, ...app };
+}
+
+export async function sendFromComposer(text) {
+  await enterText('Message', text);
+  await pressButton('Send');
+}

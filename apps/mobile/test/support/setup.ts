@@ -1,0 +1,17 @@
+import 'react-native-gesture-handler/jestSetup';
+import { configure } from '@testing-library/react-native';
+
+// These libraries have native code, and each ships its own mock.
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+
+for (const [name, nodeModule] of globalThis.nodeModuleByName) jest.setMock(name, nodeModule);
+
+configure({ asyncUtilTimeout: 15_000 });
+
+// Sockets and SQLite update the screens at any time, so updates cannot be wrapped in act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

@@ -1,0 +1,35 @@
+import type { ServerContext, ServerDependencies } from '../../src/context';
+import { createServer } from '../../src/create-server';
+import { signUp } from '../../src/features/auth/password-auth';
+import { updateAccount } from '../../src/features/users/accounts';
+import { DEMO_ACCOUNTS, DEMO_PASSWORD, type DemoUser } from './demo-accounts';
+import { seedDirectChats } from './direct-chats';
+import { MINUTES_PER_DAY, type Seeder } from './seeder';
+
+async function createDemoUser(context: ServerContext, name: DemoUser): Promise<string> {
+  const { login, ...profile } = DEMO_ACCOUNTS[name];
+  const { user } = await signUp(context, { login, password: DEMO_PASSWORD, deviceName: 'Demo phone' });
+  await updateAccount(context, user.id, { ...profile, isEmailVerified: true });
+  return user.id;
+}
+
+/** Creates the demo data through the server's own functions. A database that has a user is left unchanged. */
+export async function seedEmptyDatabase(dependencies: ServerDependencies): Promise<void> {
+  const { rowCount } = await dependencies.databasePool.query('select from users limit 1');
+  if (rowCount === 1) return;
+
+  const time = { minutesAgo: 90 * MINUTES_PER_DAY };
+  const clock = { now: () => new Date(Date.now() - time.minutesAgo * 60_000) };
+  const { http, context } = await createServer({ ...dependencies, clock });
+  const userIds = {
+    alex: await createDemoUser(context, 'alex'),
+    maya: await createDemoUser(context, 'maya'),
+    leo: await createDemoUser(context, 'leo'),
+    irina: await createDemoUser(context, 'irina'),
+    sam: await createDemoUser(context, 'sam'),
+  };
+  const seeder: Seeder = { context, time, userIds };
+
+  await seedDirectChats(seeder);
+  await http.close();
+}
