@@ -1,0 +1,22 @@
+export const effects = {
+  title: 'Effects',
+  send: 'Send with effect',
+  names: {
+    confetti: 'Confetti',
+    balloons: 'Balloons',
+    fireworks: 'Fireworks',
+    hearts: 'Hearts',
+    lasers: 'Lasers',
+    music: 'Music',
+    bubbles: 'Bubbles',
+    bounce: 'Bounce',
+    snow: 'Snow',
+    storm: 'Storm',
+    rainbow: 'Rainbow',
+    flower: 'Flower',
+    fire: 'Fire',
+    meteors: 'Meteors',
+    rocket: 'Rocket',
+    galaxy: 'Galaxy',
+  },
+} as const;
