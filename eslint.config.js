@@ -1,6 +1,7 @@
 import js from '@eslint/js';
 import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import importSort from 'eslint-plugin-simple-import-sort';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
@@ -23,7 +24,17 @@ export default defineConfig(
   { files: ['apps/mobile/**'], extends: [expoConfig] },
   js.configs.recommended,
   typescript.configs.recommended,
-  { languageOptions: { globals: globals.node }, rules: { eqeqeq: 'error', 'no-nested-ternary': 'error' } },
+  {
+    languageOptions: { globals: globals.node },
+    plugins: { 'simple-import-sort': importSort },
+    rules: {
+      curly: ['error', 'multi-line'],
+      eqeqeq: 'error',
+      'no-nested-ternary': 'error',
+      'simple-import-sort/exports': 'error',
+      'simple-import-sort/imports': ['error', { groups: [['^\\u0000', '^node:', '^@?\\w', '^\\.']] }],
+    },
+  },
   {
     // TypeScript resolves imports, and does so faster.
     files: ['apps/mobile/**'],

@@ -25,7 +25,8 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
   // An empty variable counts as unset. Otherwise PORT= would be coerced to 0, which selects a random port.
   const variables = Object.entries(environment).filter(([, value]) => value !== '');
   const result = environmentSchema.safeParse(Object.fromEntries(variables));
-  if (!result.success)
+  if (!result.success) {
     throw new ConfigError(`Invalid environment variables:\n${z.prettifyError(result.error)}`);
+  }
   return result.data;
 }

@@ -3,7 +3,9 @@ import type { Logger } from 'pino';
 import type { Mailer } from './adapters/smtp-mailer';
 import type { Config } from './config';
 import type { Database } from './database/connection';
+import type { ReactionBatcher } from './features/messages/reactions';
 import type { MessageBatcher } from './features/messages/send-message';
+import type { PresenceTracker } from './features/presence/presence-tracker';
 import type { Gateway } from './gateway/gateway-types';
 import type { RateLimiter } from './rate-limiter';
 
@@ -20,10 +22,15 @@ export interface ServerDependencies {
   logger: Logger;
 }
 
-/** The first parameter of every feature function. */
-export interface ServerContext extends ServerDependencies {
+export interface ServerServices extends ServerDependencies {
   database: Database;
   gateway: Gateway;
+}
+
+/** The first parameter of every feature function. */
+export interface ServerContext extends ServerServices {
   rateLimiter: RateLimiter;
   messageBatcher: MessageBatcher;
+  reactionBatcher: ReactionBatcher;
+  presenceTracker: PresenceTracker;
 }

@@ -2,15 +2,23 @@ import type { ClientEvents } from '@messenger/protocol';
 import type { ServerContext, ServerDependencies } from './context';
 import { createDatabase } from './database/connection';
 import { registerAuthRoutes } from './features/auth/routes';
+import { chatJobs } from './features/chats/jobs';
+import { registerMemberRoutes } from './features/chats/member-routes';
 import { registerChatRoutes } from './features/chats/routes';
+import { registerContactRoutes } from './features/contacts/routes';
+import { createReactionBatcher } from './features/messages/reactions';
 import { registerMessageRoutes } from './features/messages/routes';
 import { createMessageBatcher } from './features/messages/send-message';
 import { createMessageEventHandlers } from './features/messages/socket-handlers';
+import { presenceJobs } from './features/presence/jobs';
+import { PresenceTracker } from './features/presence/presence-tracker';
+import { createPresenceEventHandlers } from './features/presence/socket-handlers';
 import { registerUserRoutes } from './features/users/routes';
 import type { EventHandlers } from './gateway/event-dispatch';
-import { createGateway, acceptConnections } from './gateway/gateway';
+import { acceptConnections, createGateway } from './gateway/gateway';
 import { registerAuthentication } from './http/authentication';
 import { createHttpServer, type HttpServer } from './http/http-server';
+import { schedulePeriodicJobs } from './periodic-jobs';
 import { RateLimiter } from './rate-limiter';
 
 export interface Server {
@@ -18,28 +26,43 @@ export interface Server {
   context: ServerContext;
 }
 
+export const PERIODIC_JOBS = [...chatJobs, ...presenceJobs];
+
 export function createEventHandlers(context: ServerContext): EventHandlers<ClientEvents> {
-  return { ...createMessageEventHandlers(context) };
+  return { ...createMessageEventHandlers(context), ...createPresenceEventHandlers(context) };
 }
 
-/** Builds the HTTP API and the gateway. The caller starts listening, and owns the dependencies. */
-export async function createServer(dependencies: ServerDependencies): Promise<Server> {
-  const http = await createHttpServer(dependencies);
-  const context: ServerContext = {
+function createContext(dependencies: ServerDependencies, http: HttpServer): ServerContext {
+  const services = {
     ...dependencies,
     database: createDatabase(dependencies.databasePool),
     gateway: createGateway(http),
-    rateLimiter: new RateLimiter(dependencies.config.RATE_LIMIT_MULTIPLIER),
-    messageBatcher: createMessageBatcher(dependencies),
   };
+  return {
+    ...services,
+    rateLimiter: new RateLimiter(dependencies.config.RATE_LIMIT_MULTIPLIER),
+    messageBatcher: createMessageBatcher(services),
+    reactionBatcher: createReactionBatcher(services),
+    presenceTracker: new PresenceTracker(services),
+  };
+}
+
+/** Builds the HTTP API, the gateway and the jobs. The caller starts listening, and owns the dependencies. */
+export async function createServer(dependencies: ServerDependencies): Promise<Server> {
+  const http = await createHttpServer(dependencies);
+  const context = createContext(dependencies, http);
 
   registerAuthentication(http, context);
   registerAuthRoutes(http, context);
   registerUserRoutes(http, context);
+  registerContactRoutes(http, context);
   registerChatRoutes(http, context);
+  registerMemberRoutes(http, context);
   registerMessageRoutes(http, context);
 
   acceptConnections(context, createEventHandlers(context));
+  schedulePeriodicJobs(http, context, PERIODIC_JOBS);
+  http.addHook('onClose', () => context.presenceTracker.flushChanges());
 
   return { http, context };
 }

@@ -11,6 +11,8 @@ export const RATE_LIMITS = {
   codeRequestPerEmail: { points: 5, duration: 3600 },
   lookupPerAddress: { points: 600, duration: 60 },
   lookupPerUser: { points: 60, duration: 60 },
+  phoneMatchPerUser: { points: 20_000, duration: 86_400 },
+  phoneMatchPerAddress: { points: 100_000, duration: 86_400 },
   requestPerSession: { points: 1200, duration: 60 },
   socketEventPerSession: { points: 600, duration: 10 },
 };
@@ -22,10 +24,10 @@ export class RateLimiter {
 
   constructor(private readonly multiplier: number) {}
 
-  /** Counts one operation, and throws rate_limited when key is over the limit. */
-  async consumePoint(name: RateLimitName, key: string): Promise<void> {
+  /** Counts an operation, and throws rate_limited when key is over the limit. */
+  async consumePoint(name: RateLimitName, key: string, pointCount = 1): Promise<void> {
     try {
-      await this.getLimiter(name).consume(key);
+      await this.getLimiter(name).consume(key, pointCount);
     } catch (error) {
       if (!(error instanceof RateLimiterRes)) throw error;
       throw new ApiError('rate_limited', `rate limit ${name} exceeded: retry in ${error.msBeforeNext} ms`);

@@ -5,6 +5,7 @@ import type { GatewayConnection } from './api/gateway-connection';
 import type { LocalDatabase } from './database/local-database';
 import type { ClientDependencies } from './dependencies';
 import type { TypingTracker } from './features/messages/typing-tracker';
+import type { PresenceWatcher } from './features/presence/presence-watcher';
 import type { Outbox } from './outbox/outbox';
 
 /** The resources of one signed-in session. It is the first parameter of every feature function. */
@@ -16,6 +17,8 @@ export interface ClientContext extends ClientDependencies {
   gateway: GatewayConnection;
   /** Receives the id of a chat whose local copy may be out of date. The chat sync then fetches it. */
   chatInvalidated: Subject<string>;
+  /** Receives the ids of users that stored or displayed data refers to. The user sync then fetches their profiles. */
+  usersReferenced: Subject<string[]>;
   /** Closed when the session ends or the app stops. Background work adds its teardown to it. */
   lifetime: Subscription;
 }
@@ -25,5 +28,6 @@ export interface Client extends ClientContext {
   hasSyncedChats: BehaviorSubject<boolean>;
   outbox: Outbox;
   typing: TypingTracker;
+  presence: PresenceWatcher;
   stop: () => Promise<void>;
 }

@@ -5,9 +5,12 @@ import { GatewayConnection } from './api/gateway-connection';
 import type { Client, ClientContext } from './client';
 import { LocalDatabase } from './database/local-database';
 import type { ClientDependencies } from './dependencies';
+import { startContactSync } from './features/contacts/contact-sync';
 import { startReceiptSync } from './features/messages/receipt-sync';
 import { TypingTracker } from './features/messages/typing-tracker';
+import { PresenceWatcher } from './features/presence/presence-watcher';
 import { startAccountSync } from './features/users/account';
+import { startUserSync } from './features/users/user-sync';
 import { Outbox } from './outbox/outbox';
 import { startChatSync } from './sync/chat-sync';
 
@@ -36,10 +39,17 @@ export function startClient(
     api,
     gateway: new GatewayConnection(dependencies, api),
     chatInvalidated: new Subject(),
+    usersReferenced: new Subject(),
+    // Work that is in progress when the client stops fails on the closed database.
+    reportError(error) {
+      if (!lifetime.closed) dependencies.reportError(error);
+    },
     lifetime,
   };
 
   startAccountSync(context);
+  startUserSync(context);
+  startContactSync(context);
   startReceiptSync(context);
   keepConnected(context);
 
@@ -48,6 +58,7 @@ export function startClient(
     hasSyncedChats: startChatSync(context),
     outbox: new Outbox(context),
     typing: new TypingTracker(context),
+    presence: new PresenceWatcher(context),
     stop() {
       lifetime.unsubscribe();
       context.gateway.close();

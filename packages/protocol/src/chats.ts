@@ -1,71 +1,38 @@
-import { v5 as createNameBasedUuid } from 'uuid';
 import { z } from 'zod';
-import { emptyResponseSchema, type Endpoint } from './endpoint';
-import { chatParamsSchema, messageSchema } from './messages';
 import {
-  counterSchema,
-  createLimitParameterSchema,
-  createNameSchema,
-  idSchema,
-  timestampSchema,
-} from './primitives';
-import { userSchema } from './users';
-
-export const MAX_GROUP_MEMBER_COUNT = 1000;
-export const MAX_TITLE_LENGTH = 128;
-export const CHAT_PAGE_SIZE = 200;
-/** unreadCount stops at this value, which bounds the cost of counting. */
-export const MAX_UNREAD_COUNT = 1000;
-
-const DIRECT_CHAT_ID_NAMESPACE = '6f1c3d0a-52b7-4c8e-9a41-7d2e8b95c3f6';
-
-/** A direct chat's id is a function of its two users, so the primary key allows one chat per pair. */
-export function getDirectChatId(firstUserId: string, secondUserId: string): string {
-  return createNameBasedUuid([firstUserId, secondUserId].sort().join(), DIRECT_CHAT_ID_NAMESPACE);
-}
-
-export const chatTypeSchema = z.enum(['direct', 'group']);
-export type ChatType = z.infer<typeof chatTypeSchema>;
-
-export const roleSchema = z.enum(['owner', 'admin', 'member']);
-export type Role = z.infer<typeof roleSchema>;
-
-export function isAdminRole(role: Role): boolean {
-  return role === 'owner' || role === 'admin';
-}
-
-export const chatTitleSchema = createNameSchema(MAX_TITLE_LENGTH);
-
-/** A consistent snapshot of a chat, as the requesting member sees it. */
-export const chatSchema = z
-  .object({
-    id: idSchema,
-    type: chatTypeSchema,
-    title: z.string().nullable(),
-    peer: userSchema.nullable().describe('The other user of a direct chat.'),
-    role: roleSchema,
-    createdAt: timestampSchema,
-    version: counterSchema.describe('Incremented by every change of a message.'),
-    lastSeq: counterSchema,
-    lastMessage: messageSchema.nullable().describe('The newest message that is not deleted.'),
-    unreadCount: counterSchema,
-    lastDeliveredSeq: counterSchema,
-    lastReadSeq: counterSchema,
-    peerDeliveredSeq: counterSchema.describe('The highest lastDeliveredSeq among the other members.'),
-    peerReadSeq: counterSchema.describe('The highest lastReadSeq among the other members.'),
-  })
-  .meta({ id: 'Chat' });
-export type Chat = z.infer<typeof chatSchema>;
+  CHAT_PAGE_SIZE,
+  chatDescriptionSchema,
+  chatSchema,
+  chatSettingsSchema,
+  chatTitleSchema,
+  MAX_GROUP_MEMBER_COUNT,
+} from './chat';
+import { emptyResponseSchema, type Endpoint } from './endpoint';
+import { chatParamsSchema } from './messages';
+import { createLimitParameterSchema, idSchema } from './primitives';
+import { usernameSchema } from './users';
 
 export const chatResponseSchema = z.object({ chat: chatSchema });
 
+const chatInfoChangesSchema = z
+  .object({ title: chatTitleSchema, description: chatDescriptionSchema, username: usernameSchema.nullable() })
+  .partial();
+export type ChatInfoChanges = z.infer<typeof chatInfoChangesSchema>;
+
+const createTitledChatRequestSchema = chatInfoChangesSchema.extend({
+  type: z.enum(['group', 'channel']),
+  title: chatTitleSchema,
+  memberIds: z
+    .array(idSchema)
+    .max(MAX_GROUP_MEMBER_COUNT - 1)
+    .default([]),
+  clientId: idSchema.optional().describe('A repeated request with the same clientId returns the first chat.'),
+});
+export type CreateTitledChatRequest = z.infer<typeof createTitledChatRequestSchema>;
+
 const createChatRequestSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('direct'), memberIds: z.tuple([idSchema]) }),
-  z.object({
-    type: z.literal('group'),
-    title: chatTitleSchema,
-    memberIds: z.array(idSchema).max(MAX_GROUP_MEMBER_COUNT - 1),
-  }),
+  createTitledChatRequestSchema,
 ]);
 export type CreateChatRequest = z.infer<typeof createChatRequestSchema>;
 
@@ -96,20 +63,48 @@ export const chatEndpoints = {
     url: '/chats/:chatId',
     schema: { summary: 'Get a chat', params: chatParamsSchema, response: { 200: chatResponseSchema } },
   },
-  removeMember: {
-    method: 'DELETE',
-    url: '/chats/:chatId/members/:userId',
+  updateChat: {
+    method: 'PATCH',
+    url: '/chats/:chatId',
     schema: {
-      summary: 'Remove a member, as an admin; idempotent',
-      params: chatParamsSchema.extend({ userId: idSchema }),
+      summary: 'Change a group or channel, as an admin',
+      params: chatParamsSchema,
+      body: chatInfoChangesSchema,
+      response: { 200: chatResponseSchema },
+    },
+  },
+  deleteChat: {
+    method: 'DELETE',
+    url: '/chats/:chatId',
+    schema: {
+      summary: 'Delete a group or channel for everyone, as its owner',
+      params: chatParamsSchema,
       response: { 200: emptyResponseSchema },
+    },
+  },
+  updateChatSettings: {
+    method: 'PATCH',
+    url: '/chats/:chatId/settings',
+    schema: {
+      summary: 'Change the own settings for a chat',
+      params: chatParamsSchema,
+      body: chatSettingsSchema.partial(),
+      response: { 200: chatResponseSchema },
+    },
+  },
+  setPinnedMessage: {
+    method: 'PUT',
+    url: '/chats/:chatId/pinned-message',
+    schema: {
+      summary: 'Pin a message; null unpins',
+      params: chatParamsSchema,
+      body: z.object({ messageId: idSchema.nullable() }),
+      response: { 200: chatResponseSchema },
     },
   },
 } as const satisfies Record<string, Endpoint>;
 
-export const chatChangedEventSchema = z.object({ chatId: idSchema });
-
 export interface ChatServerEvents {
   /** The chat's metadata or the own membership changed. The client fetches the chat again. */
-  chatChanged: (event: z.infer<typeof chatChangedEventSchema>) => void;
+  chatChanged: (event: z.infer<typeof chatParamsSchema>) => void;
 }

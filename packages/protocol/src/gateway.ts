@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { ChatServerEvents } from './chats';
 import type { MessageClientEvents, MessageServerEvents } from './messages';
+import type { PresenceClientEvents, PresenceServerEvents } from './presence';
 import type { ReceiptServerEvents } from './receipts';
 import type { UserServerEvents } from './users';
 
@@ -13,9 +14,14 @@ export type DeviceKind = z.infer<typeof deviceKindSchema>;
 export const handshakeSchema = z.object({
   accessToken: z.string(),
   deviceKind: deviceKindSchema.catch('phone'),
+  isForeground: z.boolean().catch(true),
 });
 export type Handshake = z.infer<typeof handshakeSchema>;
 
-export type ClientEvents = MessageClientEvents;
+export type ClientEvents = MessageClientEvents & PresenceClientEvents;
 
-export type ServerEvents = ChatServerEvents & MessageServerEvents & ReceiptServerEvents & UserServerEvents;
+export type ServerEvents = ChatServerEvents &
+  MessageServerEvents &
+  PresenceServerEvents &
+  ReceiptServerEvents &
+  UserServerEvents;

@@ -1,15 +1,16 @@
-import { v5 as createNameBasedUuid } from 'uuid';
 import { z } from 'zod';
 import type { Endpoint } from './endpoint';
 import type { ErrorResponse } from './errors';
+import { EFFECT_COUNT, messageKindSchema, messageSchema } from './message';
 import {
   counterParameterSchema,
   counterSchema,
   createLimitParameterSchema,
   createTextSchema,
   idSchema,
-  timestampSchema,
+  searchQuerySchema,
 } from './primitives';
+import { emojiSchema } from './reactions';
 
 export const MAX_MESSAGE_LENGTH = 4096;
 export const HISTORY_PAGE_SIZE = 50;
@@ -17,42 +18,25 @@ export const MAX_HISTORY_PAGE_SIZE = 200;
 export const MAX_SYNC_CURSOR_COUNT = 100;
 /** The most messages that one /sync response holds for one chat. */
 export const SYNC_PAGE_SIZE = 100;
-
-export const messageKindSchema = z.enum(['text']);
-export type MessageKind = z.infer<typeof messageKindSchema>;
-
-export const messageSchema = z
-  .object({
-    id: idSchema,
-    clientId: idSchema,
-    chatId: idSchema,
-    senderId: idSchema,
-    seq: counterSchema.describe('Position in the chat, from 1, without gaps.'),
-    version: counterSchema.describe("The chat's version at the last change of this message."),
-    kind: messageKindSchema,
-    text: z.string().nullable(),
-    createdAt: timestampSchema,
-    isDeleted: z.literal(true).optional().describe('Marks a tombstone, which has no content.'),
-  })
-  .meta({ id: 'Message' });
-export type Message = z.infer<typeof messageSchema>;
-
-/** A message's id is a function of its sender and clientId, so a device knows it before the server responds. */
-export function getMessageId(senderId: string, clientId: string): string {
-  return createNameBasedUuid(clientId, senderId);
-}
+export const SEARCH_PAGE_SIZE = 30;
 
 export const messageTextSchema = createTextSchema(MAX_MESSAGE_LENGTH).regex(
   /\S/,
   'expected a non-blank text',
 );
 
-export const sendMessageRequestSchema = z.object({
-  chatId: idSchema,
-  clientId: idSchema,
-  kind: z.literal('text'),
-  text: messageTextSchema,
-});
+export const sendMessageRequestSchema = z
+  .object({
+    chatId: idSchema,
+    clientId: idSchema,
+    kind: messageKindSchema.exclude(['system']),
+    text: messageTextSchema.optional(),
+    effect: z.int().min(0).max(EFFECT_COUNT).optional(),
+    replyToId: idSchema.optional(),
+    /** The server copies the kind and content of this message. */
+    forwardedFromId: idSchema.optional(),
+  })
+  .refine((request) => request.forwardedFromId ?? request.text, 'expected text or forwardedFromId');
 export type SendMessageRequest = z.infer<typeof sendMessageRequestSchema>;
 
 export const messageResponseSchema = z.object({ message: messageSchema });
@@ -71,6 +55,9 @@ export type ChatChanges = z.infer<typeof chatChangesSchema>;
 
 export const chatParamsSchema = z.object({ chatId: idSchema });
 export const messageParamsSchema = chatParamsSchema.extend({ messageId: idSchema });
+
+export const deletionScopeSchema = z.enum(['everyone', 'self']);
+export type DeletionScope = z.infer<typeof deletionScopeSchema>;
 
 export const messageEndpoints = {
   listMessages: {
@@ -95,9 +82,43 @@ export const messageEndpoints = {
     method: 'DELETE',
     url: '/chats/:chatId/messages/:messageId',
     schema: {
-      summary: 'Delete a message for everyone, as its sender or an admin; idempotent',
+      summary: 'Delete a message for oneself, or for everyone as its sender or an admin; idempotent',
       params: messageParamsSchema,
+      querystring: z.object({ scope: deletionScopeSchema.default('everyone') }),
       response: { 200: messageResponseSchema },
+    },
+  },
+  editMessage: {
+    method: 'PATCH',
+    url: '/chats/:chatId/messages/:messageId',
+    schema: {
+      summary: 'Edit the text of an own message within 48 hours',
+      params: messageParamsSchema,
+      body: z.object({ text: messageTextSchema }),
+      response: { 200: messageResponseSchema },
+    },
+  },
+  setReaction: {
+    method: 'PUT',
+    url: '/chats/:chatId/messages/:messageId/reaction',
+    schema: {
+      summary: 'Set the own reaction; null removes it',
+      params: messageParamsSchema,
+      body: z.object({ emoji: emojiSchema.nullable() }),
+      response: { 200: messageResponseSchema },
+    },
+  },
+  searchMessages: {
+    method: 'GET',
+    url: '/messages',
+    schema: {
+      summary: 'Find messages, newest first, in which every word of the query starts a word',
+      querystring: z.object({
+        query: searchQuerySchema,
+        chatId: idSchema.optional(),
+        cursor: idSchema.optional(),
+      }),
+      response: { 200: z.object({ messages: z.array(messageSchema), nextCursor: idSchema.nullable() }) },
     },
   },
   syncMessages: {

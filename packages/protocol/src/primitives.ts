@@ -28,6 +28,11 @@ export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 
+/** Returns the first maxLength code points of text. */
+export function truncateText(text: string, maxLength: number): string {
+  return text.length <= maxLength ? text : Array.from(text).slice(0, maxLength).join('');
+}
+
 /** Multi-line text of at most maxLength code points. */
 export function createTextSchema(maxLength: number): z.ZodString {
   return z

@@ -4,6 +4,7 @@ import { normalizeTypedText } from './login';
 import { createNameSchema, idSchema, searchQuerySchema } from './primitives';
 
 export const MAX_NAME_LENGTH = 64;
+export const MAX_USER_LOOKUP_COUNT = 200;
 
 export const displayNameSchema = createNameSchema(MAX_NAME_LENGTH);
 
@@ -26,6 +27,12 @@ export const userSchema = z
     displayName: z.string().describe('Empty until the user completes profile setup.'),
     username: z.string().nullable(),
     phone: z.string().optional().describe('Omitted unless the requesting user may see it.'),
+    contactName: z
+      .string()
+      .optional()
+      .describe('Present if the requesting user has saved this user as a contact.'),
+    isBlocked: z.literal(true).optional().describe('Present if the requesting user has blocked this user.'),
+    isDeleted: z.literal(true).optional(),
   })
   .meta({ id: 'User' });
 export type User = z.infer<typeof userSchema>;
@@ -37,6 +44,7 @@ export const accountSchema = userSchema
     isEmailVerified: z.boolean(),
     hasPassword: z.boolean(),
     phoneVisible: visibilitySchema,
+    lastSeenVisible: visibilitySchema,
   })
   .meta({ id: 'Account' });
 export type Account = z.infer<typeof accountSchema>;
@@ -48,11 +56,14 @@ const accountChangesSchema = z
     displayName: displayNameSchema,
     username: usernameSchema.nullable(),
     phoneVisible: visibilitySchema,
+    lastSeenVisible: visibilitySchema,
   })
   .partial();
 export type AccountChanges = z.infer<typeof accountChangesSchema>;
 
 export const userParamsSchema = z.object({ userId: idSchema });
+
+export const userIdsSchema = z.object({ userIds: z.array(idSchema).min(1).max(MAX_USER_LOOKUP_COUNT) });
 
 export const userEndpoints = {
   getAccount: {
@@ -78,6 +89,15 @@ export const userEndpoints = {
       response: { 200: z.object({ user: userSchema }) },
     },
   },
+  listUsers: {
+    method: 'POST',
+    url: '/users/lookup',
+    schema: {
+      summary: 'Get several profiles; unknown ids are omitted',
+      body: userIdsSchema,
+      response: { 200: z.object({ users: z.array(userSchema) }) },
+    },
+  },
   searchUsers: {
     method: 'GET',
     url: '/users',
@@ -92,4 +112,6 @@ export const userEndpoints = {
 export interface UserServerEvents {
   /** The own account changed. The client fetches it again. */
   accountChanged: () => void;
+  /** A profile changed, or what the own account may see of it. A client that has cached it fetches it again. */
+  userChanged: (event: z.infer<typeof userParamsSchema>) => void;
 }

@@ -39,6 +39,6 @@ export function createDatabase(pool: Pool): Database {
   });
 }
 
-export function isConstraintViolation(error: unknown, constraintName: string): boolean {
-  return error instanceof DatabaseError && error.constraint === constraintName;
+export function getViolatedConstraint(error: unknown): string | undefined {
+  return error instanceof DatabaseError ? error.constraint : undefined;
 }

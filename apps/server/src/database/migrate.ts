@@ -3,11 +3,15 @@ import type { Pool } from 'pg';
 import { createDatabase } from './connection';
 import { accountsMigration } from './migrations/001-accounts';
 import { chatsMigration } from './migrations/002-chats';
+import { contactsMigration } from './migrations/003-contacts';
+import { presenceMigration } from './migrations/004-presence';
 
 // A released migration never changes. Add a new one instead.
 const SQL_BY_MIGRATION_NAME = {
   '001-accounts': accountsMigration,
   '002-chats': chatsMigration,
+  '003-contacts': contactsMigration,
+  '004-presence': presenceMigration,
 };
 
 function createMigration(statements: string): Migration {

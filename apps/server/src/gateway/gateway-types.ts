@@ -4,6 +4,7 @@ import type { Identity } from '../features/auth/tokens';
 
 export interface SocketData extends Identity {
   deviceKind: DeviceKind;
+  isForeground: boolean;
 }
 
 export type Gateway = Server<ClientEvents, ServerEvents, DefaultEventsMap, SocketData>;

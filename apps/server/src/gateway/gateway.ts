@@ -35,7 +35,11 @@ async function authenticateSocket(context: ServerContext, socket: GatewaySocket)
   if (!handshake.success) throw new ApiError('invalid_access_token', 'auth.accessToken must be a string');
   const identity = await verifyAccessToken(context, handshake.data.accessToken);
   const chatIds = await listSessionChatIds(context.database, identity.sessionId);
-  socket.data = { ...identity, deviceKind: handshake.data.deviceKind };
+  socket.data = {
+    ...identity,
+    deviceKind: handshake.data.deviceKind,
+    isForeground: handshake.data.isForeground,
+  };
   await socket.join([
     getUserRoom(identity.userId),
     getSessionRoom(identity.sessionId),

@@ -14,6 +14,11 @@ export function getUserRoom(userId: string): string {
   return `user:${userId}`;
 }
 
+/** The sockets that wait for the next change of userId's presence. */
+export function getPresenceRoom(userId: string): string {
+  return `presence:${userId}`;
+}
+
 export function getSessionRoom(sessionId: string): string {
   return `session:${sessionId}`;
 }

@@ -1,12 +1,27 @@
 import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
-import { ApiError } from '@messenger/protocol';
+import { ApiError, type ErrorCode } from '@messenger/protocol';
 import type { ConnectionError, FastifyBaseLogger, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { getViolatedConstraint } from '../database/connection';
+
+const ERROR_CODE_BY_CONSTRAINT: Partial<Record<string, ErrorCode>> = {
+  users_email_key: 'login_taken',
+  users_phone_key: 'login_taken',
+  users_username_key: 'username_taken',
+  chats_username_key: 'username_taken',
+};
+
+function convertUnexpectedError(error: unknown): ApiError {
+  const constraintName = getViolatedConstraint(error) ?? '';
+  const code = ERROR_CODE_BY_CONSTRAINT[constraintName];
+  return code
+    ? new ApiError(code, `the value violates ${constraintName}`)
+    : new ApiError('internal_error', 'unexpected server error');
+}
 
 /** Logs a server fault, and replaces an unexpected error with internal_error so that no detail reaches the caller. */
 export function toApiError(error: unknown, logger: FastifyBaseLogger): ApiError {
-  const apiError =
-    error instanceof ApiError ? error : new ApiError('internal_error', 'unexpected server error');
+  const apiError = error instanceof ApiError ? error : convertUnexpectedError(error);
   if (apiError.status >= 500) logger.error({ err: error }, apiError.message);
   return apiError;
 }

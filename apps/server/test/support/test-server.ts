@@ -3,7 +3,7 @@ import { type ReceivedMail, startMailbox } from '../../dev/mailbox';
 import { allowPreviewOrigin } from '../../dev/preview-origin';
 import { createSmtpMailer } from '../../src/adapters/smtp-mailer';
 import { parseConfig } from '../../src/config';
-import { createServer } from '../../src/create-server';
+import { createServer, PERIODIC_JOBS } from '../../src/create-server';
 import { connectToDatabase } from '../../src/database/connection';
 import { migrateDatabase } from '../../src/database/migrate';
 import { createLogger } from '../../src/logger';
@@ -47,6 +47,10 @@ export async function createTestServer(environment: Record<string, string> = {})
     logLines,
     advanceClock(durationMs: number) {
       clockOffsetMs += durationMs;
+    },
+    /** Runs each periodic job once, without waiting for its interval. */
+    async runJobs() {
+      for (const job of PERIODIC_JOBS) await job.runJob(context);
     },
     async close() {
       await http.close();

@@ -1,4 +1,4 @@
-import { ApiError, errorResponseSchema, type ErrorCode, isErrorCode } from '@messenger/protocol';
+import { ApiError, type ErrorCode, errorResponseSchema, isErrorCode } from '@messenger/protocol';
 
 /** No response came from the API: the server is unreachable, the request timed out, or a proxy responded instead. */
 export class NetworkError extends Error {

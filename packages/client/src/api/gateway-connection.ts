@@ -30,14 +30,18 @@ export class GatewayConnection {
     private readonly dependencies: ClientDependencies,
     private readonly api: ApiClient,
   ) {
-    const { serverUrl, deviceKind, clock } = dependencies;
+    const { serverUrl, deviceKind, isForeground, clock } = dependencies;
     this.reconnectTimer = new Timer(clock);
     this.socket = io(serverUrl, {
       transports: ['websocket'],
       autoConnect: false,
       forceNew: true,
       auth: (sendHandshake) =>
-        sendHandshake({ accessToken: api.getAccessToken(), deviceKind } satisfies Handshake),
+        sendHandshake({
+          accessToken: api.getAccessToken(),
+          deviceKind,
+          isForeground: isForeground.value,
+        } satisfies Handshake),
     });
     this.socket.on('connect', () => {
       this.hasRefreshedToken = false;
@@ -100,8 +104,9 @@ export class GatewayConnection {
     payload: EventPayload<Name>,
     responseSchema: z.ZodType<Response>,
   ): Promise<Response> {
-    if (!this.socket.connected)
+    if (!this.socket.connected) {
       throw new NetworkError(`cannot send ${eventName}: the socket is disconnected`);
+    }
     let response: unknown;
     try {
       response = await this.socket.timeout(REQUEST_TIMEOUT_MS).emitWithAck<string>(eventName, payload);
@@ -144,7 +149,8 @@ export class GatewayConnection {
     // A refreshed token can expire before the server is reachable again.
     this.hasRefreshedToken = false;
     this.setState('offline');
-    if (!this.socket.active && !this.isClosed)
+    if (!this.socket.active && !this.isClosed) {
       this.reconnectTimer.scheduleCallback(RECONNECT_DELAY_MS, () => this.connect());
+    }
   }
 }

@@ -56,7 +56,8 @@ export async function sendRequest<E extends Endpoint>(
     headers,
     body: JSON.stringify(request.body),
   });
-  if (!isSuccess)
+  if (!isSuccess) {
     throw parseApiError(json) ?? new NetworkError(`${endpoint.url} returned an error without a code`);
+  }
   return z.parse<E['schema']['response'][200]>(endpoint.schema.response[200], json);
 }

@@ -1,11 +1,13 @@
+import type { Message, User } from '@messenger/protocol';
 import { Database, type DatabaseAdapter, Model } from '@nozbe/watermelondb';
 import { dequal } from 'dequal';
 import { distinctUntilChanged, filter, type Observable, startWith, Subject } from 'rxjs';
 import { exhaustMapWithTrailing } from 'rxjs-exhaustmap-with-trailing';
 import { chatsTable, type LocalChat } from '../features/chats/chats-table';
 import { messagesTable } from '../features/messages/messages-table';
+import { usersTable } from '../features/users/users-table';
 import { type OutboxItem, outboxTable } from '../outbox/outbox-table';
-import type { Message } from '@messenger/protocol';
+import { type MetadataEntry, metadataTable } from './metadata-table';
 import { TABLES } from './schema';
 import type { Entity, Table } from './table';
 import { TableStore } from './table-store';
@@ -26,7 +28,9 @@ function createModelClass({ name }: Table<Entity>): typeof Model {
 export class LocalDatabase {
   readonly chats: TableStore<LocalChat>;
   readonly messages: TableStore<Message>;
+  readonly metadata: TableStore<MetadataEntry>;
   readonly outbox: TableStore<OutboxItem>;
+  readonly users: TableStore<User>;
 
   private readonly database: Database;
   private readonly committed = new Subject<TableStore<Entity>[]>();
@@ -36,7 +40,9 @@ export class LocalDatabase {
     this.database = new Database({ adapter, modelClasses: TABLES.map(createModelClass) });
     this.chats = this.createStore(chatsTable);
     this.messages = this.createStore(messagesTable);
+    this.metadata = this.createStore(metadataTable);
     this.outbox = this.createStore(outboxTable);
+    this.users = this.createStore(usersTable);
   }
 
   /** Runs operation with exclusive access, and commits its changes as one batch. It must not wait for the network. */

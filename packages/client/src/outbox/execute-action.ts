@@ -1,5 +1,11 @@
 import type { ClientContext } from '../client';
-import { executeDeleteMessage } from '../features/messages/delete-message';
+import { executeSetPinnedMessage, executeUpdateChatSettings } from '../features/chats/chat-actions';
+import { executeSetContactName } from '../features/contacts/edit-contacts';
+import {
+  executeDeleteMessage,
+  executeEditMessage,
+  executeSetReaction,
+} from '../features/messages/message-actions';
 import { executeSendMessage } from '../features/messages/send-message';
 import type { OutboxAction } from './outbox-action';
 
@@ -8,7 +14,17 @@ export function executeAction(context: ClientContext, action: OutboxAction): Pro
   switch (action.type) {
     case 'sendMessage':
       return executeSendMessage(context, action);
+    case 'editMessage':
+      return executeEditMessage(context, action);
     case 'deleteMessage':
       return executeDeleteMessage(context, action);
+    case 'setReaction':
+      return executeSetReaction(context, action);
+    case 'setPinnedMessage':
+      return executeSetPinnedMessage(context, action);
+    case 'updateChatSettings':
+      return executeUpdateChatSettings(context, action);
+    case 'setContactName':
+      return executeSetContactName(context, action);
   }
 }

@@ -56,8 +56,9 @@ export class OutboxQueue {
     if (!item || (this.isWaitingToRetry && item.attemptCount > 0)) return;
 
     try {
-      if (!gateway.isConnected())
+      if (!gateway.isConnected()) {
         throw new NetworkError(`cannot send ${item.action.type}: the socket is disconnected`);
+      }
       await executeAction(this.context, item.action);
       await database.runTransaction((transaction) => transaction.deleteValue(database.outbox, item.id));
       this.lastFailureAt = null;

@@ -1,10 +1,14 @@
 import { type Chat, MAX_UNREAD_COUNT, type Message, type ReadHorizonEvent } from '@messenger/protocol';
 import type { LocalChat } from '../features/chats/chats-table';
 
+function toLocalFields({ peer, ...fields }: Chat): Omit<Chat, 'peer'> & Pick<LocalChat, 'peerId'> {
+  return { ...fields, peerId: peer?.id ?? null };
+}
+
 /** Returns the state of a chat with an empty message cache, whose sync starts after startVersion. */
 export function createLocalChat(snapshot: Chat, startVersion: number, previousChat?: LocalChat): LocalChat {
   return {
-    ...snapshot,
+    ...toLocalFields(snapshot),
     version: startVersion,
     cacheStartVersion: startVersion,
     maxMessageVersion: 0,
@@ -42,7 +46,9 @@ export function mergeSnapshot(chat: LocalChat, snapshot: Chat): LocalChat {
   const includesCachedMessages = snapshot.version >= chat.maxMessageVersion;
   return {
     ...chat,
-    ...snapshot,
+    ...toLocalFields(snapshot),
+    settings: snapshot.settingsVersion >= chat.settingsVersion ? snapshot.settings : chat.settings,
+    settingsVersion: Math.max(snapshot.settingsVersion, chat.settingsVersion),
     version: chat.version,
     lastSeq: isSameVersion ? snapshot.lastSeq : chat.lastSeq,
     lastMessage: isSameVersion && includesCachedMessages ? snapshot.lastMessage : chat.lastMessage,
@@ -53,7 +59,7 @@ export function mergeSnapshot(chat: LocalChat, snapshot: Chat): LocalChat {
 }
 
 function getUnreadCountChange(chat: LocalChat, message: Message, userId: string): number {
-  if (message.senderId === userId || message.seq <= chat.lastReadSeq) return 0;
+  if (message.senderId === userId || message.kind === 'system' || message.seq <= chat.lastReadSeq) return 0;
   const isCounted = message.seq <= chat.lastSeq;
   if (message.isDeleted) return isCounted ? -1 : 0;
   return isCounted ? 0 : 1;

@@ -1,4 +1,4 @@
-import { chatChangedEventSchema, messageResponseSchema } from '@messenger/protocol';
+import { chatParamsSchema, messageResponseSchema } from '@messenger/protocol';
 import { BehaviorSubject } from 'rxjs';
 import { BackgroundTask } from '../background-task';
 import type { ClientContext } from '../client';
@@ -59,9 +59,7 @@ export function startChatSync(context: ClientContext): BehaviorSubject<boolean> 
     }),
   );
   lifetime.add(() => fullSyncTimer.cancel());
-  gateway.addEventListener('chatChanged', chatChangedEventSchema, ({ chatId }) =>
-    chatInvalidated.next(chatId),
-  );
+  gateway.addEventListener('chatChanged', chatParamsSchema, ({ chatId }) => chatInvalidated.next(chatId));
   gateway.addEventListener('messageAdded', messageResponseSchema, ({ message }) =>
     storeMessage(context, message),
   );

@@ -39,8 +39,9 @@ async function catchUpWithSnapshots(
   const snapshotById = new Map(snapshots.map((snapshot) => [snapshot.id, snapshot]));
   // A version decreases only when the server is restored from a backup. The chat is then loaded as a new one.
   for (const { id, version, maxMessageVersion } of previousChats) {
-    if ((snapshotById.get(id)?.version ?? Infinity) < Math.max(version, maxMessageVersion))
+    if ((snapshotById.get(id)?.version ?? Infinity) < Math.max(version, maxMessageVersion)) {
       await updateLocalChat(context, id, () => ({ existsOnServer: false }));
+    }
   }
 
   const cursors = await storeSnapshots(context, snapshots);
@@ -51,8 +52,9 @@ async function catchUpWithSnapshots(
   await storeSnapshots(context, snapshots);
   for (const chat of await context.database.chats.findByIds(cursors.map((cursor) => cursor.chatId))) {
     const snapshot = snapshotById.get(chat.id);
-    if (chat.version !== snapshot?.version || chat.lastReadSeq !== snapshot.lastReadSeq)
+    if (chat.version !== snapshot?.version || chat.lastReadSeq !== snapshot.lastReadSeq) {
       context.chatInvalidated.next(chat.id);
+    }
   }
 }
 

@@ -3,6 +3,7 @@ import type { ClientContext } from '../client';
 import type { Transaction } from '../database/local-database';
 import type { LocalChat } from '../features/chats/chats-table';
 import { findLastCachedMessage } from '../features/messages/message-queries';
+import { listReferencedUserIds } from '../features/messages/message-view';
 import { advanceChat } from './chat-state';
 
 function findNewestMessage(messages: Message[]): Message | null {
@@ -50,6 +51,7 @@ export async function stageMessages(
   const changedMessages = messages.filter(
     (message) => message.version > (cachedVersionById.get(message.id) ?? 0),
   );
+  context.usersReferenced.next(changedMessages.flatMap(listReferencedUserIds));
   for (const message of changedMessages) transaction.saveValue(database.messages, message);
   return {
     ...chat,

@@ -4,6 +4,7 @@ import type { ClientContext } from '../client';
 import type { Transaction } from '../database/local-database';
 import type { LocalChat } from '../features/chats/chats-table';
 import { buildEmptyDirectChat } from '../features/chats/local-chats';
+import { stageUsers } from '../features/users/store-users';
 import { queryOutboxItems } from '../outbox/outbox-items';
 import { createLocalChat, mergeReceipts, mergeSnapshot } from './chat-state';
 
@@ -15,8 +16,12 @@ async function stageCacheDeletion(
   { database }: ClientContext,
   transaction: Transaction,
   chatId: string,
+  maxSeq = Number.MAX_SAFE_INTEGER,
 ): Promise<void> {
-  const messages = await database.messages.queryValues(Q.where('chat_id', chatId));
+  const messages = await database.messages.queryValues(
+    Q.where('chat_id', chatId),
+    Q.where('seq', Q.lte(maxSeq)),
+  );
   for (const message of messages) transaction.deleteValue(database.messages, message.id);
 }
 
@@ -35,6 +40,10 @@ async function stageSnapshot(
   cachedChat?: LocalChat,
 ): Promise<LocalChat> {
   if (cachedChat?.existsOnServer && snapshot.version - cachedChat.version <= MAX_VERSION_GAP) {
+    const { clearedSeq } = snapshot.settings;
+    if (clearedSeq > cachedChat.settings.clearedSeq) {
+      await stageCacheDeletion(context, transaction, snapshot.id, clearedSeq);
+    }
     return mergeSnapshot(cachedChat, snapshot);
   }
   if (cachedChat) await stageCacheDeletion(context, transaction, snapshot.id);
@@ -49,6 +58,11 @@ export function storeSnapshots(context: ClientContext, snapshots: Chat[]): Promi
   return database.runTransaction(async (transaction) => {
     const cachedChats = await database.chats.findByIds(snapshots.map((snapshot) => snapshot.id));
     const cachedChatById = new Map(cachedChats.map((chat) => [chat.id, chat]));
+    await stageUsers(
+      context,
+      transaction,
+      snapshots.flatMap((snapshot) => snapshot.peer ?? []),
+    );
     const cursors: SyncCursor[] = [];
     for (const snapshot of snapshots) {
       const chat = await stageSnapshot(context, transaction, snapshot, cachedChatById.get(snapshot.id));
@@ -71,18 +85,19 @@ export function deleteLocalChat(context: ClientContext, chatId: string): Promise
   return database.runTransaction(async (transaction) => {
     await stageCacheDeletion(context, transaction, chatId);
     const chat = await database.chats.findById(chatId);
-    if (chat?.peer) {
+    if (chat?.peerId) {
       // Only a restored backup removes a direct chat. Its unsent text stays, and the next send creates it again.
-      const { peer, createdAt, draft, lastLocalActivityAt } = chat;
+      const { peerId, createdAt, draft, lastLocalActivityAt } = chat;
       transaction.saveValue(database.chats, {
-        ...buildEmptyDirectChat(chatId, peer, createdAt),
+        ...buildEmptyDirectChat(chatId, peerId, createdAt),
         draft,
         lastLocalActivityAt,
       });
       return;
     }
-    for (const item of await queryOutboxItems(database, chatId))
+    for (const item of await queryOutboxItems(database, chatId)) {
       transaction.deleteValue(database.outbox, item.id);
+    }
     transaction.deleteValue(database.chats, chatId);
   });
 }

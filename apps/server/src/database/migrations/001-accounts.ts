@@ -8,6 +8,8 @@ export const accountsMigration = `
     display_name text not null default '',
     username text,
     phone_visible text not null default 'contacts',
+    last_seen_visible text not null default 'contacts',
+    is_deleted boolean not null default false,
     created_at timestamptz not null
   );
   create unique index users_username_key on users (lower(username) text_pattern_ops);

@@ -20,8 +20,9 @@ export async function createSession(
       .where('id', '=', user.id)
       .forShare()
       .executeTakeFirstOrThrow();
-    if (passwordHash !== user.passwordHash)
+    if (passwordHash !== user.passwordHash) {
       throw new ApiError('invalid_credentials', 'password changed during sign-in');
+    }
     return transaction
       .insertInto('sessions')
       .values({ userId: user.id, deviceName, createdAt: now, refreshedAt: now })
@@ -42,8 +43,9 @@ export async function refreshSession(context: ServerContext, refreshToken: strin
     .where('id', '=', claims.sessionId)
     .where('refreshGeneration', 'in', [claims.generation, nextGeneration])
     .executeTakeFirstOrThrow();
-  if (numUpdatedRows === 0n)
+  if (numUpdatedRows === 0n) {
     throw new ApiError('invalid_refresh_token', 'refreshToken is revoked or superseded');
+  }
   return issueTokens(context, { ...claims, generation: nextGeneration });
 }
 

@@ -1,24 +1,35 @@
-import { type Chat, MAX_UNREAD_COUNT, type Message, type User } from '@messenger/protocol';
+import { type Chat, type ChatSettings, MAX_UNREAD_COUNT, type Message, type User } from '@messenger/protocol';
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { Tables } from '../../database/tables';
-import { messageJson } from '../messages/message-json';
+import { isVisibleToMember, memberMessageJson } from '../messages/message-json';
 import { buildUserJson } from '../users/profiles';
 import { createNotAMemberError } from './memberships';
 
 const lastMessage = sql<Message | null>`(
-  select ${messageJson} from messages
-  where messages.chat_id = chats.id and not messages.is_deleted
+  select ${memberMessageJson} from messages
+  where messages.chat_id = chats.id and ${isVisibleToMember}
   order by messages.seq desc limit 1
 )`;
 
-const unreadCount = sql<number>`(
+const pinnedMessage = sql<Message | null>`(
+  select ${memberMessageJson} from messages where messages.id = chats.pinned_message_id and ${isVisibleToMember}
+)`;
+
+/** The unread count of the current row of `memberships`. */
+export const unreadCount = sql<number>`(
   select count(*)::integer from (
     select from messages
-    where messages.chat_id = chats.id and messages.seq > memberships.last_read_seq
-      and messages.sender_id <> memberships.user_id and not messages.is_deleted
+    where messages.chat_id = memberships.chat_id and messages.seq > memberships.last_read_seq
+      and messages.sender_id <> memberships.user_id and messages.kind <> 'system' and ${isVisibleToMember}
     order by messages.seq limit ${MAX_UNREAD_COUNT}
   ) unread_messages
+)`;
+
+export const memberCount = sql<number>`(select member_count from member_counts where chat_id = chats.id)`;
+
+const settings = sql<ChatSettings>`json_build_object(
+  'isMuted', is_muted, 'isPinned', is_pinned, 'isHidden', is_hidden, 'clearedSeq', cleared_seq
 )`;
 
 function buildPeerJson(viewerId: string): RawBuilder<User | null> {
@@ -28,10 +39,12 @@ function buildPeerJson(viewerId: string): RawBuilder<User | null> {
   )`;
 }
 
+// A new member's receipts start at joined_seq, which does not mean that the member has seen those messages.
 function buildPeerReceipt(column: 'last_delivered_seq' | 'last_read_seq'): RawBuilder<number> {
   return sql`(
     select coalesce(max(${sql.id('peers', column)}), 0) from memberships peers
-    where peers.chat_id = chats.id and peers.user_id <> memberships.user_id
+    where chats.type <> 'channel' and peers.chat_id = chats.id and peers.user_id <> memberships.user_id
+      and ${sql.id('peers', column)} > peers.joined_seq
   )`;
 }
 
@@ -48,13 +61,19 @@ function selectChats(
       'chats.id',
       'chats.type',
       'chats.title',
+      'chats.description',
+      'chats.username',
       'chats.version',
       'chats.lastSeq',
       'memberships.role',
+      'memberships.settingsVersion',
       'memberships.lastDeliveredSeq',
       'memberships.lastReadSeq',
       sql<number>`to_epoch_ms(chats.created_at)`.as('createdAt'),
       buildPeerJson(viewerId).as('peer'),
+      settings.as('settings'),
+      memberCount.as('memberCount'),
+      pinnedMessage.as('pinnedMessage'),
       lastMessage.as('lastMessage'),
       unreadCount.as('unreadCount'),
       buildPeerReceipt('last_delivered_seq').as('peerDeliveredSeq'),

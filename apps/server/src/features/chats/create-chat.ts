@@ -1,14 +1,66 @@
 import { randomUUID } from 'node:crypto';
-import { ApiError, type Chat, type CreateChatRequest, getDirectChatId, type Role } from '@messenger/protocol';
+import {
+  ApiError,
+  type Chat,
+  type CreateChatRequest,
+  type CreateTitledChatRequest,
+  getDirectChatId,
+} from '@messenger/protocol';
+import type { Insertable } from 'kysely';
+import { v5 as createNameBasedUuid } from 'uuid';
 import type { ServerContext } from '../../context';
-import type { Database } from '../../database/connection';
-import { joinChatRoom } from './chat-events';
+import { addSystemMessage } from '../messages/add-message';
+import { assertCanAddUsers, getOrdinaryRole, insertMemberships } from './add-members';
+import { type ChatChange, runChatChange } from './chat-change';
 import { getChat } from './chat-queries';
+import { generateInviteCode } from './invites';
+import type { ChatTables } from './tables';
+import { assertUsernameAllowed } from './update-chat';
 
-async function assertUsersExist(database: Database, userIds: string[]): Promise<void> {
-  const users = await database.selectFrom('users').select('id').where('id', 'in', userIds).execute();
-  if (users.length < userIds.length)
-    throw new ApiError('user_not_found', 'memberIds contains an unknown user');
+/** Returns false if the chat already exists. */
+async function insertChat(
+  { transaction, chatId, now }: ChatChange,
+  columns: Omit<Insertable<ChatTables['chats']>, 'id' | 'createdAt'>,
+): Promise<boolean> {
+  const { numInsertedOrUpdatedRows } = await transaction
+    .insertInto('chats')
+    .values({ ...columns, id: chatId, createdAt: now })
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .executeTakeFirstOrThrow();
+  return numInsertedOrUpdatedRows === 1n;
+}
+
+async function createDirectChat(context: ServerContext, creatorId: string, peerId: string): Promise<string> {
+  if (peerId === creatorId) {
+    throw new ApiError('validation_failed', 'memberIds of a direct chat must name another user');
+  }
+  const chatId = getDirectChatId(creatorId, peerId);
+  await runChatChange(context, chatId, async (change) => {
+    if (!(await insertChat(change, { type: 'direct', createdBy: creatorId }))) return;
+    await assertCanAddUsers(change.transaction, creatorId, [peerId]);
+    await insertMemberships(change, [creatorId, peerId], 'member');
+  });
+  return chatId;
+}
+
+async function createTitledChat(
+  context: ServerContext,
+  creatorId: string,
+  request: CreateTitledChatRequest,
+): Promise<string> {
+  const { memberIds, clientId = randomUUID(), ...columns } = request;
+  assertUsernameAllowed(request.type, request.username);
+  const chatId = createNameBasedUuid(clientId, creatorId);
+  await runChatChange(context, chatId, async (change) => {
+    if (!(await insertChat(change, { ...columns, createdBy: creatorId, inviteCode: generateInviteCode() }))) {
+      return;
+    }
+    await assertCanAddUsers(change.transaction, creatorId, memberIds);
+    await insertMemberships(change, [creatorId], 'owner');
+    await insertMemberships(change, memberIds, getOrdinaryRole(request.type));
+    await addSystemMessage(change, creatorId, { type: 'chatCreated', title: request.title });
+  });
+  return chatId;
 }
 
 export async function createChat(
@@ -16,44 +68,9 @@ export async function createChat(
   creatorId: string,
   request: CreateChatRequest,
 ): Promise<Chat> {
-  const isDirect = request.type === 'direct';
-  const userIds = [...new Set([creatorId, ...request.memberIds])];
-  if (isDirect && userIds.length === 1) {
-    throw new ApiError('validation_failed', 'memberIds of a direct chat must name another user');
-  }
-  await assertUsersExist(context.database, userIds);
-
-  const chatId = isDirect ? getDirectChatId(creatorId, request.memberIds[0]) : randomUUID();
-  const creatorRole: Role = isDirect ? 'member' : 'owner';
-  const now = context.clock.now();
-  const isCreated = await context.database.transaction().execute(async (transaction) => {
-    const chat = await transaction
-      .insertInto('chats')
-      .values({
-        id: chatId,
-        type: request.type,
-        title: isDirect ? null : request.title,
-        createdBy: creatorId,
-        createdAt: now,
-      })
-      .onConflict((conflict) => conflict.doNothing())
-      .returning('id')
-      .executeTakeFirst();
-    if (!chat) return false;
-    await transaction
-      .insertInto('memberships')
-      .values(
-        userIds.map((userId) => ({
-          chatId,
-          userId,
-          role: userId === creatorId ? creatorRole : 'member',
-          joinedAt: now,
-        })),
-      )
-      .execute();
-    return true;
-  });
-
-  if (isCreated) joinChatRoom(context, chatId, userIds);
+  const chatId =
+    request.type === 'direct'
+      ? await createDirectChat(context, creatorId, request.memberIds[0])
+      : await createTitledChat(context, creatorId, request);
   return getChat(context.database, creatorId, chatId);
 }

@@ -1,12 +1,14 @@
-import { ApiError, type ChatType, isAdminRole, type Role } from '@messenger/protocol';
-import type { Database, Transaction } from '../../database/connection';
+import { ApiError, canPost, type ChatType, type Role } from '@messenger/protocol';
+import type { Database } from '../../database/connection';
 
+/** A user's membership, with the fields of its chat that rules depend on. */
 export interface Membership {
   chatId: string;
   userId: string;
   role: Role;
-  chatType: ChatType;
+  type: ChatType;
   chatVersion: number;
+  pinnedMessageId: string | null;
 }
 
 /** The error is the same for a chat that does not exist, so it reveals nothing about other users' chats. */
@@ -22,7 +24,7 @@ export function findMembership(
   return database
     .selectFrom('memberships')
     .innerJoin('chats', 'chats.id', 'memberships.chatId')
-    .select(['chatId', 'userId', 'role', 'chats.type as chatType', 'chats.version as chatVersion'])
+    .select(['chatId', 'userId', 'role', 'type', 'chats.version as chatVersion', 'pinnedMessageId'])
     .where((builder) => builder.and({ chatId, userId }))
     .executeTakeFirst();
 }
@@ -37,27 +39,28 @@ export async function requireMembership(
   return membership;
 }
 
-export function assertAdmin({ chatId, userId, role }: Membership): void {
-  if (!isAdminRole(role)) {
-    throw new ApiError(
-      'permission_denied',
-      `user ${userId} has role ${role} in chat ${chatId}: expected owner or admin`,
-    );
+/** action completes the message "… cannot <action>". */
+export function assertPermission(
+  isAllowed: boolean,
+  { chatId, type, role }: Membership,
+  action: string,
+): void {
+  if (!isAllowed) {
+    throw new ApiError('permission_denied', `role ${role} in ${type} chat ${chatId} cannot ${action}`);
   }
 }
 
-/**
- * Runs operation as a member, in a transaction that holds the chat's row lock. That lock is taken
- * before any lock on the chat's memberships or messages, and it orders all changes to the chat.
- */
-export function withChatLock<Result>(
-  database: Database,
-  chatId: string,
-  userId: string,
-  operation: (transaction: Transaction, membership: Membership) => Promise<Result>,
-): Promise<Result> {
-  return database.transaction().execute(async (transaction) => {
-    await transaction.selectFrom('chats').select('id').where('id', '=', chatId).forNoKeyUpdate().execute();
-    return operation(transaction, await requireMembership(transaction, chatId, userId));
-  });
+/** Throws if chatId is a direct chat in which either user has blocked the other. */
+export async function assertNotBlocked(database: Database, chatId: string): Promise<void> {
+  const block = await database
+    .selectFrom('blocks')
+    .select('blockerId')
+    .where('directChatId', '=', chatId)
+    .executeTakeFirst();
+  if (block) throw new ApiError('blocked', `a user of direct chat ${chatId} has blocked the other`);
+}
+
+export async function assertCanPost(database: Database, membership: Membership): Promise<void> {
+  assertPermission(canPost(membership), membership, 'post');
+  await assertNotBlocked(database, membership.chatId);
 }

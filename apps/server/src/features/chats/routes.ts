@@ -3,9 +3,12 @@ import type { ServerContext } from '../../context';
 import type { HttpServer } from '../../http/http-server';
 import { getChat, listChats } from './chat-queries';
 import { createChat } from './create-chat';
-import { removeMember } from './remove-member';
+import { deleteChat } from './delete-chat';
+import { setPinnedMessage, updateChatInfo, updateChatSettings } from './update-chat';
 
 export function registerChatRoutes(http: HttpServer, context: ServerContext): void {
+  const { database } = context;
+
   http.route({
     ...chatEndpoints.createChat,
     handler: async ({ identity, body }) => ({ chat: await createChat(context, identity.userId, body) }),
@@ -13,21 +16,45 @@ export function registerChatRoutes(http: HttpServer, context: ServerContext): vo
 
   http.route({
     ...chatEndpoints.listChats,
-    handler: ({ identity, query }) => listChats(context.database, identity.userId, query),
+    handler: ({ identity, query }) => listChats(database, identity.userId, query),
   });
 
   http.route({
     ...chatEndpoints.getChat,
     handler: async ({ identity, params }) => ({
-      chat: await getChat(context.database, identity.userId, params.chatId),
+      chat: await getChat(database, identity.userId, params.chatId),
     }),
   });
 
   http.route({
-    ...chatEndpoints.removeMember,
+    ...chatEndpoints.updateChat,
+    handler: async ({ identity: { userId }, params: { chatId }, body }) => {
+      await updateChatInfo(context, userId, chatId, body);
+      return { chat: await getChat(database, userId, chatId) };
+    },
+  });
+
+  http.route({
+    ...chatEndpoints.deleteChat,
     handler: async ({ identity, params }) => {
-      await removeMember(context, identity.userId, params.chatId, params.userId);
+      await deleteChat(context, identity.userId, params.chatId);
       return {};
+    },
+  });
+
+  http.route({
+    ...chatEndpoints.updateChatSettings,
+    handler: async ({ identity: { userId }, params: { chatId }, body }) => {
+      await updateChatSettings(context, userId, chatId, body);
+      return { chat: await getChat(database, userId, chatId) };
+    },
+  });
+
+  http.route({
+    ...chatEndpoints.setPinnedMessage,
+    handler: async ({ identity: { userId }, params: { chatId }, body }) => {
+      await setPinnedMessage(context, userId, chatId, body.messageId);
+      return { chat: await getChat(database, userId, chatId) };
     },
   });
 }

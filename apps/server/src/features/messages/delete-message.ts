@@ -1,27 +1,50 @@
-import type { Message } from '@messenger/protocol';
+import { canDeleteForEveryone, canPost, type DeletionScope } from '@messenger/protocol';
 import type { ServerContext } from '../../context';
-import { assertAdmin, withChatLock } from '../chats/memberships';
-import { emitMessageUpdated, getMessageRow, type MessageUpdate, updateMessage } from './update-messages';
+import { changeChatAsMember, type ChatChange, invalidateChat } from '../chats/chat-change';
+import { assertPermission, type Membership } from '../chats/memberships';
+import { getMessage, type MessageLocation } from './message-queries';
+import { updateCopies, updateMessage } from './update-message';
 
-/** Replaces a message with a tombstone for every member. A repeated call changes nothing. */
-export async function deleteMessage(
+/** Replaces a message with a tombstone. The caller holds the chat's row lock and has authorized the deletion. */
+export async function deleteForEveryone(
+  change: ChatChange,
+  messageId: string,
+  pinnedMessageId: string | null,
+): Promise<void> {
+  await change.transaction.deleteFrom('messageUserStates').where('messageId', '=', messageId).execute();
+  const tombstone = await updateMessage(change, messageId, { text: null, details: { isDeleted: true } });
+  await updateCopies(change, tombstone, pinnedMessageId);
+}
+
+async function deleteForMember(
+  change: ChatChange,
+  messageId: string,
+  { userId, pinnedMessageId }: Membership,
+): Promise<void> {
+  await change.transaction
+    .insertInto('messageUserStates')
+    .values({ messageId, userId, isDeleted: true })
+    .onConflict((conflict) => conflict.columns(['messageId', 'userId']).doUpdateSet({ isDeleted: true }))
+    .execute();
+  // The new version makes the member's other devices fetch the tombstone.
+  await updateMessage(change, messageId, {});
+  if (messageId === pinnedMessageId) invalidateChat(change, [userId]);
+}
+
+/** A repeated call changes nothing. */
+export function deleteMessage(
   context: ServerContext,
   userId: string,
-  chatId: string,
-  messageId: string,
-): Promise<Message> {
-  const { tombstone, isNew } = await withChatLock(
-    context.database,
-    chatId,
-    userId,
-    async (transaction, membership) => {
-      const row = await getMessageRow(transaction, chatId, messageId);
-      if (row.senderId !== userId) assertAdmin(membership);
-      if (row.isDeleted) return { tombstone: row.message, isNew: false };
-      const update: MessageUpdate = { id: messageId, text: null, details: { isDeleted: true } };
-      return { tombstone: await updateMessage(transaction, chatId, update), isNew: true };
-    },
-  );
-  if (isNew) emitMessageUpdated(context, tombstone);
-  return tombstone;
+  location: MessageLocation,
+  scope: DeletionScope,
+): Promise<void> {
+  return changeChatAsMember(context, location.chatId, userId, async (change, membership) => {
+    const message = await getMessage(change.transaction, userId, location);
+    const isAllowed =
+      scope === 'self' ? canPost(membership) : canDeleteForEveryone(membership, message, userId);
+    assertPermission(isAllowed, membership, `delete message ${message.id} with scope ${scope}`);
+    if (message.isDeleted) return;
+    if (scope === 'self') await deleteForMember(change, message.id, membership);
+    else await deleteForEveryone(change, message.id, membership.pinnedMessageId);
+  });
 }

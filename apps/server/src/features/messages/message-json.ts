@@ -1,12 +1,35 @@
 import type { Message } from '@messenger/protocol';
 import { sql } from 'kysely';
 
-/** The SQL expression that converts a row of `messages` to a Message. */
-export const MESSAGE_JSON_SQL = `
+const REQUIRED_FIELDS_SQL = `
   jsonb_build_object(
     'id', messages.id, 'clientId', messages.client_id, 'chatId', messages.chat_id,
     'senderId', messages.sender_id, 'seq', messages.seq, 'version', messages.version,
     'kind', messages.kind, 'text', messages.text, 'createdAt', to_epoch_ms(messages.created_at)
-  ) || messages.details`;
+  )`;
 
+/** Converts a row of `messages` to a Message, without any member's own state. */
+export const MESSAGE_JSON_SQL = `${REQUIRED_FIELDS_SQL} || messages.details`;
 export const messageJson = sql.raw<Message>(MESSAGE_JSON_SQL);
+
+export const tombstoneJson = sql.raw<Message>(
+  `${REQUIRED_FIELDS_SQL} || '{"text": null, "isDeleted": true}'`,
+);
+
+// The expressions below also need the reader's row of `memberships` in scope.
+
+const fromMemberState = sql`
+  from message_user_states states where states.message_id = messages.id and states.user_id = memberships.user_id`;
+
+export const isVisibleToMember = sql<boolean>`(
+  not messages.is_deleted and messages.seq > memberships.cleared_seq
+  and (select states.is_deleted ${fromMemberState}) is not true
+)`;
+
+/** A message as one member sees it. Every message in a response is built by this expression. */
+export const memberMessageJson = sql<Message>`(
+  case when ${isVisibleToMember}
+    then ${messageJson} || jsonb_strip_nulls(jsonb_build_object('ownReaction', (select reaction ${fromMemberState})))
+    else ${tombstoneJson}
+  end
+)`;

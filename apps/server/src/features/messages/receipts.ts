@@ -1,7 +1,18 @@
 import type { ReadHorizonEvent, Receipt } from '@messenger/protocol';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { ServerContext } from '../../context';
-import { getChatRoom } from '../../gateway/rooms';
+import { getChatRoom, getUserRoom } from '../../gateway/rooms';
+
+// Ticks show the highest receipt among the other members. Once two members have reached a seq, every
+// member has seen it, so later receipts are not broadcast and a message costs no event per pair of members.
+function isAmongFirstTwo(column: 'last_delivered_seq' | 'last_read_seq'): RawBuilder<boolean> {
+  return sql`(${sql.id('memberships', column)} > memberships.joined_seq and not exists (
+    select from memberships peers
+    where peers.chat_id = memberships.chat_id and ${sql.id('peers', column)} > peers.joined_seq
+      and ${sql.id('peers', column)} >= ${sql.id('memberships', column)}
+    offset 1
+  ))`;
+}
 
 /** Raises the receipts of userId, capped at each chat's last_seq. A read message also counts as delivered. */
 export async function updateReceipts(
@@ -9,9 +20,9 @@ export async function updateReceipts(
   userId: string,
   receipts: Receipt[],
 ): Promise<void> {
-  const { rows } = await sql<ReadHorizonEvent>`
+  const { rows } = await sql<ReadHorizonEvent & { changesTicks: boolean }>`
     with capped as (
-      select chats.id,
+      select chats.id, chats.type,
         least(max(greatest("lastDeliveredSeq", "lastReadSeq")), chats.last_seq) as delivered_seq,
         least(max("lastReadSeq"), chats.last_seq) as read_seq
       from json_to_recordset(${JSON.stringify(receipts)})
@@ -30,8 +41,14 @@ export async function updateReceipts(
       last_read_seq = greatest(last_read_seq, locked.read_seq)
     from locked
     where chat_id = locked.id and user_id = ${userId}
-    returning chat_id, user_id, last_delivered_seq, last_read_seq
+    returning chat_id, user_id, last_delivered_seq, last_read_seq,
+      locked.type <> 'channel' and (${isAmongFirstTwo('last_delivered_seq')} or ${isAmongFirstTwo('last_read_seq')})
+        as changes_ticks
   `.execute(context.database);
 
-  for (const event of rows) context.gateway.to(getChatRoom(event.chatId)).emit('readHorizonUpdated', event);
+  for (const { changesTicks, ...event } of rows) {
+    context.gateway
+      .to(changesTicks ? getChatRoom(event.chatId) : getUserRoom(userId))
+      .emit('readHorizonUpdated', event);
+  }
 }

@@ -2,15 +2,60 @@ import { ApiError, getMessageId, type Message, type SendMessageRequest } from '@
 import { Batcher } from '../../batcher';
 import type { ServerContext, ServerDependencies } from '../../context';
 import { getChatRoom } from '../../gateway/rooms';
-import { createNotAMemberError } from '../chats/memberships';
-import { insertMessages, type InsertResult, type NewMessage } from './insert-messages';
+import { changeChatAsMember } from '../chats/chat-change';
+import { assertCanPost } from '../chats/memberships';
+import { addMessage, buildNewMessage } from './add-message';
+import { insertMessages, type NewMessage } from './insert-messages';
+import { getOwnContent, hasReferences, resolveContent } from './message-content';
+import { getMessage } from './message-queries';
 
 const MAX_BATCH_SIZE = 200;
 
-export type MessageBatcher = Batcher<NewMessage, InsertResult | undefined>;
+export type MessageBatcher = Batcher<NewMessage, Message | undefined>;
 
 export function createMessageBatcher({ databasePool, clock }: ServerDependencies): MessageBatcher {
   return new Batcher(MAX_BATCH_SIZE, (newMessages) => insertMessages(databasePool, newMessages, clock.now()));
+}
+
+/** The fast path. Returns undefined if the message is repeated or not permitted. */
+async function sendInBatch(
+  context: ServerContext,
+  senderId: string,
+  request: SendMessageRequest,
+): Promise<Message | undefined> {
+  const { chatId, clientId } = request;
+  const message = await context.messageBatcher.processInput(
+    buildNewMessage(chatId, senderId, clientId, getOwnContent(request)),
+  );
+  if (message) context.gateway.to(getChatRoom(chatId)).emit('messageAdded', { message });
+  return message;
+}
+
+function sendInTransaction(
+  context: ServerContext,
+  senderId: string,
+  request: SendMessageRequest,
+): Promise<Message> {
+  const { chatId, clientId } = request;
+  const messageId = getMessageId(senderId, clientId);
+  return changeChatAsMember(context, chatId, senderId, async (change, membership) => {
+    const { transaction } = change;
+    const storedRow = await transaction
+      .selectFrom('messages')
+      .select('chatId')
+      .where('id', '=', messageId)
+      .executeTakeFirst();
+    if (storedRow?.chatId === chatId) return getMessage(transaction, senderId, { chatId, messageId });
+    if (storedRow) {
+      throw new ApiError(
+        'client_id_reused',
+        `clientId ${clientId} belongs to a message in chat ${storedRow.chatId}`,
+      );
+    }
+
+    await assertCanPost(transaction, membership);
+    return addMessage(change, senderId, await resolveContent(transaction, senderId, request), clientId);
+  });
 }
 
 /** Stores and broadcasts a message. A repeated clientId returns the stored message and broadcasts nothing. */
@@ -19,26 +64,6 @@ export async function sendMessage(
   senderId: string,
   request: SendMessageRequest,
 ): Promise<Message> {
-  const { chatId, clientId, kind, text } = request;
-  const id = getMessageId(senderId, clientId);
-  const result = await context.messageBatcher.processInput({
-    id,
-    clientId,
-    chatId,
-    senderId,
-    kind,
-    text,
-    details: {},
-  });
-  if (!result) throw createNotAMemberError(chatId, senderId);
-
-  const { message, isNew } = result;
-  if (message.chatId !== chatId) {
-    throw new ApiError(
-      'client_id_reused',
-      `clientId ${clientId} belongs to a message in chat ${message.chatId}`,
-    );
-  }
-  if (isNew) context.gateway.to(getChatRoom(chatId)).emit('messageAdded', { message });
-  return message;
+  const message = hasReferences(request) ? undefined : await sendInBatch(context, senderId, request);
+  return message ?? sendInTransaction(context, senderId, request);
 }

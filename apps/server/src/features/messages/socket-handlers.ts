@@ -2,7 +2,7 @@ import { type MessageClientEvents, sendMessageRequestSchema, typingRequestSchema
 import type { ServerContext } from '../../context';
 import { type EventHandlers, parseEventPayload } from '../../gateway/event-dispatch';
 import { getChatRoom, getUserRoom } from '../../gateway/rooms';
-import { requireMembership } from '../chats/memberships';
+import { assertCanPost, requireMembership } from '../chats/memberships';
 import { sendMessage } from './send-message';
 
 export function createMessageEventHandlers(context: ServerContext): EventHandlers<MessageClientEvents> {
@@ -15,7 +15,9 @@ export function createMessageEventHandlers(context: ServerContext): EventHandler
     async typing(socket, payload) {
       const { chatId } = parseEventPayload(typingRequestSchema, payload);
       const { userId } = socket.data;
-      await requireMembership(context.database, chatId, userId);
+      const membership = await requireMembership(context.database, chatId, userId);
+      await assertCanPost(context.database, membership);
+      if (membership.type === 'channel') return {};
       context.gateway.to(getChatRoom(chatId)).except(getUserRoom(userId)).emit('typing', { chatId, userId });
       return {};
     },

@@ -1,5 +1,5 @@
 import type { Message, MessageKind } from '@messenger/protocol';
-import type { GeneratedAlways } from 'kysely';
+import type { Generated, GeneratedAlways } from 'kysely';
 
 interface MessageColumns {
   id: string;
@@ -14,8 +14,18 @@ interface MessageColumns {
 }
 
 /** The optional fields of a Message. They are stored together as JSON, in their API format. */
-export type MessageDetails = Omit<Message, keyof MessageColumns>;
+export type MessageDetails = Omit<Message, keyof MessageColumns | 'ownReaction'>;
 
 export interface MessageTables {
-  messages: MessageColumns & { details: MessageDetails; isDeleted: GeneratedAlways<boolean> };
+  messages: MessageColumns & {
+    details: MessageDetails;
+    searchWords: string | null;
+    isDeleted: GeneratedAlways<boolean>;
+  };
+  messageUserStates: {
+    messageId: string;
+    userId: string;
+    reaction: string | null;
+    isDeleted: Generated<boolean>;
+  };
 }

@@ -1,8 +1,8 @@
-import { type Account, ApiError, isEmailLogin } from '@messenger/protocol';
+import { type Account, isEmailLogin } from '@messenger/protocol';
 import type { ServerContext } from '../../context';
-import { type Database, isConstraintViolation } from '../../database/connection';
+import type { Database } from '../../database/connection';
 import { getUserRoom } from '../../gateway/rooms';
-import { notifyDirectChatPeers } from '../chats/chat-events';
+import { invalidateProfile } from './profile-events';
 import type { UserRow } from './tables';
 
 export function serializeAccount(user: UserRow): Account {
@@ -15,6 +15,7 @@ export function serializeAccount(user: UserRow): Account {
     isEmailVerified: user.isEmailVerified,
     hasPassword: user.passwordHash !== null,
     phoneVisible: user.phoneVisible,
+    lastSeenVisible: user.lastSeenVisible,
   };
 }
 
@@ -36,14 +37,9 @@ export async function updateAccount(
   changes: Partial<UserRow>,
 ): Promise<Account> {
   if (Object.keys(changes).length > 0) {
-    try {
-      await context.database.updateTable('users').set(changes).where('id', '=', userId).execute();
-    } catch (error) {
-      if (!isConstraintViolation(error, 'users_username_key')) throw error;
-      throw new ApiError('username_taken', `username ${String(changes.username)} belongs to another user`);
-    }
+    await context.database.updateTable('users').set(changes).where('id', '=', userId).execute();
     context.gateway.to(getUserRoom(userId)).emit('accountChanged');
-    await notifyDirectChatPeers(context, userId);
+    await invalidateProfile(context, userId);
   }
   return serializeAccount(await getUserRow(context.database, userId));
 }

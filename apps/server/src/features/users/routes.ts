@@ -2,7 +2,7 @@ import { userEndpoints } from '@messenger/protocol';
 import type { ServerContext } from '../../context';
 import type { HttpServer } from '../../http/http-server';
 import { getUserRow, serializeAccount, updateAccount } from './accounts';
-import { getUser, searchUsers } from './profiles';
+import { getUser, listUsers, searchUsers } from './profiles';
 
 export function registerUserRoutes(http: HttpServer, context: ServerContext): void {
   const { database, rateLimiter } = context;
@@ -23,6 +23,13 @@ export function registerUserRoutes(http: HttpServer, context: ServerContext): vo
     ...userEndpoints.getUser,
     handler: async ({ identity, params }) => ({
       user: await getUser(database, identity.userId, params.userId),
+    }),
+  });
+
+  http.route({
+    ...userEndpoints.listUsers,
+    handler: async ({ identity, body }) => ({
+      users: await listUsers(database, identity.userId, body.userIds),
     }),
   });
 

@@ -11,6 +11,8 @@ export interface UserTables {
     displayName: Generated<string>;
     username: string | null;
     phoneVisible: Generated<Visibility>;
+    lastSeenVisible: Generated<Visibility>;
+    isDeleted: Generated<boolean>;
     createdAt: Date;
   };
 }

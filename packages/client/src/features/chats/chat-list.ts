@@ -1,44 +1,30 @@
-import type { Message } from '@messenger/protocol';
 import { Q } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
 import type { ClientContext } from '../../client';
 import { queryOutboxItems } from '../../outbox/outbox-items';
-import type { OutboxItem } from '../../outbox/outbox-table';
-import { findLastCachedMessage } from '../messages/message-queries';
-import { buildMessageViews, type MessageView } from '../messages/message-view';
-import type { LocalChat } from './chats-table';
+import { applyOutboxToChat, type ChatView, getChatViewStores, isListed, queryChatViews } from './chat-view';
+import { getLastActivityAt, type LocalChat } from './chats-table';
 
-/** A chat with the user's unconfirmed actions applied. */
-export interface ChatView extends LocalChat {
-  previewMessage: MessageView | null;
-}
-
-/** Returns the newest stored message that none of outboxItems deletes. */
-async function findLastVisibleMessage(
+/** Returns the chats that clauses select, and those with unsent settings, which the table's columns do not reflect. */
+async function queryCandidateChats(
   { database }: ClientContext,
-  chat: LocalChat,
-  outboxItems: OutboxItem[],
-): Promise<Message | null> {
-  const deletedIds = outboxItems.flatMap(({ action }) =>
-    action.type === 'deleteMessage' ? action.messageId : [],
+  ...clauses: Q.Clause[]
+): Promise<LocalChat[]> {
+  const settingsItems = (await queryOutboxItems(database)).filter(
+    (item) => item.action.type === 'updateChatSettings',
   );
-  if (!chat.lastMessage || !deletedIds.includes(chat.lastMessage.id)) return chat.lastMessage;
-  return findLastCachedMessage(database, chat.id, deletedIds);
+  const selectedChats = await database.chats.queryValues(...clauses);
+  const changedChats = await database.chats.findByIds(settingsItems.map((item) => item.queueId));
+  return [...new Set([...selectedChats, ...changedChats])].map((chat) =>
+    applyOutboxToChat(chat, settingsItems),
+  );
 }
 
-async function queryChatView(
-  context: ClientContext,
-  chat: LocalChat,
-  outboxItems: OutboxItem[],
-): Promise<ChatView> {
-  const chatItems = outboxItems.filter((item) => item.queueId === chat.id);
-  const lastMessage = await findLastVisibleMessage(context, chat, chatItems);
-  const messages = buildMessageViews(chat, lastMessage ? [lastMessage] : [], chatItems, context.userId);
-  return { ...chat, previewMessage: messages.at(-1) ?? null };
-}
-
-function isListed(chat: ChatView): boolean {
-  return chat.type !== 'direct' || chat.previewMessage !== null || chat.draft !== '';
+function compareChats(first: LocalChat, second: LocalChat): number {
+  return (
+    Number(second.settings.isPinned) - Number(first.settings.isPinned) ||
+    getLastActivityAt(second) - getLastActivityAt(first)
+  );
 }
 
 export interface ChatList {
@@ -46,22 +32,48 @@ export interface ChatList {
   hasMore: boolean;
 }
 
-/** Observes the `limit` chats with the most recent activity. */
-export function observeChatList(context: ClientContext, limit: number): Observable<ChatList> {
-  const { database } = context;
-  return database.observeQuery([database.chats, database.outbox], async () => {
-    const chats = await database.chats.queryValues(Q.sortBy('last_activity_at', Q.desc), Q.take(limit));
-    const outboxItems = await queryOutboxItems(database);
-    const views = await Promise.all(chats.map((chat) => queryChatView(context, chat, outboxItems)));
-    return { chats: views.filter(isListed), hasMore: chats.length === limit };
+/** Observes the first `limit` chats of the main list, or of the hidden list: pinned chats, then by latest activity. */
+export function observeChatList(
+  context: ClientContext,
+  limit: number,
+  isHidden = false,
+): Observable<ChatList> {
+  return context.database.observeQuery(getChatViewStores(context), async () => {
+    const candidates = await queryCandidateChats(
+      context,
+      Q.where('is_hidden', isHidden),
+      Q.sortBy('is_pinned', Q.desc),
+      Q.sortBy('last_activity_at', Q.desc),
+      Q.take(limit),
+    );
+    const chats = candidates.filter((chat) => chat.settings.isHidden === isHidden).sort(compareChats);
+    return {
+      chats: (await queryChatViews(context, chats)).filter(isListed),
+      hasMore: candidates.length >= limit,
+    };
   });
 }
 
 /** Emits null while the chat is not in the local database. */
 export function observeChat(context: ClientContext, chatId: string): Observable<ChatView | null> {
+  return context.database.observeQuery(getChatViewStores(context), async () => {
+    const [chat] = await queryChatViews(context, await context.database.chats.findByIds([chatId]));
+    return chat ?? null;
+  });
+}
+
+export async function queryHiddenChatIds(context: ClientContext): Promise<Set<string>> {
+  const chats = await queryCandidateChats(context, Q.where('is_hidden', true));
+  return new Set(chats.filter((chat) => chat.settings.isHidden).map((chat) => chat.id));
+}
+
+/** The number on the app icon: the unread messages of direct chats and groups that are neither muted nor hidden. */
+export function observeBadgeCount(context: ClientContext): Observable<number> {
   const { database } = context;
   return database.observeQuery([database.chats, database.outbox], async () => {
-    const chat = await database.chats.findById(chatId);
-    return chat ? queryChatView(context, chat, await queryOutboxItems(database, chatId)) : null;
+    const chats = await queryCandidateChats(context, Q.where('unread_count', Q.gt(0)));
+    return chats
+      .filter(({ type, settings }) => type !== 'channel' && !settings.isMuted && !settings.isHidden)
+      .reduce((count, chat) => count + chat.unreadCount, 0);
   });
 }

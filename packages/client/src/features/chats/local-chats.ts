@@ -1,4 +1,4 @@
-import { getDirectChatId, type User } from '@messenger/protocol';
+import { type Chat, getDirectChatId, type User } from '@messenger/protocol';
 import type { ClientContext } from '../../client';
 import { createLocalChat } from '../../sync/chat-state';
 import type { LocalChat } from './chats-table';
@@ -22,8 +22,21 @@ export function saveDraft(context: ClientContext, chatId: string, text: string):
   );
 }
 
-export function buildEmptyDirectChat(id: string, peer: User, createdAt: number): LocalChat {
-  const counters = {
+export function buildEmptyDirectChat(id: string, peerId: string, createdAt: number): LocalChat {
+  const snapshot: Chat = {
+    id,
+    type: 'direct',
+    title: null,
+    description: '',
+    username: null,
+    peer: null,
+    role: 'member',
+    memberCount: 2,
+    createdAt,
+    settings: { isMuted: false, isPinned: false, isHidden: false, clearedSeq: 0 },
+    settingsVersion: 0,
+    lastMessage: null,
+    pinnedMessage: null,
     version: 0,
     lastSeq: 0,
     unreadCount: 0,
@@ -32,11 +45,7 @@ export function buildEmptyDirectChat(id: string, peer: User, createdAt: number):
     peerDeliveredSeq: 0,
     peerReadSeq: 0,
   };
-  const chat = createLocalChat(
-    { id, type: 'direct', title: null, peer, role: 'member', createdAt, lastMessage: null, ...counters },
-    0,
-  );
-  return { ...chat, existsOnServer: false };
+  return { ...createLocalChat(snapshot, 0), peerId, existsOnServer: false };
 }
 
 /** Returns the id of the direct chat with peer, without using the network. The first message creates it on the server. */
@@ -47,7 +56,8 @@ export async function openDirectChat(
   const chatId = getDirectChatId(userId, peer.id);
   await database.runTransaction(async (transaction) => {
     if (await database.chats.findById(chatId)) return;
-    transaction.saveValue(database.chats, buildEmptyDirectChat(chatId, peer, clock.now()));
+    transaction.saveValue(database.chats, buildEmptyDirectChat(chatId, peer.id, clock.now()));
+    if (!(await database.users.findById(peer.id))) transaction.saveValue(database.users, peer);
   });
   return chatId;
 }

@@ -20,8 +20,9 @@ export async function fetchHistoryPage(
     transaction.saveValue(database.chats, await stageMessages(context, transaction, chat, page));
     return page.version < chat.cacheStartVersion;
   });
-  if (isStale)
+  if (isStale) {
     throw new NetworkError(
       `history page of version ${page.version} arrived after the cache of chat ${chatId} was dropped`,
     );
+  }
 }

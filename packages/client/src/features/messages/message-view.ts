@@ -1,6 +1,8 @@
-import type { Message } from '@messenger/protocol';
+import { buildQuote, type Message, type ReactionCount, sortReactions } from '@messenger/protocol';
+import type { OutboxActionOfType } from '../../outbox/outbox-action';
 import type { OutboxItem } from '../../outbox/outbox-table';
 import type { LocalChat } from '../chats/chats-table';
+import type { UserById } from '../users/user-queries';
 
 export type MessageStatus = 'pending' | 'failed' | 'sent' | 'delivered' | 'read';
 
@@ -11,6 +13,8 @@ export interface MessageView extends Omit<Message, 'seq' | 'version'> {
   /** null for another user's message. */
   status: MessageStatus | null;
   failureCode: string | null;
+  /** The cached profiles of the users that this message refers to. */
+  userById: UserById;
 }
 
 /** The chat's receipts only increase, so the status of a stored message never moves backward. */
@@ -22,26 +26,81 @@ export function getDeliveryStatus(
   return seq <= chat.peerDeliveredSeq ? 'delivered' : 'sent';
 }
 
-function applyOutboxItem(viewById: Map<string, MessageView>, item: OutboxItem, userId: string): void {
-  const { id, action, createdAt, failureCode } = item;
+export function listReferencedUserIds({ senderId, replyTo, event }: Message | MessageView): string[] {
+  return [senderId, replyTo?.senderId ?? [], event?.userIds ?? []].flat();
+}
+
+/** Copies only the referenced profiles, so that a change of another profile leaves the view equal. */
+export function attachUsers(view: MessageView, userById: UserById): MessageView {
+  return {
+    ...view,
+    userById: Object.fromEntries(listReferencedUserIds(view).map((userId) => [userId, userById[userId]])),
+  };
+}
+
+export function replaceReaction(
+  reactions: ReactionCount[],
+  previousEmoji?: string,
+  nextEmoji?: string,
+): ReactionCount[] {
+  const countByEmoji = new Map(reactions.map(({ emoji, count }) => [emoji, count]));
+  if (previousEmoji) countByEmoji.set(previousEmoji, (countByEmoji.get(previousEmoji) ?? 1) - 1);
+  if (nextEmoji) countByEmoji.set(nextEmoji, (countByEmoji.get(nextEmoji) ?? 0) + 1);
+  return sortReactions(
+    [...countByEmoji].map(([emoji, count]) => ({ emoji, count })).filter(({ count }) => count > 0),
+  );
+}
+
+function buildUnsentView(
+  { id, createdAt, failureCode }: OutboxItem,
+  { request, preview }: OutboxActionOfType<'sendMessage'>,
+  senderId: string,
+): MessageView {
+  const { chatId, clientId, kind, text = null } = request;
+  const status = failureCode ? 'failed' : 'pending';
+  return {
+    id,
+    chatId,
+    clientId,
+    senderId,
+    kind,
+    text,
+    createdAt,
+    ...preview,
+    seq: null,
+    status,
+    failureCode,
+    userById: {},
+  };
+}
+
+function applyToMessage(view: MessageView, { action, createdAt }: OutboxItem): MessageView {
+  if (!('messageId' in action) || action.messageId !== view.id) return view;
   switch (action.type) {
-    case 'sendMessage': {
-      const status = failureCode ? 'failed' : 'pending';
-      viewById.set(id, {
-        ...action.request,
-        id,
-        senderId: userId,
-        createdAt,
-        seq: null,
-        status,
-        failureCode,
-      });
-      break;
-    }
     case 'deleteMessage':
-      viewById.delete(action.messageId);
-      break;
+      return { ...view, isDeleted: true };
+    case 'editMessage':
+      return { ...view, text: action.text, editedAt: createdAt };
+    case 'setReaction': {
+      const ownReaction = action.emoji ?? undefined;
+      return {
+        ...view,
+        ownReaction,
+        reactions: replaceReaction(view.reactions ?? [], view.ownReaction, ownReaction),
+      };
+    }
   }
+}
+
+function applyToQuote(view: MessageView, { action }: OutboxItem): MessageView {
+  const { replyTo } = view;
+  if (!('messageId' in action) || action.messageId !== replyTo?.id) return view;
+  if (action.type === 'deleteMessage') {
+    return { ...view, replyTo: { ...replyTo, text: null, isDeleted: true } };
+  }
+  return action.type === 'editMessage'
+    ? { ...view, replyTo: buildQuote({ ...replyTo, text: action.text }) }
+    : view;
 }
 
 /**
@@ -54,11 +113,18 @@ export function buildMessageViews(
   outboxItems: OutboxItem[],
   userId: string,
 ): MessageView[] {
-  const viewById = new Map<string, MessageView>();
-  for (const message of messages) {
-    const status = message.senderId === userId ? getDeliveryStatus(message.seq, chat) : null;
-    viewById.set(message.id, { ...message, status, failureCode: null });
-  }
-  for (const item of outboxItems) applyOutboxItem(viewById, item, userId);
-  return [...viewById.values()].filter((view) => !view.isDeleted);
+  const storedViews = messages
+    .filter((message) => message.seq > chat.settings.clearedSeq)
+    .map((message): MessageView => {
+      const status = message.senderId === userId ? getDeliveryStatus(message.seq, chat) : null;
+      return { ...message, status, failureCode: null, userById: {} };
+    });
+  const unsentViews = outboxItems.flatMap((item) =>
+    item.action.type === 'sendMessage' ? buildUnsentView(item, item.action, userId) : [],
+  );
+  const changeItems = outboxItems.filter((item) => 'messageId' in item.action);
+  return [...storedViews, ...unsentViews]
+    .map((view) => changeItems.reduce(applyToMessage, view))
+    .map((view) => changeItems.reduce(applyToQuote, view))
+    .filter((view) => !view.isDeleted);
 }

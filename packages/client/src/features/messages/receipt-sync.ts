@@ -43,8 +43,9 @@ function storeReadHorizon(context: ClientContext, event: ReadHorizonEvent): Prom
   return updateLocalChat(context, event.chatId, (cachedChat) => {
     const chat = applyReadHorizon(cachedChat, event, context.userId);
     // Another device read only some of the messages. The server knows how many remain.
-    if (chat.lastReadSeq > cachedChat.lastReadSeq && chat.unreadCount > 0)
+    if (chat.lastReadSeq > cachedChat.lastReadSeq && chat.unreadCount > 0) {
       context.chatInvalidated.next(chat.id);
+    }
     return chat;
   });
 }
@@ -57,8 +58,9 @@ export function startReceiptSync(context: ClientContext): void {
   lifetime.add(database.observeCommits([database.chats]).subscribe(() => task.requestRun()));
   gateway.addEventListener('readHorizonUpdated', readHorizonEventSchema, async (event) => {
     // A snapshot that is on its way for an unknown chat can be older than this event.
-    if (!(await database.chats.findById(event.chatId))?.existsOnServer)
+    if (!(await database.chats.findById(event.chatId))?.existsOnServer) {
       context.chatInvalidated.next(event.chatId);
+    }
     await storeReadHorizon(context, event);
   });
 }

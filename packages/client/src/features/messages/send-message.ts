@@ -1,44 +1,87 @@
 import {
-  chatEndpoints,
+  buildQuote,
   getMessageId,
   MAX_MESSAGE_LENGTH,
   messageResponseSchema,
+  type Quote,
   sanitizeText,
+  type SendMessageRequest,
 } from '@messenger/protocol';
 import type { ClientContext } from '../../client';
 import type { OutboxActionOfType } from '../../outbox/outbox-action';
 import { appendOutboxItems } from '../../outbox/outbox-items';
 import { storeMessage } from '../../sync/store-messages';
-import { storeChat } from '../../sync/store-snapshots';
+import { ensureChatExistsOnServer } from '../chats/chat-actions';
 import { splitText } from './split-text';
 
 type SendMessageAction = OutboxActionOfType<'sendMessage'>;
 
-/** Queues text, as several messages if it is too long for one, and clears the draft in the same batch. */
-export function sendText(context: ClientContext, chatId: string, text: string): Promise<void> {
+export interface OutgoingMessage extends Omit<SendMessageAction, 'type' | 'request'> {
+  request: Omit<SendMessageRequest, 'chatId' | 'clientId'>;
+}
+
+/** Queues messages in one batch. clearsDraft is for content that comes from the composer's text. */
+export function enqueueMessages(
+  context: ClientContext,
+  chatId: string,
+  messages: OutgoingMessage[],
+  { clearsDraft = false } = {},
+): Promise<void> {
   const { database, userId, clock, createUuid } = context;
-  const items = splitText(sanitizeText(text), MAX_MESSAGE_LENGTH).map((part) => {
+  const items = messages.map((message) => {
+    const clientId = createUuid();
     const action: SendMessageAction = {
+      ...message,
       type: 'sendMessage',
-      request: { chatId, clientId: createUuid(), kind: 'text', text: part },
+      request: { ...message.request, chatId, clientId },
     };
-    return { id: getMessageId(userId, action.request.clientId), queueId: chatId, action };
+    return { id: getMessageId(userId, clientId), queueId: chatId, action };
   });
   return database.runTransaction(async (transaction) => {
     const chat = await database.chats.findById(chatId);
     if (!chat) throw new Error(`cannot send: chat ${chatId} is not in the local database`);
     await appendOutboxItems(context, transaction, items);
-    transaction.saveValue(database.chats, { ...chat, draft: '', lastLocalActivityAt: clock.now() });
+    transaction.saveValue(database.chats, {
+      ...chat,
+      draft: clearsDraft ? '' : chat.draft,
+      lastLocalActivityAt: clock.now(),
+    });
   });
 }
 
-export async function ensureChatExistsOnServer(context: ClientContext, chatId: string): Promise<void> {
-  const localChat = await context.database.chats.findById(chatId);
-  if (!localChat?.peer || localChat.existsOnServer) return;
-  const { chat } = await context.api.sendRequest(chatEndpoints.createChat, {
-    body: { type: 'direct', memberIds: [localChat.peer.id] },
+export interface SendOptions {
+  replyTo?: Quote;
+  effect?: number;
+}
+
+/** Applies options to the first of messages. */
+export function applySendOptions(
+  messages: OutgoingMessage[],
+  { replyTo, effect }: SendOptions,
+): OutgoingMessage[] {
+  const [first, ...remainingMessages] = messages;
+  if (!first) return [];
+  const request = { ...first.request, replyToId: replyTo?.id, effect };
+  const preview = { ...first.preview, replyTo: replyTo && buildQuote(replyTo), effect };
+  return [{ ...first, request, preview }, ...remainingMessages];
+}
+
+export function buildTextMessages(text: string): OutgoingMessage[] {
+  return splitText(sanitizeText(text), MAX_MESSAGE_LENGTH).map((part) => ({
+    request: { kind: 'text', text: part },
+  }));
+}
+
+/** Queues text, as several messages if it is too long for one, and clears the draft in the same batch. */
+export function sendText(
+  context: ClientContext,
+  chatId: string,
+  text: string,
+  options: SendOptions = {},
+): Promise<void> {
+  return enqueueMessages(context, chatId, applySendOptions(buildTextMessages(text), options), {
+    clearsDraft: true,
   });
-  await storeChat(context, chat);
 }
 
 export async function executeSendMessage(

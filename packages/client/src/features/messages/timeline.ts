@@ -1,11 +1,14 @@
+import type { Message } from '@messenger/protocol';
 import { Q } from '@nozbe/watermelondb';
 import { Observable } from 'rxjs';
 import { hasErrorCode } from '../../api/errors';
 import { BackgroundTask } from '../../background-task';
 import type { ClientContext } from '../../client';
 import { queryOutboxItems } from '../../outbox/outbox-items';
+import { applyOutboxToChat, getChatViewStores } from '../chats/chat-view';
+import { queryUsers } from '../users/user-queries';
 import { fetchHistoryPage } from './fetch-history';
-import { buildMessageViews, type MessageView } from './message-view';
+import { attachUsers, buildMessageViews, listReferencedUserIds, type MessageView } from './message-view';
 import { findCachedRange, type TimelineWindow } from './timeline-window';
 
 export interface Timeline {
@@ -18,33 +21,60 @@ export interface Timeline {
   missingBeforeSeq: number | null;
 }
 
+/** A quote is the same for all members, so one of a message that only this user deleted is cleared here. */
+async function clearDeletedQuotes(
+  { database }: ClientContext,
+  messages: Message[],
+  clearedSeq: number,
+): Promise<Message[]> {
+  const quotedMessages = await database.messages.findByIds(
+    messages.flatMap((message) => message.replyTo?.id ?? []),
+  );
+  const deletedIds = new Set(
+    quotedMessages.filter((message) => message.isDeleted).map((message) => message.id),
+  );
+  return messages.map((message) => {
+    const { replyTo } = message;
+    const isQuoteDeleted = replyTo && (deletedIds.has(replyTo.id) || replyTo.seq <= clearedSeq);
+    return isQuoteDeleted ? { ...message, replyTo: { ...replyTo, text: null, isDeleted: true } } : message;
+  });
+}
+
 async function queryTimeline(
-  { database, userId }: ClientContext,
+  context: ClientContext,
   chatId: string,
   window: TimelineWindow,
 ): Promise<Timeline> {
-  const chat = await database.chats.findById(chatId);
-  if (!chat) return { window, messages: [], hasOlder: false, hasNewer: false, missingBeforeSeq: null };
+  const { database, userId } = context;
+  const storedChat = await database.chats.findById(chatId);
+  if (!storedChat) return { window, messages: [], hasOlder: false, hasNewer: false, missingBeforeSeq: null };
+  const outboxItems = await queryOutboxItems(database, chatId);
+  const chat = applyOutboxToChat(storedChat, outboxItems);
 
+  const { clearedSeq } = chat.settings;
+  const fromSeq = Math.max(window.fromSeq, clearedSeq + 1);
   const cachedMessages = await database.messages.queryValues(
     Q.where('chat_id', chatId),
-    Q.where('seq', Q.between(window.fromSeq, Math.min(window.toSeq, Number.MAX_SAFE_INTEGER))),
+    Q.where('seq', Q.between(fromSeq, Math.min(window.toSeq, Number.MAX_SAFE_INTEGER))),
     Q.sortBy('seq'),
   );
-  const { messages, firstSeq, lastSeq, missingBeforeSeq } = findCachedRange(
-    window,
+  const range = findCachedRange(
+    { ...window, fromSeq, anchorSeq: Math.max(window.anchorSeq, clearedSeq) },
     cachedMessages,
     chat.lastSeq,
   );
-  const hasNewer = lastSeq < chat.lastSeq;
-  const views = buildMessageViews(chat, messages, await queryOutboxItems(database, chatId), userId);
-  const isAtEnd = window.toSeq === Infinity;
+
+  const messages = await clearDeletedQuotes(context, range.messages, clearedSeq);
+  const views = buildMessageViews(chat, messages, outboxItems, userId).filter(
+    (view) => window.toSeq === Infinity || view.seq !== null,
+  );
+  const userById = await queryUsers(context, views.flatMap(listReferencedUserIds));
   return {
     window,
-    messages: views.filter((view) => isAtEnd || view.seq !== null),
-    hasOlder: firstSeq > 1,
-    hasNewer,
-    missingBeforeSeq,
+    messages: views.map((view) => attachUsers(view, userById)),
+    hasOlder: range.firstSeq > clearedSeq + 1,
+    hasNewer: range.lastSeq < chat.lastSeq,
+    missingBeforeSeq: range.missingBeforeSeq,
   };
 }
 
@@ -65,7 +95,7 @@ export function observeTimeline(
         if (!hasErrorCode(error, 'not_a_member') && !context.lifetime.closed) throw error;
       }
     });
-    const timelines = database.observeQuery([database.chats, database.messages, database.outbox], () =>
+    const timelines = database.observeQuery([database.messages, ...getChatViewStores(context)], () =>
       queryTimeline(context, chatId, window),
     );
 

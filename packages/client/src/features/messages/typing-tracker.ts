@@ -1,4 +1,4 @@
-import { type TypingEvent, typingEventSchema, messageResponseSchema } from '@messenger/protocol';
+import { messageResponseSchema, type TypingEvent, typingEventSchema } from '@messenger/protocol';
 import { BehaviorSubject } from 'rxjs';
 import type { ClientContext } from '../../client';
 import { Timer } from '../../clock';
@@ -29,8 +29,9 @@ export class TypingTracker {
     });
     gateway.addEventListener('messageAdded', messageResponseSchema, ({ message: { chatId, senderId } }) => {
       if (senderId === context.userId) this.lastEventAtByChatId.delete(chatId);
-      if (this.typists.value.length > 0)
+      if (this.typists.value.length > 0) {
         this.publishTypists(this.listTypistsExcept({ chatId, userId: senderId }));
+      }
     });
   }
 
@@ -51,9 +52,10 @@ export class TypingTracker {
     this.typists.next(typists);
     const [firstTypist, ...otherTypists] = typists;
     if (!firstTypist) this.expiryTimer.cancel();
-    else
+    else {
       this.expiryTimer.scheduleCallback(firstTypist.expiresAt - this.context.clock.now(), () =>
         this.publishTypists(otherTypists),
       );
+    }
   }
 }

@@ -1,0 +1,41 @@
+import { sql } from 'kysely';
+import type { ServerContext } from '../../context';
+import type { PeriodicJob } from '../../periodic-jobs';
+import { updatePresences, type UserActivity } from './update-presences';
+
+/** A user goes offline this long after the last connection left, or after its node's last heartbeat. */
+export const OFFLINE_DELAY_MS = 30_000;
+
+async function recordHeartbeat({ database, clock, presenceTracker }: ServerContext): Promise<void> {
+  const node = { id: presenceTracker.nodeId, heartbeatAt: clock.now() };
+  const { numUpdatedRows } = await database
+    .updateTable('nodes')
+    .set(node)
+    .where('id', '=', node.id)
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows === 0n) {
+    await database
+      .insertInto('nodes')
+      .values(node)
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    presenceTracker.restoreConnections();
+  }
+  await presenceTracker.flushChanges();
+}
+
+async function expireConnections(context: ServerContext): Promise<void> {
+  const cutoff = new Date(context.clock.now().getTime() - OFFLINE_DELAY_MS);
+  await recordHeartbeat(context);
+  await updatePresences(context, async (transaction) => {
+    const { rows } = await sql<UserActivity>`
+      with dead_nodes as (delete from nodes where heartbeat_at <= ${cutoff} returning id, heartbeat_at)
+      delete from connections
+      where left_at <= ${cutoff} or node_id = any(array(select id from dead_nodes))
+      returning user_id, coalesce(left_at, (select heartbeat_at from dead_nodes where id = node_id)) as seen_at
+    `.execute(transaction);
+    return rows;
+  });
+}
+
+export const presenceJobs: PeriodicJob[] = [{ intervalMs: 2000, runJob: expireConnections }];

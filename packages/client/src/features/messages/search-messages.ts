@@ -1,0 +1,29 @@
+import { type Message, messageEndpoints } from '@messenger/protocol';
+import type { ClientContext } from '../../client';
+import { type ChatView, queryChatViews } from '../chats/chat-view';
+
+export interface MessageSearchPage {
+  results: { message: Message; chat: ChatView }[];
+  nextCursor: string | null;
+}
+
+/** Searches the whole history on the server, in one chat or in all chats that are not hidden. */
+export async function searchMessages(
+  context: ClientContext,
+  querystring: { query: string; chatId?: string; cursor?: string },
+): Promise<MessageSearchPage> {
+  if (querystring.query.trim() === '') return { results: [], nextCursor: null };
+  const { messages, nextCursor } = await context.api.sendRequest(messageEndpoints.searchMessages, {
+    querystring,
+  });
+  const chats = await queryChatViews(
+    context,
+    await context.database.chats.findByIds(messages.map((message) => message.chatId)),
+  );
+  // The server does not yet know of a chat that was hidden a moment ago.
+  const visibleChats = chats.filter((chat) => chat.id === querystring.chatId || !chat.settings.isHidden);
+  const results = messages.flatMap((message) =>
+    visibleChats.filter((chat) => chat.id === message.chatId).map((chat) => ({ message, chat })),
+  );
+  return { results, nextCursor };
+}

@@ -1,0 +1,28 @@
+import type { User } from '@messenger/protocol';
+import type { ClientContext } from '../../client';
+import type { Transaction } from '../../database/local-database';
+import { queryOutboxItems } from '../../outbox/outbox-items';
+
+export const CONTACTS_QUEUE_ID = 'contacts';
+
+/** Stages profiles from the server. Unsent contact changes are applied here, because search reads the table's columns. */
+export async function stageUsers(
+  { database }: ClientContext,
+  transaction: Transaction,
+  users: User[],
+): Promise<void> {
+  const pendingNameByUserId = new Map<string, string | undefined>();
+  for (const { action } of await queryOutboxItems(database, CONTACTS_QUEUE_ID)) {
+    if (action.type === 'setContactName') pendingNameByUserId.set(action.userId, action.name);
+  }
+  for (const user of users) {
+    transaction.saveValue(
+      database.users,
+      pendingNameByUserId.has(user.id) ? { ...user, contactName: pendingNameByUserId.get(user.id) } : user,
+    );
+  }
+}
+
+export function storeUsers(context: ClientContext, users: User[]): Promise<void> {
+  return context.database.runTransaction((transaction) => stageUsers(context, transaction, users));
+}

@@ -1,0 +1,31 @@
+import { normalizeTypedText } from './login';
+import { truncateText } from './primitives';
+
+// Latin, Greek and Cyrillic accents, Hebrew points, Arabic vowel marks and variation selectors.
+const OPTIONAL_MARKS = /[\u0300-\u036f]|[\u0591-\u05c7]|[\u064b-\u065f]|[\ufe00-\ufe0f]/g;
+// Letters that have no Unicode decomposition.
+const REPLACEMENT_BY_LETTER: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ς: 'σ',
+};
+// Thai, Japanese and Chinese are written without spaces, so each of their characters counts as a word.
+const UNSPACED_CHARACTER = /[\u0e00-\u0e7f\u3040-\u30ff\u3400-\u9fff]/g;
+const MAX_WORD_LENGTH = 32;
+
+/** Returns the distinct words of text, without case and accents. Indexing and querying both use it. */
+export function extractSearchWords(text: string): string[] {
+  const foldedText = normalizeTypedText(text)
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(OPTIONAL_MARKS, '')
+    .replace(/[ßæœøłđıς]/g, (letter) => REPLACEMENT_BY_LETTER[letter] ?? letter)
+    .replace(UNSPACED_CHARACTER, ' $& ');
+  const words = foldedText.match(/[\p{L}\p{M}\p{N}]+|\p{Extended_Pictographic}/gu) ?? [];
+  return [...new Set(words.map((word) => truncateText(word, MAX_WORD_LENGTH)))];
+}
