@@ -34,11 +34,13 @@ export function hasUserContent({ kind }: Pick<Message, 'kind'>): boolean {
 }
 
 export function canDeleteForEveryone(
-  { role }: ChatAccess,
+  chat: ChatAccess,
   message: Pick<Message, 'kind' | 'senderId'>,
   userId: string,
 ): boolean {
-  return isAdminRole(role) || (message.senderId === userId && message.kind !== 'system');
+  return (
+    isAdminRole(chat.role) || (canPost(chat) && message.senderId === userId && message.kind !== 'system')
+  );
 }
 
 /** Does not check EDIT_PERIOD_MS. */

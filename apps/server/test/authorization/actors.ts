@@ -1,6 +1,14 @@
-import { connectSocket, createGroup, createHttpClient, createTestUser, removeMember } from '../support';
+import {
+  connectSocket,
+  createChannel,
+  createGroup,
+  createHttpClient,
+  createTestUser,
+  removeMember,
+  setMemberRole,
+} from '../support';
 
-/** Each function turns a new group into `{ actor }`, and can replace other fields of the fixture, such as chatId. */
+/** Each function turns a new chat into `{ actor }`, and can replace other fields of the fixture, such as chatId. */
 const actorFactories = {
   anonymous(server) {
     async function emitEvent(eventName, payload) {
@@ -24,16 +32,16 @@ const actorFactories = {
     return { actor: member };
   },
 
+  subscriber(_server, { member }) {
+    return { actor: member };
+  },
+
   member(_server, { member }) {
     return { actor: member };
   },
 
-  async admin(server, { chatId, member }) {
-    await server.context.database
-      .updateTable('memberships')
-      .set({ role: 'admin' })
-      .where((builder) => builder.and({ chatId, userId: member.id }))
-      .execute();
+  async admin(_server, { chatId, owner, member }) {
+    await setMemberRole(owner, chatId, member, { isAdmin: true });
     return { actor: member };
   },
 };
@@ -42,13 +50,13 @@ export const ACTOR_NAMES = Object.keys(actorFactories);
 
 /** Returns the argument of a row's buildRequest. Neither owner nor otherMember is the actor. */
 export async function createFixture(server, actorName) {
-  const group = await createGroup(server, 2);
-  const { chatId, owner, members } = group;
+  const chat = await (actorName === 'subscriber' ? createChannel(server, 2) : createGroup(server, 2));
+  const { chatId, owner, members } = chat;
   return {
     server,
     chatId,
     owner,
     otherMember: members[1],
-    ...(await actorFactories[actorName](server, group)),
+    ...(await actorFactories[actorName](server, chat)),
   };
 }

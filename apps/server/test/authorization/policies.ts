@@ -4,6 +4,7 @@ export const EVERYONE = {
   anonymous: 'allowed',
   nonMember: 'allowed',
   removedMember: 'allowed',
+  subscriber: 'allowed',
   member: 'allowed',
   admin: 'allowed',
 };
@@ -15,4 +16,8 @@ export const MEMBERS = { ...SIGNED_IN_USERS, nonMember: 'not_a_member', removedM
 /** For a request that lists several chats, and skips those of which the actor is not a member. */
 export const MEMBERS_PER_CHAT = { ...SIGNED_IN_USERS, nonMember: 'ignored', removedMember: 'ignored' };
 
-export const ADMINS = { ...MEMBERS, member: 'permission_denied' };
+export const MEMBERS_EXCEPT_SUBSCRIBERS = { ...MEMBERS, subscriber: 'permission_denied' };
+
+export const ADMINS = { ...MEMBERS_EXCEPT_SUBSCRIBERS, member: 'permission_denied' };
+
+export const OWNER = { ...ADMINS, admin: 'permission_denied' };

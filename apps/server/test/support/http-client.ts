@@ -2,15 +2,17 @@
 export function createHttpClient(server, accessToken?, defaultHeaders = {}) {
   const authorization = accessToken ? { authorization: `Bearer ${accessToken}` } : {};
 
-  /** Sends body unchanged. Returns `{ status, body, errorCode }`. */
+  /** Sends body unchanged. Returns `{ status, body, errorCode }`. The body of a redirect is `{ location }`. */
   async function sendRawRequest(method, path, { body, headers } = {}) {
     const contentType = body === undefined ? {} : { 'content-type': 'application/json' };
     const response = await fetch(server.url + path, {
       method,
       body,
+      redirect: 'manual',
       headers: { ...authorization, ...contentType, ...defaultHeaders, ...headers },
     });
-    const responseBody = await response.json();
+    const location = response.headers.get('location');
+    const responseBody = location ? { location } : await response.json();
     return { status: response.status, body: responseBody, errorCode: responseBody.error?.code };
   }
 

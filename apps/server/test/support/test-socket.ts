@@ -1,10 +1,10 @@
 import { io } from 'socket.io-client';
 
 /** Connects to the gateway and records every event. Rejects with the error code if the handshake is refused. */
-export async function connectSocket(server, accessToken) {
+export async function connectSocket(server, accessToken, handshake = {}) {
   const socket = io(server.url, {
     transports: ['websocket'],
-    auth: { accessToken, deviceKind: 'phone' },
+    auth: { accessToken, deviceKind: 'phone', ...handshake },
     forceNew: true,
     reconnection: false,
   });

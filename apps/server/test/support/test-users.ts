@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { authEndpoints } from '@messenger/protocol';
+import { authEndpoints, contactEndpoints } from '@messenger/protocol';
 import { hashPassword } from '../../src/features/auth/passwords';
 import { createSession } from '../../src/features/auth/sessions';
 import { getUserRow } from '../../src/features/users/accounts';
@@ -47,7 +47,7 @@ export function createSessionClient(server, { user, accessToken, refreshToken })
     ...createHttpClient(server, accessToken),
     accessToken,
     refreshToken,
-    connectSocket: () => connectSocket(server, accessToken),
+    connectSocket: (handshake?) => connectSocket(server, accessToken, handshake),
     emitEvent,
     sendMessage,
   };
@@ -75,6 +75,11 @@ export async function createTestUser(server, columns = {}) {
 export async function createTestSession(server, user) {
   const row = await getUserRow(server.context.database, user.id);
   return createSessionClient(server, await createSession(server.context, row));
+}
+
+export async function saveContact(owner, user, name = 'Saved Name') {
+  const request = { params: { userId: user.id }, body: { name } };
+  return (await owner.callEndpoint(contactEndpoints.saveContact, request)).user;
 }
 
 /** Returns the `{ status, body, errorCode }` of a password sign-in. */

@@ -73,13 +73,13 @@ describe('account update', () => {
     expect(await connection.listEvents('accountChanged')).toHaveLength(1);
   });
 
-  it('emits chatChanged to the peer of a direct chat', async () => {
-    const { chatId, sender, recipient } = await createDirectChat(server);
+  it('emits userChanged to the peer of a direct chat', async () => {
+    const { sender, recipient } = await createDirectChat(server);
     const connection = await recipient.connectSocket();
 
     await updateAccount(sender, { displayName: 'Ada' });
 
-    expect(await connection.listEvents('chatChanged')).toEqual([{ chatId }]);
+    expect(await connection.listEvents('userChanged')).toEqual([{ userId: sender.id }]);
   });
 });
 

@@ -1,5 +1,5 @@
 import { chatEndpoints } from '@messenger/protocol';
-import { ADMINS, MEMBERS, MEMBERS_PER_CHAT, SIGNED_IN_USERS } from '../policies';
+import { ADMINS, MEMBERS, MEMBERS_PER_CHAT, OWNER, SIGNED_IN_USERS } from '../policies';
 
 export const chatRows = [
   {
@@ -18,14 +18,26 @@ export const chatRows = [
     buildRequest: ({ chatId }) => ({ params: { chatId } }),
   },
   {
-    endpoint: chatEndpoints.removeMember,
+    endpoint: chatEndpoints.updateChat,
     policy: ADMINS,
-    buildRequest: ({ chatId, otherMember }) => ({ params: { chatId, userId: otherMember.id } }),
+    buildRequest: ({ chatId }) => ({ params: { chatId }, body: { title: 'Renamed' } }),
   },
   {
-    endpoint: chatEndpoints.removeMember,
-    variant: 'the owner',
-    policy: { ...ADMINS, admin: 'permission_denied' },
-    buildRequest: ({ chatId, owner }) => ({ params: { chatId, userId: owner.id } }),
+    endpoint: chatEndpoints.deleteChat,
+    policy: OWNER,
+    buildRequest: ({ chatId }) => ({ params: { chatId } }),
+  },
+  {
+    endpoint: chatEndpoints.updateChatSettings,
+    policy: MEMBERS,
+    buildRequest: ({ chatId }) => ({ params: { chatId }, body: { isMuted: true } }),
+  },
+  {
+    endpoint: chatEndpoints.setPinnedMessage,
+    policy: ADMINS,
+    async buildRequest({ chatId, owner }) {
+      const message = await owner.sendMessage({ chatId });
+      return { params: { chatId }, body: { messageId: message.id } };
+    },
   },
 ];

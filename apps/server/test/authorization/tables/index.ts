@@ -1,7 +1,10 @@
 import { authRows } from './auth';
 import { chatRows } from './chats';
+import { contactRows } from './contacts';
 import { healthRows } from './health';
+import { memberRows } from './members';
 import { messageRows } from './messages';
+import { presenceRows } from './presence';
 import { userRows } from './users';
 
 /**
@@ -12,4 +15,13 @@ import { userRows } from './users';
  * - hasEffect(responseBody, fixture), optional: distinguishes 'allowed' from 'ignored'.
  * - variant, optional: distinguishes the rows of one operation in test titles.
  */
-export const authorizationRows = [...authRows, ...chatRows, ...healthRows, ...messageRows, ...userRows];
+export const authorizationRows = [
+  ...authRows,
+  ...chatRows,
+  ...contactRows,
+  ...healthRows,
+  ...memberRows,
+  ...messageRows,
+  ...presenceRows,
+  ...userRows,
+];

@@ -14,6 +14,11 @@ export const userRows = [
     buildRequest: ({ owner }) => ({ params: { userId: owner.id } }),
   },
   {
+    endpoint: userEndpoints.listUsers,
+    policy: SIGNED_IN_USERS,
+    buildRequest: ({ owner }) => ({ body: { userIds: [owner.id] } }),
+  },
+  {
     endpoint: userEndpoints.searchUsers,
     policy: SIGNED_IN_USERS,
     buildRequest: () => ({ querystring: { query: 'ada' } }),
