@@ -19,6 +19,8 @@ export interface ClientContext extends ClientDependencies {
   chatInvalidated: Subject<string>;
   /** Receives the ids of users that stored or displayed data refers to. The user sync then fetches their profiles. */
   usersReferenced: Subject<string[]>;
+  /** Receives the ids of users whose cached profiles may be out of date. The user sync then fetches them. */
+  usersInvalidated: Subject<string[]>;
   /** Closed when the session ends or the app stops. Background work adds its teardown to it. */
   lifetime: Subscription;
 }

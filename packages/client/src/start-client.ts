@@ -40,6 +40,7 @@ export function startClient(
     gateway: new GatewayConnection(dependencies, api),
     chatInvalidated: new Subject(),
     usersReferenced: new Subject(),
+    usersInvalidated: new Subject(),
     // Work that is in progress when the client stops fails on the closed database.
     reportError(error) {
       if (!lifetime.closed) dependencies.reportError(error);

@@ -30,6 +30,17 @@ async function fetchChanges(context: ClientContext, initialCursors: SyncCursor[]
   }
 }
 
+/**
+ * version decreases when the server is restored from a backup, and settingsVersion when the user leaves and
+ * joins again. The chat is then loaded as a new one. snapshot must have been requested after chat was read.
+ */
+function needsReload(chat: LocalChat, snapshot: Chat): boolean {
+  return (
+    snapshot.version < Math.max(chat.version, chat.maxMessageVersion) ||
+    snapshot.settingsVersion < chat.settingsVersion
+  );
+}
+
 /** previousChats is the local state from before the snapshots were requested. */
 async function catchUpWithSnapshots(
   context: ClientContext,
@@ -37,10 +48,10 @@ async function catchUpWithSnapshots(
   previousChats: LocalChat[],
 ): Promise<void> {
   const snapshotById = new Map(snapshots.map((snapshot) => [snapshot.id, snapshot]));
-  // A version decreases only when the server is restored from a backup. The chat is then loaded as a new one.
-  for (const { id, version, maxMessageVersion } of previousChats) {
-    if ((snapshotById.get(id)?.version ?? Infinity) < Math.max(version, maxMessageVersion)) {
-      await updateLocalChat(context, id, () => ({ existsOnServer: false }));
+  for (const chat of previousChats) {
+    const snapshot = snapshotById.get(chat.id);
+    if (snapshot && needsReload(chat, snapshot)) {
+      await updateLocalChat(context, chat.id, () => ({ existsOnServer: false }));
     }
   }
 

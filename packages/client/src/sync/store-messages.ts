@@ -49,7 +49,8 @@ export async function stageMessages(
   const cachedMessages = await database.messages.findByIds(messages.map((message) => message.id));
   const cachedVersionById = new Map(cachedMessages.map((message) => [message.id, message.version]));
   const changedMessages = messages.filter(
-    (message) => message.version > (cachedVersionById.get(message.id) ?? 0),
+    (message) =>
+      message.seq > chat.settings.clearedSeq && message.version > (cachedVersionById.get(message.id) ?? 0),
   );
   context.usersReferenced.next(changedMessages.flatMap(listReferencedUserIds));
   for (const message of changedMessages) transaction.saveValue(database.messages, message);
@@ -68,6 +69,20 @@ export interface ChangeRange {
   version: number;
 }
 
+/** A message that the user deleted for themselves arrives as a tombstone again after each later change. */
+async function omitRepeatedTombstones(
+  { database }: ClientContext,
+  chat: LocalChat,
+  messages: Message[],
+): Promise<Message[]> {
+  const tombstoneIds = messages.filter((message) => message.isDeleted).map((message) => message.id);
+  if (tombstoneIds.length === 0) return messages;
+  const appliedIds = (await database.messages.findByIds(tombstoneIds))
+    .filter((message) => message.isDeleted && message.version <= chat.version)
+    .map((message) => message.id);
+  return messages.filter((message) => !appliedIds.includes(message.id));
+}
+
 async function stageChangeRange(
   context: ClientContext,
   transaction: Transaction,
@@ -82,10 +97,8 @@ async function stageChangeRange(
   const chat = await stageMessages(context, transaction, cachedChat, range);
   const hasGap = range.afterVersion > chat.version;
   if (hasGap) chatInvalidated.next(chat.id);
-  transaction.saveValue(
-    database.chats,
-    hasGap ? chat : advanceChat(chat, range.messages, range.version, userId),
-  );
+  const changes = await omitRepeatedTombstones(context, chat, range.messages);
+  transaction.saveValue(database.chats, hasGap ? chat : advanceChat(chat, changes, range.version, userId));
 }
 
 /** Stores the messages and the new cursors in one batch. Each range is for a different chat. */

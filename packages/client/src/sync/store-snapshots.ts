@@ -4,7 +4,7 @@ import type { ClientContext } from '../client';
 import type { Transaction } from '../database/local-database';
 import type { LocalChat } from '../features/chats/chats-table';
 import { buildEmptyDirectChat } from '../features/chats/local-chats';
-import { stageUsers } from '../features/users/store-users';
+import { stageUncachedUsers } from '../features/users/store-users';
 import { queryOutboxItems } from '../outbox/outbox-items';
 import { createLocalChat, mergeReceipts, mergeSnapshot } from './chat-state';
 
@@ -58,7 +58,7 @@ export function storeSnapshots(context: ClientContext, snapshots: Chat[]): Promi
   return database.runTransaction(async (transaction) => {
     const cachedChats = await database.chats.findByIds(snapshots.map((snapshot) => snapshot.id));
     const cachedChatById = new Map(cachedChats.map((chat) => [chat.id, chat]));
-    await stageUsers(
+    await stageUncachedUsers(
       context,
       transaction,
       snapshots.flatMap((snapshot) => snapshot.peer ?? []),

@@ -6,8 +6,8 @@ import { fetchHistoryPage } from '../../src/features/messages/fetch-history';
 import { countRequests, expectConnectionState, expectTexts, waitForFirstSync } from '../support/device-state';
 import { setUpServer } from '../support/set-up-server';
 import { createDirectChat, sendTexts } from '../support/test-chats';
-import { createSecondDevice, createSignedInDevice, TEST_PASSWORD } from '../support/test-device';
 import type { TestDevice } from '../support/test-device';
+import { createSecondDevice, createSignedInDevice, TEST_PASSWORD } from '../support/test-device';
 
 const server = await setUpServer();
 const TOKEN_EXPIRY_MS = 16 * 60_000;

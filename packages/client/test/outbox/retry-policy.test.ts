@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { addRefusedInterval, MAX_REFUSED_DURATION_MS } from '../../src/outbox/retry-policy';
 import type { OutboxItem } from '../../src/outbox/outbox-table';
+import { addRefusedInterval, MAX_REFUSED_DURATION_MS } from '../../src/outbox/retry-policy';
 
 const SEND_ITEM: OutboxItem = {
   id: 'item',
@@ -34,7 +34,7 @@ it('fails a send exactly when its intervals add up to MAX_REFUSED_DURATION_MS', 
 });
 
 it('never fails a deletion', () => {
-  const action = { type: 'deleteMessage', chatId: 'chat', messageId: 'message' } as const;
+  const action = { type: 'deleteMessage', chatId: 'chat', messageId: 'message', scope: 'everyone' } as const;
   fc.assert(
     fc.property(intervalsArbitrary, (intervals) => {
       expect(addIntervals({ ...SEND_ITEM, action }, intervals).failureCode).toBeNull();

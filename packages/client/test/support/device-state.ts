@@ -1,3 +1,4 @@
+import { hasUserContent } from '@messenger/protocol';
 import { Q } from '@nozbe/watermelondb';
 import { filter, firstValueFrom } from 'rxjs';
 import { expect } from 'vitest';
@@ -26,8 +27,9 @@ export async function listMessages(device: TestDevice, chatId: string) {
   return firstValueFrom(views);
 }
 
+/** Leaves out system messages. */
 export async function listTexts(device: TestDevice, chatId: string) {
-  return (await listMessages(device, chatId)).map((message) => message.text);
+  return (await listMessages(device, chatId)).filter(hasUserContent).map((message) => message.text);
 }
 
 export async function listStatuses(device: TestDevice, chatId: string) {
@@ -38,6 +40,12 @@ export async function findMessageId(device: TestDevice, chatId: string, text: st
   const message = (await listMessages(device, chatId)).find((candidate) => candidate.text === text);
   if (!message) throw new Error(`chat ${chatId} has no message with text "${text}"`);
   return message.id;
+}
+
+export async function findCachedMessage(device: TestDevice, chatId: string, text: string) {
+  const message = await device.client.database.messages.findById(await findMessageId(device, chatId, text));
+  if (!message) throw new Error(`the message with text "${text}" is unsent`);
+  return message;
 }
 
 /** Observes window until none of its messages is missing. */

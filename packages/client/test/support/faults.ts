@@ -1,3 +1,4 @@
+import { ApiError } from '@messenger/protocol';
 import { firstValueFrom, skip } from 'rxjs';
 import { vi } from 'vitest';
 import { FULL_SYNC_INTERVAL_MS } from '../../src/sync/chat-sync';
@@ -41,4 +42,16 @@ export async function holdChatList(device: TestDevice) {
     releasePacket();
     return sync;
   };
+}
+
+/** Makes the device's next PUT, PATCH or DELETE request fail permanently, and returns the error. */
+export function rejectNextWrite({ client: { api } }: TestDevice) {
+  const error = new ApiError('permission_denied', 'rejectNextWrite rejected the request');
+  const sendRequest = api.sendRequest.bind(api);
+  const spy = vi.spyOn(api, 'sendRequest').mockImplementation((endpoint, request) => {
+    if (['GET', 'POST'].includes(endpoint.method)) return sendRequest(endpoint, request);
+    spy.mockRestore();
+    return Promise.reject(error);
+  });
+  return error;
 }

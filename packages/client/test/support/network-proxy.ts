@@ -1,5 +1,11 @@
 import { once } from 'node:events';
-import { createServer, type IncomingMessage, request as createRequest, type ServerResponse } from 'node:http';
+import {
+  Agent,
+  createServer,
+  type IncomingMessage,
+  request as createRequest,
+  type ServerResponse,
+} from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Duplex } from 'node:stream';
 import { buffer as readBuffer } from 'node:stream/consumers';
@@ -21,6 +27,8 @@ export class NetworkProxy {
   readonly packets: Packet[] = [];
 
   private readonly interceptors = new Set<Interceptor>();
+  // A connection of the global agent would outlive the proxy and delay the server's shutdown by 5 s.
+  private readonly agent = new Agent({ keepAlive: true });
   private readonly sockets = new Set<Duplex>();
   private readonly webSocketServer = new WebSocketServer({ noServer: true });
   private readonly httpServer = createServer((request, response) => {
@@ -82,6 +90,7 @@ export class NetworkProxy {
 
   async close() {
     this.refuseConnections();
+    this.agent.destroy();
     await new Promise((resolve) => this.httpServer.close(resolve));
   }
 
@@ -96,6 +105,7 @@ export class NetworkProxy {
     if (await this.isDropped({ type: 'request', text })) return response.destroy();
     const requestBody = await readBuffer(request);
     const serverRequest = createRequest(this.targetUrl + request.url, {
+      agent: this.agent,
       method: request.method,
       headers: request.headers,
     });
@@ -115,7 +125,7 @@ export class NetworkProxy {
     source.on('message', async (data) => {
       const text = data.toString();
       if (!(await this.isDropped({ type, text })) && destination.readyState === WebSocket.OPEN)
-        destination.send(text);
+        {destination.send(text);}
     });
     source.on('close', () => destination.close());
     source.on('error', () => destination.terminate());

@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { chatEndpoints, getMessageId, MAX_HISTORY_PAGE_SIZE, messageEndpoints } from '@messenger/protocol';
+import {
+  chatEndpoints,
+  hasUserContent,
+  MAX_HISTORY_PAGE_SIZE,
+  memberEndpoints,
+  messageEndpoints,
+} from '@messenger/protocol';
+import { buildNewMessage } from '@messenger/server/src/features/messages/add-message';
 import type { TestServer } from '@messenger/server/test/support/test-server';
 import { expect } from 'vitest';
 import { deleteMessage, sendText } from '../../src';
@@ -21,12 +28,12 @@ export async function createGroup(owner: TestDevice, members: TestDevice[]) {
   const { chat } = await owner.client.api.sendRequest(chatEndpoints.createChat, {
     body: { type: 'group', title: 'Group', memberIds: members.map((member) => member.account.id) },
   });
-  for (const device of [owner, ...members]) await expectChat(device, chat.id, { id: chat.id });
+  for (const device of [owner, ...members]) await expectChat(device, chat.id, { version: chat.version });
   return chat.id;
 }
 
 export async function removeMember(owner: TestDevice, chatId: string, member: TestDevice) {
-  await owner.client.api.sendRequest(chatEndpoints.removeMember, {
+  await owner.client.api.sendRequest(memberEndpoints.removeMember, {
     params: { chatId, userId: member.account.id },
   });
 }
@@ -58,17 +65,8 @@ export async function insertMessages(
   const texts = Array.from({ length: messageCount }, (_, index) => `message ${index + 1}`);
   await Promise.all(
     texts.map((text) => {
-      const clientId = randomUUID();
-      const id = getMessageId(senderId, clientId);
-      return server.context.messageBatcher.processInput({
-        id,
-        clientId,
-        chatId,
-        senderId,
-        kind: 'text',
-        text,
-        details: {},
-      });
+      const message = buildNewMessage(chatId, senderId, randomUUID(), { kind: 'text', text, details: {} });
+      return server.context.messageBatcher.processInput(message);
     }),
   );
   return texts;
@@ -87,5 +85,5 @@ export async function fetchServerMessages(device: TestDevice, chatId: string) {
 }
 
 export async function fetchServerTexts(device: TestDevice, chatId: string) {
-  return (await fetchServerMessages(device, chatId)).map((message) => message.text);
+  return (await fetchServerMessages(device, chatId)).filter(hasUserContent).map((message) => message.text);
 }

@@ -29,6 +29,7 @@ export class TestDevice {
   readonly storedValues = new Map<string, string>();
   readonly reportedErrors: unknown[] = [];
   readonly directory = mkdtempSync(join(tmpdir(), 'messenger-device-'));
+  deviceKind: ClientDependencies['deviceKind'] = 'phone';
   sessionManager?: SessionManager;
 
   constructor(readonly proxy: NetworkProxy) {}
@@ -47,7 +48,7 @@ export class TestDevice {
   createDependencies(): ClientDependencies {
     return {
       serverUrl: this.proxy.url,
-      deviceKind: 'phone',
+      deviceKind: this.deviceKind,
       deviceName: 'Test phone',
       clock: this.clock,
       keyValueStore: {

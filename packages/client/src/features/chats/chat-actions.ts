@@ -40,7 +40,7 @@ export async function executeUpdateChatSettings(
 /** Deletes a direct chat for this account only. It returns to the list with the next message. */
 export async function clearChat(context: ClientContext, { id: chatId, lastSeq }: LocalChat): Promise<void> {
   for (const item of await queryOutboxItems(context.database, chatId)) {
-    if (item.action.type === 'sendMessage') await deleteMessage(context, chatId, item.id);
+    if (item.action.type === 'sendMessage') await deleteMessage(context, chatId, item.id, 'self');
   }
   await saveDraft(context, chatId, '');
   await markChatRead(context, chatId);

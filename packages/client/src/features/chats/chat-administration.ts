@@ -43,6 +43,8 @@ export async function addMembers(context: ClientContext, chatId: string, userIds
 export async function leaveChat(context: ClientContext, chatId: string): Promise<void> {
   await context.api.sendRequest(memberEndpoints.removeMember, { params: { chatId, userId: context.userId } });
   await deleteLocalChat(context, chatId);
+  // An admin can have added the user again before the response arrived.
+  context.chatInvalidated.next(chatId);
 }
 
 export async function deleteChat(context: ClientContext, chatId: string): Promise<void> {

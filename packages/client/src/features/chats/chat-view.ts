@@ -35,8 +35,10 @@ export function isListed(chat: ChatView): boolean {
 
 function applyAction(chat: LocalChat, action: OutboxAction): LocalChat {
   switch (action.type) {
-    case 'updateChatSettings':
-      return { ...chat, settings: { ...chat.settings, ...action.changes } };
+    case 'updateChatSettings': {
+      const clearedSeq = Math.max(chat.settings.clearedSeq, action.changes.clearedSeq ?? 0);
+      return { ...chat, settings: { ...chat.settings, ...action.changes, clearedSeq } };
+    }
     case 'setPinnedMessage':
       return { ...chat, pinnedMessage: action.message };
     default:
@@ -64,6 +66,16 @@ async function findLastVisibleMessage(
   return findLastCachedMessage(database, chat.id, deletedIds);
 }
 
+/** chat.pinnedMessage is a copy, which can be older than a cached edit or deletion. */
+async function findPinnedMessage(
+  { database }: ClientContext,
+  { pinnedMessage }: LocalChat,
+): Promise<Message | null> {
+  if (!pinnedMessage) return null;
+  const cachedMessage = await database.messages.findById(pinnedMessage.id);
+  return cachedMessage && cachedMessage.version > pinnedMessage.version ? cachedMessage : pinnedMessage;
+}
+
 async function buildViewWithoutUsers(
   context: ClientContext,
   storedChat: LocalChat,
@@ -73,12 +85,14 @@ async function buildViewWithoutUsers(
   const chat = applyOutboxToChat(storedChat, chatItems);
   const buildViews = (message: Message | null): MessageView[] =>
     buildMessageViews(chat, message ? [message] : [], chatItems, context.userId);
+  const pinnedMessage = await findPinnedMessage(context, chat);
+  const pinnedMessageView = buildViews(pinnedMessage).find((view) => view.id === pinnedMessage?.id) ?? null;
   return {
     ...chat,
     peer: null,
     previewMessage: buildViews(await findLastVisibleMessage(context, chat, chatItems)).at(-1) ?? null,
-    pinnedMessageView:
-      buildViews(chat.pinnedMessage).find((view) => view.id === chat.pinnedMessage?.id) ?? null,
+    pinnedMessage: pinnedMessageView && pinnedMessage,
+    pinnedMessageView,
   };
 }
 
@@ -89,10 +103,12 @@ export async function queryChatViews(context: ClientContext, chats: LocalChat[])
   const userById = await queryUsers(context, [
     ...views.flatMap((view) => view.peerId ?? []),
     ...views.flatMap((view) => view.previewMessage ?? []).flatMap(listReferencedUserIds),
+    ...views.flatMap((view) => view.pinnedMessageView ?? []).flatMap(listReferencedUserIds),
   ]);
   return views.map((view) => ({
     ...view,
     peer: userById[view.peerId ?? ''] ?? null,
     previewMessage: view.previewMessage && attachUsers(view.previewMessage, userById),
+    pinnedMessageView: view.pinnedMessageView && attachUsers(view.pinnedMessageView, userById),
   }));
 }

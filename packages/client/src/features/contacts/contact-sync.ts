@@ -1,10 +1,12 @@
 import { contactEndpoints } from '@messenger/protocol';
 import { Q } from '@nozbe/watermelondb';
+import { map, type Observable, pairwise } from 'rxjs';
 import { BackgroundTask } from '../../background-task';
 import type { ClientContext } from '../../client';
-import { storeUsers } from '../users/store-users';
+import { queryOutboxItems } from '../../outbox/outbox-items';
+import { CONTACTS_QUEUE_ID, storeUsers } from '../users/store-users';
 
-const DIGEST_KEY = 'contactsDigest';
+export const CONTACTS_DIGEST_KEY = 'contactsDigest';
 
 async function fetchAllContacts(context: ClientContext): Promise<void> {
   const { api, database } = context;
@@ -27,18 +29,33 @@ async function fetchAllContacts(context: ClientContext): Promise<void> {
   );
 }
 
-/** Compares a digest after each connection, and fetches the list until it matches. Live changes arrive as userChanged. */
+/** Emits the ids of the users whose last unsent contact change the server has accepted or rejected. */
+function observeCompletedChanges({ database }: ClientContext): Observable<string[]> {
+  const pendingUserIds = database.observeQuery([database.outbox], async () => {
+    const items = await queryOutboxItems(database, CONTACTS_QUEUE_ID);
+    return items.flatMap(({ action }) => (action.type === 'setContactName' ? action.userId : []));
+  });
+  return pendingUserIds.pipe(
+    pairwise(),
+    map(([previousIds, currentIds]) => previousIds.filter((userId) => !currentIds.includes(userId))),
+  );
+}
+
+/** After each connection, fetches the list until its digest matches. Live changes arrive as userChanged. */
 export function startContactSync(context: ClientContext): void {
   const { api, database, gateway, lifetime } = context;
   const task = new BackgroundTask(context, lifetime, async () => {
     if (!gateway.isConnected()) return;
     const { digest } = await api.sendRequest(contactEndpoints.getContactsDigest, {});
-    if (digest === (await database.metadata.findById(DIGEST_KEY))?.value) return;
+    if (digest === (await database.metadata.findById(CONTACTS_DIGEST_KEY))?.value) return;
     await fetchAllContacts(context);
     await database.runTransaction((transaction) =>
-      transaction.saveValue(database.metadata, { id: DIGEST_KEY, value: digest }),
+      transaction.saveValue(database.metadata, { id: CONTACTS_DIGEST_KEY, value: digest }),
     );
     task.requestRun();
   });
+  lifetime.add(
+    observeCompletedChanges(context).subscribe((userIds) => context.usersInvalidated.next(userIds)),
+  );
   lifetime.add(gateway.connected.subscribe(() => task.requestRun()));
 }

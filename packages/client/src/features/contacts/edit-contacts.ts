@@ -1,9 +1,10 @@
 import { contactEndpoints, type User } from '@messenger/protocol';
-import { isTransientError } from '../../api/errors';
+import { hasErrorCode } from '../../api/errors';
 import type { ClientContext } from '../../client';
 import type { OutboxActionOfType } from '../../outbox/outbox-action';
 import { appendOutboxItems } from '../../outbox/outbox-items';
 import { CONTACTS_QUEUE_ID } from '../users/store-users';
+import { CONTACTS_DIGEST_KEY } from './contact-sync';
 
 /** Adds or renames a contact. An undefined name removes it. */
 export function setContactName(context: ClientContext, user: User, name: string | undefined): Promise<void> {
@@ -16,18 +17,20 @@ export function setContactName(context: ClientContext, user: User, name: string 
         action: { type: 'setContactName', userId: user.id, name },
       },
     ]);
-    transaction.saveValue(database.users, { ...user, contactName: name });
+    const cachedUser = await database.users.findById(user.id);
+    transaction.saveValue(database.users, { ...(cachedUser ?? user), contactName: name });
+    transaction.deleteValue(database.metadata, CONTACTS_DIGEST_KEY);
   });
 }
 
-function discardRejectedContact({ database }: ClientContext, userId: string): Promise<void> {
+function removeLocalContact({ database }: ClientContext, userId: string): Promise<void> {
   return database.runTransaction(async (transaction) => {
     const user = await database.users.findById(userId);
     if (user) transaction.saveValue(database.users, { ...user, contactName: undefined });
   });
 }
 
-/** The server's userChanged event then makes every device of the account fetch the profile. */
+/** The contact sync fetches the profile afterward, which confirms or undoes the change. */
 export async function executeSetContactName(
   context: ClientContext,
   { userId, name }: OutboxActionOfType<'setContactName'>,
@@ -37,7 +40,8 @@ export async function executeSetContactName(
     if (name === undefined) await context.api.sendRequest(contactEndpoints.removeContact, { params });
     else await context.api.sendRequest(contactEndpoints.saveContact, { params, body: { name } });
   } catch (error) {
-    if (!isTransientError(error)) await discardRejectedContact(context, userId);
+    // A fetch returns no profile for an unknown user.
+    if (hasErrorCode(error, 'user_not_found')) await removeLocalContact(context, userId);
     throw error;
   }
 }

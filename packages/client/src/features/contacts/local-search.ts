@@ -51,7 +51,8 @@ async function searchLocalDatabase(
     Q.take(limit),
   );
   const chats = (await queryChatViews(context, titledChats)).filter((chat) => !chat.settings.isHidden);
-  return { users: users.filter(isShown), chats, hasMore: contacts.length === limit };
+  const hasMore = contacts.length === limit || titledChats.length === limit;
+  return { users: users.filter(isShown), chats, hasMore };
 }
 
 /** Searches without the network. Hidden chats and their users are left out. An empty query matches everything. */

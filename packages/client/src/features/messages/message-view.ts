@@ -94,7 +94,7 @@ function applyToMessage(view: MessageView, { action, createdAt }: OutboxItem): M
 
 function applyToQuote(view: MessageView, { action }: OutboxItem): MessageView {
   const { replyTo } = view;
-  if (!('messageId' in action) || action.messageId !== replyTo?.id) return view;
+  if (!('messageId' in action) || action.messageId !== replyTo?.id || replyTo.isDeleted) return view;
   if (action.type === 'deleteMessage') {
     return { ...view, replyTo: { ...replyTo, text: null, isDeleted: true } };
   }

@@ -1,4 +1,3 @@
-import type { Message } from '@messenger/protocol';
 import { Q } from '@nozbe/watermelondb';
 import { Observable } from 'rxjs';
 import { hasErrorCode } from '../../api/errors';
@@ -21,12 +20,12 @@ export interface Timeline {
   missingBeforeSeq: number | null;
 }
 
-/** A quote is the same for all members, so one of a message that only this user deleted is cleared here. */
+/** Clears the quotes that the server cannot: in an unsent reply, and of a message that only this user deleted. */
 async function clearDeletedQuotes(
   { database }: ClientContext,
-  messages: Message[],
+  messages: MessageView[],
   clearedSeq: number,
-): Promise<Message[]> {
+): Promise<MessageView[]> {
   const quotedMessages = await database.messages.findByIds(
     messages.flatMap((message) => message.replyTo?.id ?? []),
   );
@@ -64,10 +63,10 @@ async function queryTimeline(
     chat.lastSeq,
   );
 
-  const messages = await clearDeletedQuotes(context, range.messages, clearedSeq);
-  const views = buildMessageViews(chat, messages, outboxItems, userId).filter(
+  const windowViews = buildMessageViews(chat, range.messages, outboxItems, userId).filter(
     (view) => window.toSeq === Infinity || view.seq !== null,
   );
+  const views = await clearDeletedQuotes(context, windowViews, clearedSeq);
   const userById = await queryUsers(context, views.flatMap(listReferencedUserIds));
   return {
     window,

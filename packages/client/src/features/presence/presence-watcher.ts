@@ -1,4 +1,5 @@
 import {
+  chatParamsSchema,
   MAX_USER_LOOKUP_COUNT,
   type Presence,
   presenceResponseSchema,
@@ -28,8 +29,12 @@ export class PresenceWatcher {
     // The server ends a subscription with its first event.
     gateway.addEventListener('presenceChanged', userParamsSchema, ({ userId }) => {
       this.subscribedIds.delete(userId);
-      this.subscribeTask.requestRun();
+      if (this.listWatchedIds().includes(userId)) this.subscribeTask.requestRun();
+      else this.presences.next({ ...this.presences.value, [userId]: undefined });
     });
+    // A new shared chat or a privacy change can make a hidden presence visible.
+    gateway.addEventListener('chatChanged', chatParamsSchema, () => this.subscribeTask.requestRun());
+    gateway.addEventListener('userChanged', userParamsSchema, () => this.subscribeTask.requestRun());
   }
 
   /** Returns a function that ends the watch. */
@@ -38,6 +43,10 @@ export class PresenceWatcher {
     this.watches.add(watch);
     this.subscribeTask.requestRun();
     return () => this.watches.delete(watch);
+  }
+
+  private listWatchedIds(): string[] {
+    return [...this.watches].flatMap((watch) => watch.userIds);
   }
 
   private reportForeground(): void {
@@ -53,8 +62,7 @@ export class PresenceWatcher {
 
   private async subscribeToWatchedUsers(): Promise<void> {
     if (!this.context.gateway.isConnected()) return;
-    const watchedIds = [...this.watches].flatMap((watch) => watch.userIds);
-    const missingIds = new Set(watchedIds.filter((userId) => !this.subscribedIds.has(userId)));
+    const missingIds = new Set(this.listWatchedIds().filter((userId) => !this.subscribedIds.has(userId)));
     await processInBatches(missingIds, MAX_USER_LOOKUP_COUNT, (userIds) => this.subscribeToUsers(userIds));
   }
 
@@ -66,10 +74,13 @@ export class PresenceWatcher {
         { userIds },
         presenceResponseSchema,
       );
-      const entries = userIds.map(
-        (userId) => [userId, presences.find((presence) => presence.userId === userId)] as const,
-      );
-      this.presences.next({ ...this.presences.value, ...Object.fromEntries(entries) });
+      const presenceByUserId = { ...this.presences.value };
+      for (const userId of userIds) {
+        presenceByUserId[userId] = presences.find((presence) => presence.userId === userId);
+        // The server creates no subscription for a hidden presence.
+        if (!presenceByUserId[userId]) this.subscribedIds.delete(userId);
+      }
+      this.presences.next(presenceByUserId);
     } catch (error) {
       userIds.forEach((userId) => this.subscribedIds.delete(userId));
       throw error;

@@ -1,4 +1,5 @@
 import type { User } from '@messenger/protocol';
+import { dequal } from 'dequal';
 import type { ClientContext } from '../../client';
 import type { Transaction } from '../../database/local-database';
 import { queryOutboxItems } from '../../outbox/outbox-items';
@@ -21,6 +22,20 @@ export async function stageUsers(
       pendingNameByUserId.has(user.id) ? { ...user, contactName: pendingNameByUserId.get(user.id) } : user,
     );
   }
+}
+
+/** Stages the profiles that are not cached. One that differs from the cache can be older, so it is fetched again. */
+export async function stageUncachedUsers(
+  context: ClientContext,
+  transaction: Transaction,
+  users: User[],
+): Promise<void> {
+  const cachedUsers = await context.database.users.findByIds(users.map((user) => user.id));
+  const cachedUserById = new Map(cachedUsers.map((user) => [user.id, user]));
+  const uncachedUsers = users.filter((user) => !cachedUserById.has(user.id));
+  const changedUsers = users.filter((user) => !dequal(user, cachedUserById.get(user.id) ?? user));
+  context.usersInvalidated.next(changedUsers.map((user) => user.id));
+  await stageUsers(context, transaction, uncachedUsers);
 }
 
 export function storeUsers(context: ClientContext, users: User[]): Promise<void> {

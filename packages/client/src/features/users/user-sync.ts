@@ -7,7 +7,7 @@ import { storeUsers } from './store-users';
 
 /** Fetches each referenced profile once per connection, and again after a userChanged event. */
 export function startUserSync(context: ClientContext): void {
-  const { api, database, gateway, lifetime, usersReferenced } = context;
+  const { api, database, gateway, lifetime, usersInvalidated, usersReferenced } = context;
   const referencedIds = new Set<string>();
   const staleIds = new Set<string>();
 
@@ -39,11 +39,11 @@ export function startUserSync(context: ClientContext): void {
       Q.where('is_contact', false),
       Q.where('has_phone', true),
     );
-    referencedIds.clear();
-    fetchUsers(usersWithPhone.map((user) => user.id));
+    fetchUsers([...referencedIds, ...usersWithPhone.map((user) => user.id)]);
   });
 
   lifetime.add(usersReferenced.subscribe(fetchNewlyReferencedUsers));
+  lifetime.add(usersInvalidated.subscribe(fetchUsers));
   lifetime.add(gateway.connected.subscribe(() => reconnectTask.requestRun()));
   gateway.addEventListener('userChanged', userParamsSchema, ({ userId }) => fetchUsers([userId]));
 }

@@ -1,0 +1,65 @@
+import { expect, it } from 'vitest';
+import { createChat, forwardMessage, updateAccount } from '../../src';
+import { expectChat, expectTexts, findMessageId, getChat } from '../support/device-state';
+import { setUpServer } from '../support/set-up-server';
+import { createDirectChat, createGroup, deleteText, sendTexts } from '../support/test-chats';
+
+const server = await setUpServer();
+const FORWARDED_MESSAGE = { text: 'hello', forwardedFromName: 'Author' };
+
+async function receiveMessage() {
+  const { sender, recipient, chatId } = await createDirectChat(server);
+  await updateAccount(sender.client, { displayName: 'Author' });
+  await sendTexts(sender, chatId, ['hello']);
+  await expectChat(recipient, chatId, { lastSeq: 1, peer: { displayName: 'Author' } });
+  const messageId = await findMessageId(recipient, chatId, 'hello');
+  return { sender, recipient, chatId, messageId, groupId: await createGroup(recipient, []) };
+}
+
+it("stores a copy with the author's name in each target chat", async () => {
+  const { recipient, chatId, messageId, groupId } = await receiveMessage();
+
+  await forwardMessage(recipient.client, messageId, [groupId, chatId]);
+
+  await expectChat(recipient, groupId, { lastMessage: FORWARDED_MESSAGE });
+  await expectChat(recipient, chatId, { lastMessage: FORWARDED_MESSAGE });
+});
+
+it('shows an unsent copy after an offline restart', async () => {
+  const { recipient, messageId, groupId } = await receiveMessage();
+  recipient.disableNetwork();
+
+  await forwardMessage(recipient.client, messageId, [groupId]);
+  await recipient.restartClient();
+
+  expect(await getChat(recipient, groupId)).toMatchObject({
+    previewMessage: { ...FORWARDED_MESSAGE, status: 'pending' },
+  });
+});
+
+it('labels the unsent copy of a channel post with the title of the channel', async () => {
+  const { sender, recipient, chatId } = await createDirectChat(server);
+  const channelId = await createChat(sender.client, {
+    type: 'channel',
+    title: 'News',
+    memberIds: [recipient.account.id],
+  });
+  await sendTexts(sender, channelId, ['post']);
+  await expectTexts(recipient, channelId, ['post']);
+  recipient.disableNetwork();
+
+  await forwardMessage(recipient.client, await findMessageId(recipient, channelId, 'post'), [chatId]);
+
+  expect(await getChat(recipient, chatId)).toMatchObject({ previewMessage: { forwardedFromName: 'News' } });
+});
+
+it('fails a copy whose source is deleted before it is sent', async () => {
+  const { sender, recipient, chatId, messageId, groupId } = await receiveMessage();
+  recipient.disableNetwork();
+  await forwardMessage(recipient.client, messageId, [groupId]);
+  await deleteText(sender, chatId, 'hello');
+
+  recipient.enableNetwork();
+
+  await expectChat(recipient, groupId, { previewMessage: { failureCode: 'message_not_found' } });
+});
