@@ -1,8 +1,9 @@
 import { normalizeTypedText } from './login';
 import { truncateText } from './primitives';
 
-// Latin, Greek and Cyrillic accents, Hebrew points, Arabic vowel marks and variation selectors.
-const OPTIONAL_MARKS = /[\u0300-\u036f]|[\u0591-\u05c7]|[\u064b-\u065f]|[\ufe00-\ufe0f]/g;
+// Latin, Greek and Cyrillic accents, Hebrew points, Arabic vowel marks and tatweel, and variation selectors.
+const OPTIONAL_MARKS =
+  /[\u0300-\u036f]|[\u0591-\u05bd]|[\u05bf-\u05c7]|\u0640|[\u064b-\u065f]|\u0670|[\ufe00-\ufe0f]/g;
 // Letters that have no Unicode decomposition.
 const REPLACEMENT_BY_LETTER: Record<string, string> = {
   ß: 'ss',
@@ -14,8 +15,8 @@ const REPLACEMENT_BY_LETTER: Record<string, string> = {
   ı: 'i',
   ς: 'σ',
 };
-// Thai, Japanese and Chinese are written without spaces, so each of their characters counts as a word.
-const UNSPACED_CHARACTER = /[\u0e00-\u0e7f\u3040-\u30ff\u3400-\u9fff]/g;
+// Thai, Lao, Burmese, Khmer, Japanese and Chinese are written without spaces, so each character counts as a word.
+const UNSPACED_CHARACTER = /[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3040-\u30ff\u3400-\u9fff]/g;
 const MAX_WORD_LENGTH = 32;
 
 /** Returns the distinct words of text, without case and accents. Indexing and querying both use it. */

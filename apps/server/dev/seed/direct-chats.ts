@@ -1,6 +1,7 @@
 import { createChat } from '../../src/features/chats/create-chat';
+import { setPinnedMessage } from '../../src/features/chats/update-chat';
 import type { DemoUser } from './demo-accounts';
-import { markRead, MINUTES_PER_DAY, seedConversation, type Seeder, seedText } from './seeder';
+import { markRead, MINUTES_PER_DAY, seedConversation, type Seeder, seedReactions, seedText } from './seeder';
 
 async function createChatWithAlex({ context, userIds }: Seeder, peer: DemoUser): Promise<string> {
   const chat = await createChat(context, userIds.alex, { type: 'direct', memberIds: [userIds[peer]] });
@@ -12,13 +13,23 @@ async function seedMayaChat(seeder: Seeder): Promise<void> {
   await seedConversation(seeder, chatId, MINUTES_PER_DAY + 90, [
     ['maya', 'Are you free this weekend? The forecast finally looks good ☀️'],
     ['alex', 'I am! What do you have in mind?'],
-    ['maya', 'The ridge trail. It is about 14 km, with a cabin at the top: https://example.com/ridge-trail'],
-    ['alex', 'Count me in'],
   ]);
-  await seedConversation(seeder, chatId, 40, [
-    ['maya', 'Saturday or Sunday?'],
-    ['alex', 'Saturday works'],
-    ['alex', 'I’ll bring the coffee ☕'],
+  const proposal = await seedText(
+    seeder,
+    chatId,
+    'maya',
+    'The ridge trail. It is about 14 km, with a cabin at the top: https://example.com/ridge-trail',
+  );
+  await seedReactions(seeder, proposal, [['alex', '🔥']]);
+  await seedText(seeder, chatId, 'alex', 'Count me in');
+  await setPinnedMessage(seeder.context, seeder.userIds.alex, chatId, proposal.id);
+
+  seeder.time.minutesAgo = 40;
+  const question = await seedText(seeder, chatId, 'maya', 'Saturday or Sunday?');
+  await seedText(seeder, chatId, 'alex', 'Saturday works', { replyToId: question.id });
+  const offer = await seedText(seeder, chatId, 'alex', 'I’ll bring the coffee ☕');
+  await seedReactions(seeder, offer, [['maya', '❤️']]);
+  await seedConversation(seeder, chatId, 37, [
     ['maya', 'Perfect, the cabin is booked'],
     ['maya', 'Meet at the station at 7?'],
   ]);

@@ -2,8 +2,11 @@ import type { ServerContext, ServerDependencies } from '../../src/context';
 import { createServer } from '../../src/create-server';
 import { signUp } from '../../src/features/auth/password-auth';
 import { updateAccount } from '../../src/features/users/accounts';
+import { seedChannel } from './channel';
+import { seedContacts } from './contacts';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD, type DemoUser } from './demo-accounts';
 import { seedDirectChats } from './direct-chats';
+import { seedGroups } from './groups';
 import { MINUTES_PER_DAY, type Seeder } from './seeder';
 
 async function createDemoUser(context: ServerContext, name: DemoUser): Promise<string> {
@@ -30,6 +33,9 @@ export async function seedEmptyDatabase(dependencies: ServerDependencies): Promi
   };
   const seeder: Seeder = { context, time, userIds };
 
+  await seedContacts(seeder);
   await seedDirectChats(seeder);
+  await seedGroups(seeder);
+  await seedChannel(seeder);
   await http.close();
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import type { Message } from '@messenger/protocol';
+import type { Message, SendMessageRequest } from '@messenger/protocol';
 import type { ServerContext } from '../../src/context';
+import { setReaction } from '../../src/features/messages/reactions';
 import { updateReceipts } from '../../src/features/messages/receipts';
 import { sendMessage } from '../../src/features/messages/send-message';
 import type { DemoUser } from './demo-accounts';
@@ -28,16 +29,28 @@ export async function seedText(
   chatId: string,
   sender: DemoUser,
   text: string,
+  options: Pick<SendMessageRequest, 'effect' | 'replyToId'> = {},
 ): Promise<Message> {
   const message = await sendMessage(seeder.context, seeder.userIds[sender], {
     chatId,
     clientId: randomUUID(),
     kind: 'text',
     text,
+    ...options,
   });
   await markRead(seeder, sender, message);
   seeder.time.minutesAgo -= 1;
   return message;
+}
+
+export async function seedReactions(
+  { context, userIds }: Seeder,
+  { chatId, id }: Message,
+  reactions: [DemoUser, string][],
+): Promise<void> {
+  for (const [user, emoji] of reactions) {
+    await setReaction(context, userIds[user], { chatId, messageId: id }, emoji);
+  }
 }
 
 export async function seedConversation(

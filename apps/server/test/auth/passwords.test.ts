@@ -3,11 +3,11 @@ import { describe, expect, it } from 'vitest';
 import { createSession } from '../../src/features/auth/sessions';
 import { getUserRow } from '../../src/features/users/accounts';
 import {
+  acquireRowLock,
   createHttpClient,
   createTestSession,
   createTestUser,
   createUniqueEmail,
-  acquireRowLock,
   sendSignInRequest,
   TEST_PASSWORD,
   useTestServer,

@@ -1,13 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { createMessageBatcher, sendMessage } from '../../src/features/messages/send-message';
 import {
+  acquireChatLock,
+  acquireRowLock,
   buildSendRequest,
   createDirectChat,
   createGroup,
   createTestSession,
   getChat,
-  acquireChatLock,
-  acquireRowLock,
   listMessages,
   removeMember,
   sendMessages,

@@ -1,10 +1,10 @@
 import { chatEndpoints } from '@messenger/protocol';
 import { describe, expect, it } from 'vitest';
 import {
+  acquireRowLock,
   createDirectChat,
   createGroup,
   getChat,
-  acquireRowLock,
   sendMessages,
   updateReceipts,
   useTestServer,

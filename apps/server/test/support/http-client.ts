@@ -26,8 +26,9 @@ export function createHttpClient(server, accessToken?, defaultHeaders = {}) {
   /** Returns the response body, and throws unless the status is 200. */
   async function callEndpoint(endpoint, request?) {
     const { status, body } = await sendRequest(endpoint, request);
-    if (status !== 200)
+    if (status !== 200) {
       throw new Error(`${endpoint.method} ${endpoint.url} returned ${status}: ${JSON.stringify(body)}`);
+    }
     return body;
   }
 

@@ -43,6 +43,7 @@ export const chatsMigration = `
   ) with (fillfactor = 85);
   create index on memberships (user_id, chat_id);
   create index on memberships (chat_id) where role in ('owner', 'admin');
+  create index on memberships (chat_id, cleared_seq) where cleared_seq > 0;
 
   -- id is derived from (sender_id, client_id), so the primary key deduplicates retries.
   create table messages (

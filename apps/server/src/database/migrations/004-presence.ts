@@ -4,9 +4,10 @@ export const presenceMigration = `
     heartbeat_at timestamptz not null
   );
 
+  -- A connection expires with its node's heartbeat, so it must not exist without that node's row.
   create table connections (
     id text primary key,
-    node_id uuid not null,
+    node_id uuid not null references nodes,
     user_id uuid not null,
     session_id uuid not null,
     device_kind text not null,

@@ -47,9 +47,18 @@ async function replaceOwner(change: ChatChange, previousOwner: Membership): Prom
   });
 }
 
+/**
+ * A channel join holds a key share lock on the chat while it waits for member_counts. Deleting the chat
+ * conflicts with that lock, so a change that can end in deletion must call this before it updates member_counts.
+ */
+async function lockChatAgainstJoins({ transaction, chatId }: ChatChange): Promise<void> {
+  await transaction.selectFrom('chats').select('id').where('id', '=', chatId).forUpdate().execute();
+}
+
 export function leaveChat(context: ServerContext, userId: string, chatId: string): Promise<void> {
   return changeChatAsMember(context, chatId, userId, async (change, membership) => {
     assertPermission(membership.type !== 'direct', membership, 'leave');
+    if (membership.role === 'owner') await lockChatAgainstJoins(change);
     await deleteMembership(change, userId);
     await announceMembershipChange(change, membership, { type: 'memberLeft' });
     if (membership.role === 'owner') await replaceOwner(change, membership);

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { getMessageId, type Message, type SystemEvent } from '@messenger/protocol';
 import { sql } from 'kysely';
-import { getChatRoom } from '../../gateway/rooms';
 import type { ChatChange } from '../chats/chat-change';
+import { broadcastMessage } from './broadcast-message';
 import type { NewMessage } from './insert-messages';
 import { messageJson } from './message-json';
 import { buildSearchVector } from './search-words';
@@ -44,7 +44,7 @@ export async function addMessage(
     .values({ ...buildNewMessage(chatId, senderId, clientId, content), ...counters, createdAt: now })
     .returning(messageJson.as('message'))
     .executeTakeFirstOrThrow();
-  change.afterCommit((gateway) => gateway.to(getChatRoom(chatId)).emit('messageAdded', { message }));
+  await broadcastMessage(change, 'messageAdded', message);
   return message;
 }
 

@@ -3,7 +3,7 @@ import type { ServerContext } from '../../context';
 import { changeChatAsMember, type ChatChange, invalidateChat } from '../chats/chat-change';
 import { assertPermission, type Membership } from '../chats/memberships';
 import { getMessage, type MessageLocation } from './message-queries';
-import { updateCopies, updateMessage } from './update-message';
+import { listReplyIds, updateCopies, updateMessage } from './update-message';
 
 /** Replaces a message with a tombstone. The caller holds the chat's row lock and has authorized the deletion. */
 export async function deleteForEveryone(
@@ -26,8 +26,9 @@ async function deleteForMember(
     .values({ messageId, userId, isDeleted: true })
     .onConflict((conflict) => conflict.columns(['messageId', 'userId']).doUpdateSet({ isDeleted: true }))
     .execute();
-  // The new version makes the member's other devices fetch the tombstone.
+  // The new versions make the member's other devices fetch the tombstone, and the replies without its text.
   await updateMessage(change, messageId, {});
+  for (const replyId of await listReplyIds(change, messageId)) await updateMessage(change, replyId, {});
   if (messageId === pinnedMessageId) invalidateChat(change, [userId]);
 }
 

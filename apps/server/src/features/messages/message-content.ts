@@ -3,12 +3,14 @@ import {
   getForwardedContent,
   hasUserContent,
   type Message,
+  type Quote,
   type SendMessageRequest,
 } from '@messenger/protocol';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { MessageContent } from './add-message';
-import { createMessageNotFoundError, findMessage, getMessage } from './message-queries';
+import { messageJson } from './message-json';
+import { createMessageNotFoundError, findMessage } from './message-queries';
 
 /** True if request refers to other rows, which must be checked and copied. */
 export function hasReferences({ replyToId, forwardedFromId }: SendMessageRequest): boolean {
@@ -39,7 +41,17 @@ async function copyContent(database: Database, senderId: string, sourceId: strin
   return { kind, text, details: { ...details, forwardedFromName } };
 }
 
-/** Throws if request refers to anything that senderId cannot read. */
+/** The quote is stored for all members, so it ignores what the sender has deleted with scope self. */
+async function getQuote(database: Database, chatId: string, messageId: string): Promise<Quote> {
+  const { message } = await database
+    .selectFrom('messages')
+    .select(messageJson.as('message'))
+    .where((builder) => builder.and({ id: messageId, chatId }))
+    .executeTakeFirstOrThrow(() => createMessageNotFoundError(messageId));
+  return buildQuote(message);
+}
+
+/** Throws if request refers to anything that senderId cannot read. senderId must be a member of request.chatId. */
 export async function resolveContent(
   database: Database,
   senderId: string,
@@ -49,10 +61,6 @@ export async function resolveContent(
   const content = forwardedFromId
     ? await copyContent(database, senderId, forwardedFromId)
     : getOwnContent(request);
-  if (replyToId) {
-    content.details.replyTo = buildQuote(
-      await getMessage(database, senderId, { chatId, messageId: replyToId }),
-    );
-  }
+  if (replyToId) content.details.replyTo = await getQuote(database, chatId, replyToId);
   return content;
 }

@@ -12,9 +12,7 @@ const REQUIRED_FIELDS_SQL = `
 export const MESSAGE_JSON_SQL = `${REQUIRED_FIELDS_SQL} || messages.details`;
 export const messageJson = sql.raw<Message>(MESSAGE_JSON_SQL);
 
-export const tombstoneJson = sql.raw<Message>(
-  `${REQUIRED_FIELDS_SQL} || '{"text": null, "isDeleted": true}'`,
-);
+const tombstoneFields = sql`'{"text": null, "isDeleted": true}'`;
 
 // The expressions below also need the reader's row of `memberships` in scope.
 
@@ -26,10 +24,21 @@ export const isVisibleToMember = sql<boolean>`(
   and (select states.is_deleted ${fromMemberState}) is not true
 )`;
 
+const messageJsonWithMemberQuote = sql`(
+  case when (
+    select states.is_deleted from message_user_states states
+    where states.message_id = (messages.details #>> '{replyTo,id}')::uuid and states.user_id = memberships.user_id
+  )
+    then jsonb_set(${messageJson}, '{replyTo}', (messages.details -> 'replyTo') || ${tombstoneFields})
+    else ${messageJson}
+  end
+)`;
+
 /** A message as one member sees it. Every message in a response is built by this expression. */
 export const memberMessageJson = sql<Message>`(
   case when ${isVisibleToMember}
-    then ${messageJson} || jsonb_strip_nulls(jsonb_build_object('ownReaction', (select reaction ${fromMemberState})))
-    else ${tombstoneJson}
+    then ${messageJsonWithMemberQuote}
+      || jsonb_strip_nulls(jsonb_build_object('ownReaction', (select reaction ${fromMemberState})))
+    else ${sql.raw(REQUIRED_FIELDS_SQL)} || ${tombstoneFields}
   end
 )`;

@@ -20,7 +20,7 @@ export async function updateReceipts(
   userId: string,
   receipts: Receipt[],
 ): Promise<void> {
-  const { rows } = await sql<ReadHorizonEvent & { changesTicks: boolean }>`
+  const { rows } = await sql<ReadHorizonEvent & { joinedSeq: number; changesTicks: boolean }>`
     with capped as (
       select chats.id, chats.type,
         least(max(greatest("lastDeliveredSeq", "lastReadSeq")), chats.last_seq) as delivered_seq,
@@ -41,14 +41,19 @@ export async function updateReceipts(
       last_read_seq = greatest(last_read_seq, locked.read_seq)
     from locked
     where chat_id = locked.id and user_id = ${userId}
-    returning chat_id, user_id, last_delivered_seq, last_read_seq,
+    returning chat_id, user_id, last_delivered_seq, last_read_seq, joined_seq,
       locked.type <> 'channel' and (${isAmongFirstTwo('last_delivered_seq')} or ${isAmongFirstTwo('last_read_seq')})
         as changes_ticks
   `.execute(context.database);
 
-  for (const { changesTicks, ...event } of rows) {
+  for (const { joinedSeq, changesTicks, ...event } of rows) {
+    context.gateway.to(getUserRoom(userId)).emit('readHorizonUpdated', event);
+    if (!changesTicks) continue;
+    // lastReadSeq starts at joinedSeq, which does not mean that the member has read the earlier messages.
+    const lastReadSeq = event.lastReadSeq > joinedSeq ? event.lastReadSeq : 0;
     context.gateway
-      .to(changesTicks ? getChatRoom(event.chatId) : getUserRoom(userId))
-      .emit('readHorizonUpdated', event);
+      .to(getChatRoom(event.chatId))
+      .except(getUserRoom(userId))
+      .emit('readHorizonUpdated', { ...event, lastReadSeq });
   }
 }

@@ -33,11 +33,13 @@ export async function searchMessages(
     .where(sql<boolean>`messages.search_words @@ ${buildSearchQuery(chatIds, words)}::tsquery`)
     .where(sql<boolean>`memberships.chat_id = any(${chatIds}) and ${isVisibleToMember}`)
     .orderBy('messages.createdAt', 'desc')
+    .orderBy('messages.seq', 'desc')
     .orderBy('messages.id', 'desc')
     .limit(SEARCH_PAGE_SIZE);
   if (cursor) {
     matches = matches.where(
-      sql<boolean>`(messages.created_at, messages.id) < (select created_at, id from messages where id = ${cursor})`,
+      sql<boolean>`(messages.created_at, messages.seq, messages.id)
+        < (select created_at, seq, id from messages where id = ${cursor})`,
     );
   }
   const messages = (await matches.execute()).map((row) => row.message);

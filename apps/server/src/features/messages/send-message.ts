@@ -54,7 +54,8 @@ function sendInTransaction(
     }
 
     await assertCanPost(transaction, membership);
-    return addMessage(change, senderId, await resolveContent(transaction, senderId, request), clientId);
+    await addMessage(change, senderId, await resolveContent(transaction, senderId, request), clientId);
+    return getMessage(transaction, senderId, { chatId, messageId });
   });
 }
 

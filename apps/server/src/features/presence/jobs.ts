@@ -10,7 +10,7 @@ async function recordHeartbeat({ database, clock, presenceTracker }: ServerConte
   const node = { id: presenceTracker.nodeId, heartbeatAt: clock.now() };
   const { numUpdatedRows } = await database
     .updateTable('nodes')
-    .set(node)
+    .set({ heartbeatAt: sql`greatest(heartbeat_at, ${node.heartbeatAt})` })
     .where('id', '=', node.id)
     .executeTakeFirstOrThrow();
   if (numUpdatedRows === 0n) {

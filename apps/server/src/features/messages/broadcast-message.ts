@@ -1,0 +1,57 @@
+import type { Message } from '@messenger/protocol';
+import { sql } from 'kysely';
+import type { Database } from '../../database/connection';
+import { getChatRoom, getUserRoom, selectUserSockets } from '../../gateway/rooms';
+import type { ChatChange } from '../chats/chat-change';
+import { memberMessageJson } from './message-json';
+
+/** A message as the members userIds see it. */
+interface MemberView {
+  message: Message;
+  userIds: string[];
+}
+
+/** Groups the members by the own state that memberMessageJson reads. Members without such state are omitted. */
+async function listMemberViews(
+  database: Database,
+  { id, chatId, seq, replyTo }: Message,
+): Promise<MemberView[]> {
+  const { rows } = await sql<MemberView>`
+    with state_groups as (
+      select array_agg(user_id) as user_ids
+      from (select user_id, reaction, is_deleted from message_user_states where message_id = ${id}) own_states
+      full join (
+        select user_id, true as is_quote_deleted from message_user_states
+        where message_id = ${replyTo?.id ?? null} and is_deleted
+      ) quote_states using (user_id)
+      full join (
+        select user_id, true as is_cleared from memberships
+        where chat_id = ${chatId} and cleared_seq > 0 and cleared_seq >= ${seq}
+      ) history_states using (user_id)
+      join memberships using (user_id)
+      where memberships.chat_id = ${chatId}
+      group by reaction, is_deleted, is_quote_deleted, is_cleared
+    )
+    select user_ids, ${memberMessageJson} as message
+    from state_groups
+    join memberships on memberships.chat_id = ${chatId} and memberships.user_id = user_ids[1]
+    join messages on messages.id = ${id}
+  `.execute(database);
+  return rows;
+}
+
+/** After the commit, sends each member the same value that a fetch would return to that member. */
+export async function broadcastMessage(
+  change: ChatChange,
+  eventName: 'messageAdded' | 'messageUpdated',
+  message: Message,
+): Promise<void> {
+  const views = await listMemberViews(change.transaction, message);
+  const roomsWithView = views.flatMap((view) => view.userIds).map(getUserRoom);
+  change.afterCommit((gateway) => {
+    gateway.to(getChatRoom(message.chatId)).except(roomsWithView).emit(eventName, { message });
+    for (const view of views) {
+      selectUserSockets(gateway, view.userIds).emit(eventName, { message: view.message });
+    }
+  });
+}

@@ -1,0 +1,20 @@
+import { chatEndpoints } from '@messenger/protocol';
+import { expect, it } from 'vitest';
+import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../dev/seed/demo-accounts';
+import { seedEmptyDatabase } from '../dev/seed/seed';
+import { createSessionClient, sendSignInRequest, useTestServer } from './support';
+
+const server = useTestServer();
+
+it("seeds the chats of Alex's demo account", async () => {
+  await seedEmptyDatabase(server.context);
+
+  const { body } = await sendSignInRequest(server, DEMO_ACCOUNTS.alex.login, DEMO_PASSWORD);
+  const { chats } = await createSessionClient(server, body).callEndpoint(chatEndpoints.listChats);
+  expect(Object.fromEntries(chats.map((chat) => [chat.title ?? chat.peer.contactName, chat]))).toMatchObject({
+    'Maya Chen': { unreadCount: 2, pinnedMessage: { kind: 'text' } },
+    'Weekend trip': { role: 'owner', memberCount: 4, pinnedMessage: { kind: 'text' } },
+    Family: { role: 'member' },
+    'Design Weekly': { role: 'subscriber', unreadCount: 3, settings: { isMuted: true } },
+  });
+});
