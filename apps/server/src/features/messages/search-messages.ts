@@ -2,8 +2,7 @@ import { extractSearchWords, type Message, SEARCH_PAGE_SIZE } from '@messenger/p
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import { requireMembership } from '../chats/memberships';
-import { isVisibleToMember } from './message-json';
-import { selectMemberMessages } from './message-queries';
+import { isVisibleToMember, memberMessageJson } from './message-json';
 import { buildSearchQuery } from './search-words';
 
 const MAX_QUERY_WORD_COUNT = 8;
@@ -29,19 +28,22 @@ export async function searchMessages(
   const chatIds = await listSearchedChatIds(database, viewerId, chatId);
   if (words.length === 0 || chatIds.length === 0) return { messages: [], nextCursor: null };
 
-  let matches = selectMemberMessages(database, viewerId)
-    .where(sql<boolean>`messages.search_words @@ ${buildSearchQuery(chatIds, words)}::tsquery`)
-    .where(sql<boolean>`memberships.chat_id = any(${chatIds}) and ${isVisibleToMember}`)
-    .orderBy('messages.createdAt', 'desc')
-    .orderBy('messages.seq', 'desc')
-    .orderBy('messages.id', 'desc')
-    .limit(SEARCH_PAGE_SIZE);
-  if (cursor) {
-    matches = matches.where(
-      sql<boolean>`(messages.created_at, messages.seq, messages.id)
-        < (select created_at, seq, id from messages where id = ${cursor})`,
-    );
-  }
-  const messages = (await matches.execute()).map((row) => row.message);
+  const isAfterCursor = cursor
+    ? sql`(messages.created_at, messages.seq, messages.id)
+        < (select created_at, seq, id from messages where id = ${cursor})`
+    : sql`true`;
+  const queries = chatIds.map((id) => buildSearchQuery(id, words));
+  // `offset 0` forces one index lookup per chat. With one tsquery for all chats, the planner scans the table.
+  const { rows } = await sql<{ message: Message }>`
+    select ${memberMessageJson} as message
+    from unnest(${chatIds}::uuid[], ${queries}::tsquery[]) as searches (chat_id, query)
+    join memberships on memberships.chat_id = searches.chat_id and memberships.user_id = ${viewerId}
+    join lateral (select * from messages where search_words @@ searches.query offset 0) messages
+      on messages.chat_id = searches.chat_id
+    where ${isVisibleToMember} and ${isAfterCursor}
+    order by messages.created_at desc, messages.seq desc, messages.id desc
+    limit ${SEARCH_PAGE_SIZE}
+  `.execute(database);
+  const messages = rows.map((row) => row.message);
   return { messages, nextCursor: messages[SEARCH_PAGE_SIZE - 1]?.id ?? null };
 }

@@ -16,9 +16,7 @@ export function buildSearchVector(chatId: string, text: string | null): string |
   );
 }
 
-/** Returns a tsquery literal that matches a message of chatIds in which each of words starts a word. */
-export function buildSearchQuery(chatIds: string[], words: string[]): string {
-  return chatIds
-    .map((chatId) => words.map((word) => `${getIndexPrefix(chatId)}${word}:*`).join(' & '))
-    .join(' | ');
+/** Returns a tsquery literal that matches a message of chatId in which each of words starts a word. */
+export function buildSearchQuery(chatId: string, words: string[]): string {
+  return words.map((word) => `${getIndexPrefix(chatId)}${word}:*`).join(' & ');
 }
