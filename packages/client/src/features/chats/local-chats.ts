@@ -29,6 +29,7 @@ export function buildEmptyDirectChat(id: string, peerId: string, createdAt: numb
     title: null,
     description: '',
     username: null,
+    avatarKey: null,
     peer: null,
     role: 'member',
     memberCount: 2,
