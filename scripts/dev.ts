@@ -4,8 +4,8 @@ import { ensureDatabaseExists, getDevelopmentDatabaseUrl } from '@messenger/serv
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '@messenger/server/dev/seed/demo-accounts';
 import { ConfigError } from '@messenger/server/src/config';
 import { exitWithError } from '@messenger/server/src/process-lifecycle';
-import { concurrently } from 'concurrently';
 import { ip as findNetworkAddress } from 'address';
+import { concurrently } from 'concurrently';
 import retryOperation from 'p-retry';
 
 async function getFreePort(settingName: string, defaultPort: number): Promise<number> {
@@ -92,7 +92,7 @@ async function main(): Promise<void> {
   ];
   await Promise.allSettled(urls.map((url) => waitUntilServing(url, startup.signal)));
   if (!startup.signal.aborted)
-    printInstructions(phoneServerUrl, `http://${address}:${metroPort}`, previewPort);
+    {printInstructions(phoneServerUrl, `http://${address}:${metroPort}`, previewPort);}
   await allExited;
 }
 

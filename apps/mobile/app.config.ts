@@ -22,6 +22,7 @@ const config: ExpoConfig = {
     package: APPLICATION_ID,
     // The storage key stays in the device's Keystore, so a restored backup could not be decrypted.
     allowBackup: false,
+    blockedPermissions: ['android.permission.WRITE_CONTACTS'],
     adaptiveIcon: {
       foregroundImage: './assets/icon-foreground.png',
       monochromeImage: './assets/icon-foreground.png',
@@ -31,6 +32,14 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-localization',
+    'expo-notifications',
+    [
+      'expo-contacts',
+      {
+        contactsPermission:
+          'Messaging Stories compares the numbers in your address book to find people you know.',
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

@@ -7,7 +7,9 @@ import { createMMKV } from 'react-native-mmkv';
 import { observeForeground, observeNetwork } from '../src/platform/device-state';
 import { getServerUrl } from '../src/platform/server-url';
 import { startApp } from '../src/shell/start-app';
+import { browserNotifications } from './browser-notifications';
 import { showBrowserToast } from './browser-toast';
+import { sampleAddressBook } from './sample-address-book';
 
 startApp({
   // The browser tests store the address of their own server.
@@ -27,5 +29,7 @@ startApp({
   isForeground: observeForeground(),
   createUuid: randomUUID,
   reportError: console.error,
+  addressBook: sampleAddressBook,
+  notifications: browserNotifications,
   showToast: showBrowserToast,
 });

@@ -24,7 +24,7 @@ export function getStartOfDay(timestamp: number): number {
 }
 
 // Rounding absorbs the hour that daylight saving time adds or removes.
-function countCalendarDays(from: number, to: number): number {
+export function countCalendarDays(from: number, to: number): number {
   return Math.round((getStartOfDay(to) - getStartOfDay(from)) / DAY_MS);
 }
 

@@ -1,8 +1,12 @@
 import type { ClientDependencies } from '@messenger/client';
+import type { AddressBook } from './address-book';
+import type { DeviceNotifications } from './device-notifications';
 
 export type ToastKind = 'success' | 'error';
 
 /** The parts of the device that the preview and the tests replace. Every other library is imported directly. */
 export interface AppDependencies extends ClientDependencies {
+  addressBook: AddressBook;
+  notifications: DeviceNotifications;
   showToast: (text: string, kind: ToastKind) => void;
 }

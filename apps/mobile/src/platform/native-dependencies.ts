@@ -3,7 +3,9 @@ import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
 import { toast } from 'burnt';
 import { randomUUID } from 'expo-crypto';
 import * as Device from 'expo-device';
+import { nativeAddressBook } from './address-book';
 import type { AppDependencies, ToastKind } from './app-dependencies';
+import { createNativeNotifications } from './device-notifications';
 import { observeForeground, observeNetwork } from './device-state';
 import { createEncryptedStore } from './encrypted-store';
 import { getServerUrl } from './server-url';
@@ -24,6 +26,8 @@ export function createNativeDependencies(): AppDependencies {
     isForeground: observeForeground(),
     createUuid: randomUUID,
     reportError: console.error,
+    addressBook: nativeAddressBook,
+    notifications: createNativeNotifications(),
     showToast,
   };
 }

@@ -9,6 +9,6 @@ export function ConnectionBanner(): ReactNode {
   const connectionState = useAppSelector((state) => state.session.connectionState);
   if (connectionState === 'offline') return <Banner text={t('general.waitingForNetwork')} />;
   if (connectionState === 'refused')
-    return <Banner text={t('general.connectionRefused')} onRetry={() => gateway.connect()} />;
+    {return <Banner text={t('general.connectionRefused')} onRetry={() => gateway.connect()} />;}
   return null;
 }

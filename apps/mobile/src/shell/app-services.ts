@@ -1,6 +1,7 @@
 import { type Client, SessionManager } from '@messenger/client';
 import type { Store } from '@reduxjs/toolkit';
 import { createContext } from 'react';
+import { startBadgeSync } from '../features/notifications/badge-sync';
 import type { AppDependencies } from '../platform/app-dependencies';
 import { createAppStore, type RootState } from '../store/store';
 import { useRequiredContext } from '../ui/use-required-context';
@@ -13,6 +14,7 @@ export interface AppServices extends AppDependencies {
 
 export function createAppServices(dependencies: AppDependencies): AppServices {
   const sessionManager = new SessionManager(dependencies);
+  startBadgeSync(sessionManager, dependencies);
   return { ...dependencies, sessionManager, store: createAppStore(sessionManager) };
 }
 

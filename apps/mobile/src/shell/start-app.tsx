@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
+import type { AppDependencies } from '../platform/app-dependencies';
 import { App } from './App';
 import { createAppServices } from './app-services';
-import type { AppDependencies } from '../platform/app-dependencies';
 
 export function startApp(dependencies: AppDependencies): void {
   const services = createAppServices(dependencies);

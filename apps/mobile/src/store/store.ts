@@ -2,7 +2,7 @@ import type { Client, SessionManager } from '@messenger/client';
 import { type Action, combineSlices, configureStore, type Store } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
 import { EMPTY, map, merge, type Observable, switchMap } from 'rxjs';
-import { activitySlice, typistsChanged } from './activity-slice';
+import { activitySlice, presencesChanged, typistsChanged } from './activity-slice';
 import { accountChanged, chatSyncStateChanged, connectionStateChanged, sessionSlice } from './session-slice';
 
 const reducer = combineSlices(sessionSlice, activitySlice);
@@ -15,6 +15,7 @@ function observeClientActions(client: Client): Observable<Action> {
     client.session.pipe(map((session) => accountChanged(session.user))),
     client.gateway.connectionStateChanged.pipe(map(connectionStateChanged)),
     client.hasSyncedChats.pipe(map(chatSyncStateChanged)),
+    client.presence.presences.pipe(map(presencesChanged)),
     client.typing.typists.pipe(map(typistsChanged)),
   );
 }

@@ -14,7 +14,7 @@ export interface MenuAction {
   label: string;
   isDestructive?: boolean;
   /** Runs after the overlay is hidden, so it can show another one. */
-  onPress?: () => void;
+  onPress: () => void;
 }
 
 /** `false` is an action that does not apply, as in `canEdit && editAction`. */
@@ -25,7 +25,7 @@ function MenuRow({ icon: Icon, label, isDestructive, onPress }: MenuAction): Rea
   const { hideOverlay } = useOverlay();
   function handlePress(): void {
     hideOverlay();
-    onPress?.();
+    onPress();
   }
   return (
     <Touchable feedback="highlight" onPress={handlePress} style={styles.row}>
@@ -52,7 +52,26 @@ export function ActionSheet({ actions, ...text }: SheetText & { actions: MenuAct
 }
 
 export function ConfirmationSheet({ action, ...text }: SheetText & { action: MenuAction }): ReactNode {
-  return <ActionSheet {...text} actions={[action, { icon: X, label: t('general.cancel') }]} />;
+  const { hideOverlay } = useOverlay();
+  return (
+    <ActionSheet
+      {...text}
+      actions={[action, { icon: X, label: t('general.cancel'), onPress: hideOverlay }]}
+    />
+  );
+}
+
+/** Returns a function that makes an action ask for confirmation before it runs. */
+export function useWithConfirmation(): (
+  action: MenuAction,
+  title: string,
+  description?: string,
+) => MenuAction {
+  const { showOverlay } = useOverlay();
+  return (action, title, description) => ({
+    ...action,
+    onPress: () => showOverlay(<ConfirmationSheet title={title} description={description} action={action} />),
+  });
 }
 
 const styles = StyleSheet.create({

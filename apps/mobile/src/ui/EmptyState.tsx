@@ -1,6 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
+import { getErrorText } from '../i18n/error-text';
 import { t } from '../i18n/translate';
 import { Button, type ButtonProps } from './Button';
 import { Text } from './Text';
@@ -42,6 +44,25 @@ export function LoadingState(): ReactNode {
       aria-label={t('general.loading')}
       color={colors.secondaryText}
       style={styles.container}
+    />
+  );
+}
+
+interface RequestStateProps {
+  isLoading: boolean;
+  error?: unknown;
+  reloadData: () => void;
+}
+
+/** The loading or error state of a remote query. Renders nothing once the query has succeeded. */
+export function RequestState({ isLoading, error, reloadData }: RequestStateProps): ReactNode {
+  if (isLoading) return <LoadingState />;
+  if (!error) return null;
+  return (
+    <EmptyState
+      icon={CircleAlert}
+      title={getErrorText(error)}
+      action={{ label: t('general.retry'), onPress: reloadData }}
     />
   );
 }

@@ -17,12 +17,13 @@ interface HeaderProps {
   /** Replaces the title. */
   children?: ReactNode;
   actions?: ReactNode;
+  onBack?: () => void;
 }
 
-export function Header({ title, children, actions }: HeaderProps): ReactNode {
+export function Header({ title, children, actions, onBack = navigateBack }: HeaderProps): ReactNode {
   return (
     <View style={styles.header}>
-      <IconButton icon={ChevronLeft} label={t('general.back')} onPress={navigateBack} />
+      <IconButton icon={ChevronLeft} label={t('general.back')} onPress={onBack} />
       <View style={styles.title}>
         {title && (
           <Text role="heading" variant="headline" numberOfLines={1}>

@@ -71,7 +71,28 @@ export function SwitchRow({
   );
 }
 
+/** A value with its caption, such as a username. */
+export function ValueRow({
+  label,
+  value,
+  onPress,
+}: {
+  label: string;
+  value: string;
+  onPress: () => void;
+}): ReactNode {
+  return (
+    <Touchable feedback="highlight" onPress={onPress} style={styles.valueRow}>
+      <Text variant="footnote" color="secondaryText">
+        {label}
+      </Text>
+      <Text>{value}</Text>
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
+  valueRow: { gap: 2, paddingHorizontal: 14, paddingVertical: 10 },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

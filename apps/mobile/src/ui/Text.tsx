@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import { StyleSheet,Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { type Theme, useTheme } from './theme';
 
 interface TextProps extends NativeTextProps {

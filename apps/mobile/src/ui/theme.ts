@@ -18,6 +18,7 @@ const lightColors = {
   danger: '#D92D3A',
   incomingBubble: '#FFFFFF',
   pressed: 'rgba(18, 20, 28, 0.06)',
+  highlight: 'rgba(47, 91, 234, 0.2)',
   chip: 'rgba(48, 52, 72, 0.68)',
 };
 
@@ -50,6 +51,7 @@ export const darkTheme: Theme = {
     danger: '#FF7079',
     incomingBubble: '#222636',
     pressed: 'rgba(242, 244, 250, 0.08)',
+    highlight: 'rgba(134, 164, 255, 0.24)',
     chip: 'rgba(52, 56, 78, 0.85)',
   },
   wallpaper: ['#0C1330', '#171030', '#0B0D14'],

@@ -1,8 +1,8 @@
 import { createTestDevice } from '@messenger/client/test/support/test-device';
 import { screen } from '@testing-library/react-native';
-import { enterText, launchApp, pressButton, useTestServer } from '../support/app';
+import { enterText, launchApp, pressButton, setUpServer } from '../support/app';
 
-const server = useTestServer();
+const server = setUpServer();
 
 it('shows a new account the empty chat list with the own story circle', async () => {
   await launchApp(await createTestDevice(server));

@@ -1,9 +1,9 @@
 import { markChatRead } from '@messenger/client';
 import { screen } from '@testing-library/react-native';
-import { useTestServer } from '../support/app';
+import { setUpServer } from '../support/app';
 import { openConversation, sendFromComposer, waitForChat } from '../support/chats';
 
-const server = useTestServer();
+const server = setUpServer();
 
 it('advances the ticks as the recipient comes online, then reads', async () => {
   const { bob, chatId } = await openConversation(server);

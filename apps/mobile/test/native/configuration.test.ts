@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { useNativeProject } from './native-project';
+import { setUpNativeProject } from './native-project';
 
-const { readProjectFile } = useNativeProject();
+const { readProjectFile } = setUpNativeProject();
 
 const INFO_PLIST = 'ios/MessagingStories/Info.plist';
 const XCODE_PROJECT = 'ios/MessagingStories.xcodeproj/project.pbxproj';

@@ -6,7 +6,7 @@ import { APP_DIRECTORY, runExpo } from './expo-cli';
 const CONFIGURATION_PATHS = ['app.config.ts', 'package.json', 'assets'];
 
 /** Runs the config plugins on a copy of the app, so that a developer's own ios/ and android/ stay untouched. */
-export function useNativeProject() {
+export function setUpNativeProject() {
   // The copy is inside the repository, where Node resolves the installed packages.
   const parentDirectory = join(APP_DIRECTORY, '../../.data');
   mkdirSync(parentDirectory, { recursive: true });
@@ -14,7 +14,7 @@ export function useNativeProject() {
 
   beforeAll(() => {
     for (const path of CONFIGURATION_PATHS)
-      cpSync(join(APP_DIRECTORY, path), join(projectDirectory, path), { recursive: true });
+      {cpSync(join(APP_DIRECTORY, path), join(projectDirectory, path), { recursive: true });}
     runExpo(projectDirectory, 'prebuild', '--no-install');
   });
   afterAll(() => rmSync(projectDirectory, { recursive: true }));

@@ -4,9 +4,10 @@ import { cleanup, fireEvent, render, screen } from '@testing-library/react-nativ
 import { getMockContext } from 'expo-router/testing-library';
 import { App } from '../../src/shell/App';
 import { createAppServices } from '../../src/shell/app-services';
+import { createFakeDependencies } from './fake-dependencies';
 
 /** Runs one real server for the calling test file, and closes the app and all devices after each test. */
-export function useTestServer() {
+export function setUpServer() {
   const server = {} as TestServer;
   beforeAll(async () => void Object.assign(server, await createTestServer()));
   afterEach(async () => {
@@ -18,17 +19,16 @@ export function useTestServer() {
 }
 
 /** Cold-starts the app on device, with whatever the device has stored. A running app or client is killed first. */
-export async function launchApp(device: TestDevice) {
+export async function launchApp(device: TestDevice, fakes = createFakeDependencies()) {
   cleanup();
   await device.killClient();
-  const toasts: string[] = [];
   const services = createAppServices({
     ...device.createDependencies(),
-    showToast: (text) => toasts.push(text),
+    ...fakes,
   });
   device.sessionManager = services.sessionManager;
   render(<App services={services} routeContext={getMockContext('./src/app')} />);
-  return { services, toasts };
+  return { services, ...fakes };
 }
 
 export async function pressButton(name: string | RegExp) {

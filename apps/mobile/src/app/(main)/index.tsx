@@ -1,1 +1,1 @@
-export { ChatListScreen as default } from '../../features/chats/ChatListScreen';
+export { ChatListScreen as default } from '../../features/chats/list/ChatListScreen';

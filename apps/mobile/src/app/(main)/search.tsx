@@ -1,1 +1,1 @@
-export { SearchScreen as default } from '../../features/users/SearchScreen';
+export { SearchScreen as default } from '../../features/contacts/SearchScreen';

@@ -1,15 +1,14 @@
-import { type ChatView, observeChat } from '@messenger/client';
+import type { ChatView } from '@messenger/client';
 import { useLocalSearchParams } from 'expo-router';
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
-import { type ComponentType, type ReactNode, useMemo } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { t } from '../../i18n/translate';
-import { useClient } from '../../shell/app-services';
 import { ConnectionBanner } from '../../shell/ConnectionBanner';
 import { useAppSelector } from '../../store/store';
-import { useObservable } from '../../store/use-observable';
 import { EmptyState, LoadingState } from '../../ui/EmptyState';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
+import { useChat } from './use-chat';
 
 export interface ChatProps {
   chat: ChatView;
@@ -34,8 +33,7 @@ function MissingChatScreen(): ReactNode {
 export function createChatRoute(ChatScreen: ComponentType<ChatProps>): ComponentType {
   return function ChatRoute() {
     const { chatId } = useLocalSearchParams<{ chatId: string }>();
-    const client = useClient();
-    const chat = useObservable(useMemo(() => observeChat(client, chatId), [client, chatId]));
+    const chat = useChat(chatId);
     if (chat === undefined) return <Screen />;
     return chat ? <ChatScreen key={chat.id} chat={chat} /> : <MissingChatScreen />;
   };

@@ -1,34 +1,54 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../i18n/translate';
 import { Avatar } from '../../ui/Avatar';
 import { Header } from '../../ui/Header';
 import { Text } from '../../ui/Text';
-import { getChatAvatar } from '../chats/chat-display';
+import { MIN_TOUCH_SIZE } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { formatMemberCount, getChatAvatar } from '../chats/chat-display';
 import type { ChatProps } from '../chats/ChatRoute';
 import { useTypingText } from '../chats/use-typing-text';
-import { formatUsername } from '../users/user-display';
+import { PresenceMarker } from '../presence/PresenceMarker';
+import { usePresenceText } from '../presence/use-presence';
 
 export function ChatHeader({ chat }: ChatProps): ReactNode {
   const avatar = getChatAvatar(chat);
-  const typingText = useTypingText(chat.id);
+  const typingText = useTypingText(chat);
+  const presence = usePresenceText(chat.peerId);
+  const subtitle = typingText ?? (chat.peerId ? presence.text : formatMemberCount(chat));
   return (
     <Header>
-      <View style={styles.summary}>
-        <Avatar subject={avatar} size={40} />
+      <Touchable
+        accessibilityHint={t('chats.openInfo')}
+        onPress={() => router.push(chat.peerId ? `/users/${chat.peerId}` : `/chats/${chat.id}/info`)}
+        style={styles.summary}
+      >
+        <View>
+          <Avatar subject={avatar} size={40} />
+          <PresenceMarker userId={chat.peerId} />
+        </View>
         <View style={styles.labels}>
-          <Text role="heading" variant="headline" numberOfLines={1}>
+          <Text variant="headline" numberOfLines={1}>
             {avatar.name}
           </Text>
-          <Text variant="footnote" color={typingText ? 'accent' : 'secondaryText'} numberOfLines={1}>
-            {typingText ?? formatUsername(chat.peer?.username ?? null)}
+          <Text
+            variant="footnote"
+            color={typingText || presence.isOnline ? 'accent' : 'secondaryText'}
+            numberOfLines={1}
+            style={styles.subtitle}
+          >
+            {subtitle}
           </Text>
         </View>
-      </View>
+      </Touchable>
     </Header>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: 44 },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: MIN_TOUCH_SIZE },
   labels: { flex: 1 },
+  subtitle: { minHeight: 16 },
 });

@@ -1,6 +1,7 @@
 import { markChatRead } from '@messenger/client';
-import { type ReactNode, useEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useClient } from '../../shell/app-services';
 import { ConnectionBanner } from '../../shell/ConnectionBanner';
 import { useIsScreenVisible } from '../../shell/use-is-screen-visible';
@@ -8,30 +9,67 @@ import { Gradient } from '../../ui/Gradient';
 import { Screen } from '../../ui/Screen';
 import { useTheme } from '../../ui/theme';
 import type { ChatProps } from '../chats/ChatRoute';
+import { type ChatControls, ChatControlsContext, type ComposerMode } from './chat-controls';
 import { ChatHeader } from './ChatHeader';
-import { Composer } from './composer/Composer';
+import { ChatFooter } from './composer/ChatFooter';
+import { EffectLayer, type EffectLayerHandle } from './EffectLayer';
+import { PinnedCapsule } from './PinnedCapsule';
 import { MessageList, type MessageListHandle } from './timeline/MessageList';
 
 export function ChatScreen({ chat }: ChatProps): ReactNode {
+  const { seq } = useLocalSearchParams<{ seq?: string }>();
   const client = useClient();
   const { wallpaper } = useTheme();
   const isVisible = useIsScreenVisible();
   const listRef = useRef<MessageListHandle>(null);
+  const effectLayerRef = useRef<EffectLayerHandle>(null);
+  const [composerMode, setComposerMode] = useState<ComposerMode | null>(null);
+  const [capsulesHeight, setCapsulesHeight] = useState(0);
+  const controls = useMemo(
+    (): ChatControls => ({
+      setComposerMode,
+      jumpToMessage: (targetSeq) => listRef.current?.jumpToMessage(targetSeq),
+      playEffect: (message) => effectLayerRef.current?.playEffect(message),
+    }),
+    [],
+  );
 
   useEffect(() => {
     if (isVisible && chat.unreadCount > 0) markChatRead(client, chat.id).catch(client.reportError);
   }, [client, chat, isVisible]);
 
+  function handleSent(): void {
+    setComposerMode(null);
+    listRef.current?.scrollToEnd();
+  }
+
   return (
-    <Screen>
-      <ChatHeader chat={chat} />
-      <ConnectionBanner />
-      <Gradient colors={wallpaper} style={styles.wallpaper}>
-        <MessageList ref={listRef} chat={chat} />
-      </Gradient>
-      <Composer chat={chat} onSent={() => listRef.current?.scrollToEnd()} />
-    </Screen>
+    <ChatControlsContext value={controls}>
+      <Screen>
+        <ChatHeader chat={chat} />
+        <ConnectionBanner />
+        <Gradient colors={wallpaper} style={styles.wallpaper}>
+          <MessageList
+            ref={listRef}
+            chat={chat}
+            initialSeq={Math.trunc(Number(seq)) || undefined}
+            topInset={capsulesHeight}
+          />
+          <View
+            onLayout={(event) => setCapsulesHeight(event.nativeEvent.layout.height)}
+            style={styles.capsules}
+          >
+            <PinnedCapsule chat={chat} />
+          </View>
+          <EffectLayer ref={effectLayerRef} />
+        </Gradient>
+        <ChatFooter chat={chat} mode={composerMode} onSent={handleSent} />
+      </Screen>
+    </ChatControlsContext>
   );
 }
 
-const styles = StyleSheet.create({ wallpaper: { flex: 1 } });
+const styles = StyleSheet.create({
+  wallpaper: { flex: 1, overflow: 'hidden' },
+  capsules: { position: 'absolute', top: 0, left: 0, right: 0 },
+});

@@ -3,6 +3,7 @@ export const general = {
   cancel: 'Cancel',
   close: 'Close',
   save: 'Save',
+  copied: 'Copied',
   retry: 'Try again',
   loading: 'Loading',
   search: 'Search',

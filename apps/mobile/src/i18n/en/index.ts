@@ -1,10 +1,27 @@
 import { auth } from './auth';
 import { chats } from './chats';
+import { contacts } from './contacts';
+import { effects } from './effects';
 import { errors } from './errors';
 import { general } from './general';
 import { messages } from './messages';
+import { permissions } from './permissions';
+import { presence } from './presence';
 import { settings } from './settings';
 import { stories } from './stories';
 import { users } from './users';
 
-export const english = { auth, chats, errors, general, messages, settings, stories, users };
+export const english = {
+  auth,
+  chats,
+  contacts,
+  effects,
+  errors,
+  general,
+  messages,
+  permissions,
+  presence,
+  settings,
+  stories,
+  users,
+};

@@ -45,7 +45,7 @@ export function useAppForm<Input extends FieldValues, Output extends FieldValues
 
   function submitWith(handler: (values: Output) => Promise<void>): void {
     if (!formState.isSubmitting)
-      handleSubmit((values) => handler(values).catch(showError))().catch(reportError);
+      {handleSubmit((values) => handler(values).catch(showError))().catch(reportError);}
   }
 
   return {

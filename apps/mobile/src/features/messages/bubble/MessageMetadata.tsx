@@ -2,12 +2,14 @@ import type { MessageView } from '@messenger/client';
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { formatTime } from '../../../i18n/format-time';
+import { t } from '../../../i18n/translate';
 import { Text } from '../../../ui/Text';
 import { palette } from '../../../ui/theme';
 import { StatusIcon } from './StatusIcon';
 
 export function formatMessageTime(message: MessageView): string {
-  return formatTime(message.createdAt);
+  const time = formatTime(message.createdAt);
+  return message.editedAt ? t('messages.editedTime', { time }) : time;
 }
 
 interface MessageMetadataProps {

@@ -1,15 +1,19 @@
 import type { MessageView } from '@messenger/client';
-import type { ReactNode } from 'react';
+import { router } from 'expo-router';
+import { type ReactNode, use } from 'react';
 import { Linking, StyleSheet } from 'react-native';
+import { useServices } from '../../../shell/app-services';
 import { useRunAction } from '../../../shell/use-run-action';
 import { Text } from '../../../ui/Text';
+import { getAccessibilityActionProps } from '../../../ui/Touchable';
+import { MessageMenuActionContext } from './BubbleButton';
 import { formatMessageTime } from './MessageMetadata';
 import { isRightToLeft, splitLinks } from './text-format';
 import { useBubbleColors } from './use-bubble-colors';
 
 // A figure space is as wide as a digit and never breaks. Text layout trims trailing spaces, so a word joiner ends the run.
 function buildMetadataSpacer(message: MessageView): string {
-  const digitCount = formatMessageTime(message).length + (message.status ? 3 : 0);
+  const digitCount = formatMessageTime(message).length + (message.status ? 2 : 0);
   return ` ${'\u2007'.repeat(digitCount)}\u2060`;
 }
 
@@ -22,14 +26,21 @@ interface MessageTextProps {
 export function MessageText({ message, hasInlineMetadata }: MessageTextProps): ReactNode {
   const colors = useBubbleColors(message);
   const runAction = useRunAction();
+  const { serverUrl } = useServices();
+  const menuAction = use(MessageMenuActionContext);
   if (!message.text) return null;
+
+  function openLink(url: string): void {
+    if (url.startsWith(`${serverUrl}/join/`)) router.push(url.slice(serverUrl.length));
+    else runAction(Linking.openURL(url));
+  }
 
   const segments = splitLinks(message.text).map(({ text, url }, index) =>
     url ? (
       <Text
         key={index}
         role="link"
-        onPress={() => runAction(Linking.openURL(url))}
+        onPress={() => openLink(url)}
         style={[styles.link, { color: colors.accent }]}
       >
         {text}
@@ -39,7 +50,10 @@ export function MessageText({ message, hasInlineMetadata }: MessageTextProps): R
     ),
   );
   return (
-    <Text style={[styles.text, isRightToLeft(message.text) && styles.rightToLeft]}>
+    <Text
+      {...(menuAction && getAccessibilityActionProps(menuAction))}
+      style={[styles.text, isRightToLeft(message.text) && styles.rightToLeft]}
+    >
       <Text style={{ color: colors.text }}>{segments}</Text>
       {hasInlineMetadata && <Text variant="caption">{buildMetadataSpacer(message)}</Text>}
     </Text>

@@ -5,8 +5,8 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { t } from '../../../i18n/translate';
+import { LabeledIcon } from '../../../ui/LabeledIcon';
 
 const ICON_BY_STATUS: Record<MessageStatus, LucideIcon> = {
   pending: Clock,
@@ -23,11 +23,13 @@ interface StatusIconProps {
 }
 
 export function StatusIcon({ status, color, readColor }: StatusIconProps): ReactNode {
-  const Icon = ICON_BY_STATUS[status];
   const isRead = status === 'read';
   return (
-    <View role="img" aria-label={t(`messages.status.${status}`)}>
-      <Icon size={15} color={isRead ? readColor : color} strokeWidth={isRead ? 3 : 1.75} />
-    </View>
+    <LabeledIcon
+      icon={ICON_BY_STATUS[status]}
+      label={t(`messages.status.${status}`)}
+      color={isRead ? readColor : color}
+      strokeWidth={isRead ? 3 : 1.75}
+    />
   );
 }

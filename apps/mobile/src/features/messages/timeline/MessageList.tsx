@@ -9,12 +9,15 @@ import { MessageRow } from './MessageRow';
 import { ScrollToBottomButton } from './ScrollToBottomButton';
 import { buildTimelineRows, type TimelineRow } from './timeline-rows';
 import { TimelineChip } from './TimelineLabels';
+import { useFirstDisplayEffects } from './use-first-display-effects';
+import { useHighlightedSeq } from './use-highlighted-seq';
 import { type ScrollTarget, useTimeline } from './use-timeline';
 
 const SCROLL_BUTTON_DISTANCE = 240;
 
 export interface MessageListHandle {
   scrollToEnd: () => void;
+  jumpToMessage: (seq: number) => void;
 }
 
 function getInitialScrollIndex(
@@ -32,7 +35,20 @@ function countIncomingMessages(rows: TimelineRow[], afterSeq: number): number {
   return rows.filter(({ message }) => message.status === null && (message.seq ?? 0) > afterSeq).length;
 }
 
-export function MessageList({ chat, ref }: { chat: ChatView; ref: Ref<MessageListHandle> }): ReactNode {
+function getInitialTarget(chat: ChatView, initialSeq?: number): ScrollTarget {
+  if (initialSeq) return { type: 'message', seq: initialSeq };
+  return chat.unreadCount > 0 ? { type: 'unread', seq: chat.lastReadSeq + 1 } : { type: 'end' };
+}
+
+interface MessageListProps {
+  ref: Ref<MessageListHandle>;
+  chat: ChatView;
+  initialSeq?: number;
+  /** The height of the controls that cover the top of the list. */
+  topInset: number;
+}
+
+export function MessageList({ ref, chat, initialSeq, topInset }: MessageListProps): ReactNode {
   const listRef = useRef<LegendListRef>(null);
   const [unreadRange] = useState({
     afterSeq: chat.unreadCount > 0 ? chat.lastReadSeq : chat.lastSeq,
@@ -40,12 +56,15 @@ export function MessageList({ chat, ref }: { chat: ChatView; ref: Ref<MessageLis
   });
   const { timeline, loadOlder, loadNewer, openWindowAt } = useTimeline(
     chat,
-    chat.unreadCount > 0 ? { type: 'unread', seq: chat.lastReadSeq + 1 } : { type: 'end' },
+    getInitialTarget(chat, initialSeq),
   );
+  const { type, role } = chat;
   const rows = useMemo(
-    () => buildTimelineRows(timeline?.messages ?? [], unreadRange),
-    [timeline?.messages, unreadRange],
+    () => buildTimelineRows({ type, role }, timeline?.messages ?? [], unreadRange),
+    [type, role, timeline?.messages, unreadRange],
   );
+  const handleMessageDisplayed = useFirstDisplayEffects(unreadRange);
+  const [highlightedSeq, setHighlightedSeq] = useHighlightedSeq(initialSeq);
   // The chat's lastSeq when the user scrolled away from the end, or null while the end is in view.
   const [lastSeenSeq, setLastSeenSeq] = useState<number | null>(null);
 
@@ -55,13 +74,20 @@ export function MessageList({ chat, ref }: { chat: ChatView; ref: Ref<MessageLis
     else void listRef.current?.scrollToEnd();
   }
 
+  function jumpToMessage(seq: number): void {
+    setHighlightedSeq(seq);
+    const index = rows.findIndex((row) => row.message.seq === seq);
+    if (index === -1) openWindowAt({ type: 'message', seq });
+    else void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+  }
+
   function handleScroll({ contentSize, contentOffset, layoutMeasurement }: NativeScrollEvent): void {
     const isAwayFromEnd =
       contentSize.height - contentOffset.y - layoutMeasurement.height > SCROLL_BUTTON_DISTANCE;
     setLastSeenSeq((seq) => (isAwayFromEnd ? (seq ?? chat.lastSeq) : null));
   }
 
-  useImperativeHandle(ref, () => ({ scrollToEnd }));
+  useImperativeHandle(ref, () => ({ scrollToEnd, jumpToMessage }));
 
   if (!timeline) return null;
   if (rows.length === 0) {
@@ -79,7 +105,13 @@ export function MessageList({ chat, ref }: { chat: ChatView; ref: Ref<MessageLis
         data={rows}
         dataKey={timeline.placementId}
         keyExtractor={(row) => row.message.id}
-        renderItem={({ item }) => <MessageRow row={item} />}
+        renderItem={({ item }) => (
+          <MessageRow row={item} isHighlighted={item.message.seq === highlightedSeq} />
+        )}
+        extraData={highlightedSeq}
+        onViewableItemsChanged={({ viewableItems }) =>
+          viewableItems.forEach(({ item }) => handleMessageDisplayed(item.message))
+        }
         estimatedItemSize={48}
         alignItemsAtEnd
         initialScrollAtEnd={!initialScrollIndex}
@@ -91,7 +123,7 @@ export function MessageList({ chat, ref }: { chat: ChatView; ref: Ref<MessageLis
         onEndReached={loadNewer}
         onScroll={(event) => handleScroll(event.nativeEvent)}
         ListHeaderComponent={timeline.hasOlder ? LoadingState : null}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={{ paddingTop: topInset, paddingBottom: 8 }}
       />
       {(lastSeenSeq !== null || timeline.hasNewer) && (
         <ScrollToBottomButton
@@ -105,5 +137,4 @@ export function MessageList({ chat, ref }: { chat: ChatView; ref: Ref<MessageLis
 
 const styles = StyleSheet.create({
   empty: { flex: 1, justifyContent: 'center' },
-  content: { paddingBottom: 8 },
 });

@@ -1,4 +1,5 @@
-import type { MessageView } from '@messenger/client';
+import type { ChatView, MessageView } from '@messenger/client';
+import { canPost } from '@messenger/protocol';
 import { getStartOfDay } from '../../../i18n/format-time';
 
 const MAX_JOINED_INTERVAL_MS = 5 * 60_000;
@@ -9,6 +10,8 @@ export interface TimelineRow {
   startsUnread: boolean;
   joinsPrevious: boolean;
   joinsNext: boolean;
+  showsSender: boolean;
+  canReply: boolean;
 }
 
 /** The messages that were unread when the chat was opened: afterSeq < seq <= lastSeq. */
@@ -22,6 +25,7 @@ function isSameDay(first: MessageView, second: MessageView): boolean {
 }
 
 export function buildTimelineRows(
+  chat: Pick<ChatView, 'type' | 'role'>,
   messages: MessageView[],
   { afterSeq, lastSeq }: UnreadRange,
 ): TimelineRow[] {
@@ -30,7 +34,7 @@ export function buildTimelineRows(
   );
 
   function areJoined(earlier?: MessageView, later?: MessageView): boolean {
-    if (!earlier || !later || later === firstUnread) return false;
+    if (!earlier || !later || later === firstUnread || earlier.event || later.event) return false;
     return (
       earlier.senderId === later.senderId &&
       isSameDay(earlier, later) &&
@@ -46,6 +50,8 @@ export function buildTimelineRows(
       startsUnread: message === firstUnread,
       joinsPrevious: areJoined(previous, message),
       joinsNext: areJoined(message, messages[index + 1]),
+      showsSender: chat.type === 'group' && message.status === null,
+      canReply: canPost(chat) && message.seq !== null,
     };
   });
 }

@@ -39,11 +39,11 @@ function createPlacement(chat: ChatView, target: ScrollTarget, placementId: numb
   const window = createWindow(anchorSeq, chat.lastSeq);
   // The newest message is always cached, so a window that is anchored there opens without the network.
   if (target.type === 'unread')
-    window.fromSeq = Math.max(
+    {window.fromSeq = Math.max(
       1,
       chat.lastSeq - MAX_UNREAD_WINDOW_SIZE,
       Math.min(window.fromSeq, target.seq - MIN_MESSAGE_COUNT),
-    );
+    );}
   return { placementId, target, window, cacheStartVersion: chat.cacheStartVersion };
 }
 
@@ -62,12 +62,12 @@ export function useTimeline(chat: ChatView, initialTarget: ScrollTarget): Timeli
 
   function loadOlder(): void {
     if (isComplete && timeline.hasOlder)
-      setPlacement({ ...placement, window: extendWindowBackward(placement.window) });
+      {setPlacement({ ...placement, window: extendWindowBackward(placement.window) });}
   }
 
   function loadNewer(): void {
     if (isComplete && timeline.hasNewer)
-      setPlacement({ ...placement, window: extendWindowForward(placement.window, chat.lastSeq) });
+      {setPlacement({ ...placement, window: extendWindowForward(placement.window, chat.lastSeq) });}
   }
 
   function openWindowAt(target: ScrollTarget): void {

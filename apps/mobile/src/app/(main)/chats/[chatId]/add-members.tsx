@@ -1,0 +1,4 @@
+import { createChatRoute } from '../../../../features/chats/ChatRoute';
+import { AddMembersScreen } from '../../../../features/chats/info/AddMembersScreen';
+
+export default createChatRoute(AddMembersScreen);

@@ -1,0 +1,4 @@
+import { createChatRoute } from '../../../../features/chats/ChatRoute';
+import { ChatInfoScreen } from '../../../../features/chats/info/ChatInfoScreen';
+
+export default createChatRoute(ChatInfoScreen);

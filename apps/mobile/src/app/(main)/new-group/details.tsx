@@ -1,0 +1,1 @@
+export { NewGroupDetailsScreen as default } from '../../../features/chats/NewChatScreens';

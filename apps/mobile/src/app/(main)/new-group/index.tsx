@@ -1,0 +1,1 @@
+export { NewGroupMembersScreen as default } from '../../../features/chats/NewChatScreens';

@@ -1,0 +1,35 @@
+import { updateChatSettings } from '@messenger/client';
+import { router } from 'expo-router';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactNode } from 'react';
+import { t } from '../../../i18n/translate';
+import { useClient } from '../../../shell/app-services';
+import { useRunAction } from '../../../shell/use-run-action';
+import { Section } from '../../../ui/Section';
+import { SectionRow, SwitchRow } from '../../../ui/SectionRow';
+import { palette } from '../../../ui/theme';
+import type { ChatProps } from '../ChatRoute';
+
+/** The rows that a profile, a group and a channel have in common. */
+export function ChatSettingsSection({ chat }: ChatProps): ReactNode {
+  const client = useClient();
+  const runAction = useRunAction();
+  return (
+    <Section>
+      <SectionRow
+        icon={Search}
+        iconColor={palette.purple}
+        label={t('messages.search')}
+        onPress={() => router.push(`/chats/${chat.id}/search`)}
+      />
+      <SwitchRow
+        icon={BellOff}
+        iconColor={palette.pink}
+        label={t('chats.mute')}
+        isOn={chat.settings.isMuted}
+        onChange={(isMuted) => runAction(updateChatSettings(client, chat.id, { isMuted }))}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,21 @@
+import { updateChatInfo } from '@messenger/client';
+import type { ReactNode } from 'react';
+import { t } from '../../../i18n/translate';
+import { useClient } from '../../../shell/app-services';
+import { FormScreen } from '../../../ui/form/FormScreen';
+import { navigateBack } from '../../../ui/Header';
+import { ChatInfoForm } from '../ChatInfoForm';
+import type { ChatProps } from '../ChatRoute';
+
+export function EditChatScreen({ chat }: ChatProps): ReactNode {
+  const client = useClient();
+  return (
+    <FormScreen title={t('chats.edit')}>
+      <ChatInfoForm
+        chat={chat}
+        submitLabel={t('general.save')}
+        onSubmit={(info) => updateChatInfo(client, chat.id, info).then(navigateBack)}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactNode, Ref } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+import { t } from '../../../i18n/translate';
+import { typography } from '../../../ui/Text';
+import { createThemedStyles, MIN_TOUCH_SIZE, useTheme } from '../../../ui/theme';
+
+interface InputBarProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+  leadingButton?: ReactNode;
+  /** A button inside the field. */
+  innerButton?: ReactNode;
+  trailingButton: ReactNode;
+}
+
+export function InputBar({
+  leadingButton,
+  innerButton,
+  trailingButton,
+  ...inputProps
+}: InputBarProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <View style={styles.bar}>
+      <View style={styles.leading}>{leadingButton}</View>
+      <View style={styles.field}>
+        <TextInput
+          multiline
+          aria-label={t('messages.placeholder')}
+          placeholder={t('messages.placeholder')}
+          placeholderTextColor={colors.secondaryText}
+          style={styles.input}
+          {...inputProps}
+        />
+        {innerButton}
+      </View>
+      {trailingButton}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  bar: { flexDirection: 'row', alignItems: 'flex-end', gap: 2, paddingHorizontal: 4, paddingVertical: 6 },
+  leading: { minWidth: 6 },
+  field: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    borderRadius: 22,
+    backgroundColor: colors.surface,
+  },
+  input: {
+    ...typography.body,
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    maxHeight: 140,
+    paddingHorizontal: 16,
+    paddingTop: 12,
+    paddingBottom: 12,
+    color: colors.text,
+  },
+}));

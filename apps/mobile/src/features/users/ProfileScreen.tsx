@@ -1,0 +1,42 @@
+import { getDirectChatId } from '@messenger/protocol';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type { ReactNode } from 'react';
+import { t } from '../../i18n/translate';
+import { useClient } from '../../shell/app-services';
+import { useCopyText } from '../../shell/use-copy-text';
+import { Header } from '../../ui/Header';
+import { ProfileHeading } from '../../ui/ProfileHeading';
+import { Screen } from '../../ui/Screen';
+import { Section, SectionScrollView } from '../../ui/Section';
+import { SectionRow, ValueRow } from '../../ui/SectionRow';
+import { useOpenDirectChat } from '../chats/chat-navigation';
+import { ChatSettingsSection } from '../chats/info/ChatSettingsSection';
+import { useChat } from '../chats/use-chat';
+import { ContactSection } from '../contacts/ContactSection';
+import { usePresenceText } from '../presence/use-presence';
+import { formatUsername, getUserAvatar } from './user-display';
+import type { UserProps } from './UserRoute';
+
+export function ProfileScreen({ user }: UserProps): ReactNode {
+  const chat = useChat(getDirectChatId(useClient().userId, user.id));
+  const presence = usePresenceText(user.id);
+  const openChat = useOpenDirectChat();
+  const copyText = useCopyText();
+  const username = formatUsername(user.username);
+  return (
+    <Screen isGrouped>
+      <Header />
+      <SectionScrollView>
+        <ProfileHeading subject={getUserAvatar(user)} subtitle={presence.text} />
+        <Section>
+          {username && (
+            <ValueRow label={t('users.usernameLabel')} value={username} onPress={() => copyText(username)} />
+          )}
+          <SectionRow icon={MessageCircle} label={t('users.message')} onPress={() => openChat(user)} />
+        </Section>
+        {chat && <ChatSettingsSection chat={chat} />}
+        {!user.isDeleted && <ContactSection user={user} />}
+      </SectionScrollView>
+    </Screen>
+  );
+}

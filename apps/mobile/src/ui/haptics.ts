@@ -1,0 +1,5 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+
+export function playHapticImpact(): void {
+  impactAsync(ImpactFeedbackStyle.Medium).catch(console.error);
+}

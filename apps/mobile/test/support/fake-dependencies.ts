@@ -1,0 +1,17 @@
+import { createFakeNotifications } from './fake-notifications';
+
+/** The device services of AppDependencies. A test sets their state before the launch, and inspects it afterwards. */
+export function createFakeDependencies() {
+  const toasts: string[] = [];
+  const addressBook = {
+    /** null is a denied permission. */
+    entries: [],
+    readEntries: async () => addressBook.entries,
+  };
+  return {
+    toasts,
+    showToast: (text) => toasts.push(text),
+    addressBook,
+    notifications: createFakeNotifications(),
+  };
+}
