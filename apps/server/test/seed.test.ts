@@ -2,9 +2,9 @@ import { chatEndpoints } from '@messenger/protocol';
 import { expect, it } from 'vitest';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../dev/seed/demo-accounts';
 import { seedEmptyDatabase } from '../dev/seed/seed';
-import { createSessionClient, sendSignInRequest, useTestServer } from './support';
+import { createSessionClient, sendSignInRequest, setUpServer } from './support';
 
-const server = useTestServer();
+const server = setUpServer();
 
 it("seeds the chats of Alex's demo account", async () => {
   await seedEmptyDatabase(server.context);

@@ -45,6 +45,7 @@ export const chatSchema = z
     title: z.string().nullable(),
     description: z.string(),
     username: z.string().nullable().describe('Makes a channel public.'),
+    avatarKey: idSchema.nullable(),
     memberCount: counterSchema,
     pinnedMessage: messageSchema.nullable(),
     settings: chatSettingsSchema,

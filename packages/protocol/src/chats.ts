@@ -15,7 +15,12 @@ import { usernameSchema } from './users';
 export const chatResponseSchema = z.object({ chat: chatSchema });
 
 const chatInfoChangesSchema = z
-  .object({ title: chatTitleSchema, description: chatDescriptionSchema, username: usernameSchema.nullable() })
+  .object({
+    title: chatTitleSchema,
+    description: chatDescriptionSchema,
+    username: usernameSchema.nullable(),
+    avatarKey: idSchema.nullable(),
+  })
   .partial();
 export type ChatInfoChanges = z.infer<typeof chatInfoChangesSchema>;
 

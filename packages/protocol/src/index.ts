@@ -1,3 +1,4 @@
+export * from './attachment';
 export * from './auth';
 export * from './chat';
 export * from './chats';
@@ -6,6 +7,7 @@ export * from './endpoint';
 export * from './errors';
 export * from './gateway';
 export * from './login';
+export * from './media';
 export * from './members';
 export * from './message';
 export * from './messages';

@@ -19,6 +19,7 @@ const chatPreviewSchema = chatSchema.pick({
   title: true,
   description: true,
   username: true,
+  avatarKey: true,
   memberCount: true,
 });
 export type ChatPreview = z.infer<typeof chatPreviewSchema>;

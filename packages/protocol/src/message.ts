@@ -1,12 +1,25 @@
 import { v5 as createNameBasedUuid } from 'uuid';
 import { z } from 'zod';
+import { attachmentSchema } from './attachment';
 import { counterSchema, idSchema, timestampSchema, truncateText } from './primitives';
 import { reactionCountSchema } from './reactions';
 
 export const EFFECT_COUNT = 16;
 const MAX_QUOTE_LENGTH = 120;
 
-export const messageKindSchema = z.enum(['text', 'system']);
+export const messageKindSchema = z.enum([
+  'text',
+  'photo',
+  'video',
+  'album',
+  'voice',
+  'circle',
+  'file',
+  'sticker',
+  'call',
+  'game',
+  'system',
+]);
 export type MessageKind = z.infer<typeof messageKindSchema>;
 
 /** What the sender of a system message did. */
@@ -34,7 +47,7 @@ const quoteSchema = z.object({
   seq: counterSchema.describe('Position in the chat, from 1, without gaps.'),
   senderId: idSchema,
   kind: messageKindSchema,
-  text: z.string().nullable(),
+  text: z.string().nullable().describe('The text, or the caption of an attachment.'),
   isDeleted: z.literal(true).optional().describe('Marks a tombstone, which has no content.'),
 });
 export type Quote = z.infer<typeof quoteSchema>;
@@ -47,6 +60,8 @@ export const messageSchema = quoteSchema
     createdAt: timestampSchema,
     editedAt: timestampSchema.optional(),
     effect: z.int().optional(),
+    attachments: z.array(attachmentSchema).optional(),
+    stickerId: z.string().optional(),
     replyTo: quoteSchema.optional(),
     forwardedFromName: z.string().optional().describe("The original author's name, or the channel's title."),
     event: systemEventSchema.optional(),
@@ -65,9 +80,9 @@ export function buildQuote({ id, seq, senderId, kind, text, isDeleted }: Quote):
   return { id, seq, senderId, kind, text: text && truncateText(text, MAX_QUOTE_LENGTH), isDeleted };
 }
 
-type ForwardedContent = Pick<Message, 'kind' | 'text'>;
+type ForwardedContent = Pick<Message, 'kind' | 'text' | 'attachments' | 'stickerId'>;
 
 /** Returns the fields that forwarding copies. */
-export function getForwardedContent({ kind, text }: Message): ForwardedContent {
-  return { kind, text };
+export function getForwardedContent({ kind, text, attachments, stickerId }: Message): ForwardedContent {
+  return { kind, text, attachments, stickerId };
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_ALBUM_ITEM_COUNT, stickerIdSchema } from './attachment';
 import type { Endpoint } from './endpoint';
 import type { ErrorResponse } from './errors';
 import { EFFECT_COUNT, messageKindSchema, messageSchema } from './message';
@@ -29,14 +30,21 @@ export const sendMessageRequestSchema = z
   .object({
     chatId: idSchema,
     clientId: idSchema,
-    kind: messageKindSchema.exclude(['system']),
+    kind: messageKindSchema.exclude(['call', 'game', 'system']),
     text: messageTextSchema.optional(),
     effect: z.int().min(0).max(EFFECT_COUNT).optional(),
     replyToId: idSchema.optional(),
+    attachmentKeys: z.array(idSchema).max(MAX_ALBUM_ITEM_COUNT).optional(),
+    stickerId: stickerIdSchema.optional(),
     /** The server copies the kind and content of this message. */
     forwardedFromId: idSchema.optional(),
   })
-  .refine((request) => request.forwardedFromId ?? request.text, 'expected text or forwardedFromId');
+  .refine(({ kind, text, attachmentKeys = [], stickerId, forwardedFromId }) => {
+    if (forwardedFromId) return true;
+    if (kind === 'text') return text && !stickerId && attachmentKeys.length === 0;
+    if (kind === 'sticker') return stickerId && !text && attachmentKeys.length === 0;
+    return attachmentKeys.length > 0 && !stickerId;
+  }, 'expected forwardedFromId, or the content that kind requires: text, stickerId or attachmentKeys');
 export type SendMessageRequest = z.infer<typeof sendMessageRequestSchema>;
 
 export const messageResponseSchema = z.object({ message: messageSchema });

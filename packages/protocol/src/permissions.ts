@@ -5,6 +5,8 @@ import type { Message } from './message';
 
 export const EDIT_PERIOD_MS = 48 * 3600_000;
 
+const EDITABLE_KINDS: Message['kind'][] = ['text', 'photo', 'video', 'album', 'file'];
+
 type ChatAccess = Pick<Chat, 'type' | 'role'>;
 
 export function isAdminRole(role: Role): boolean {
@@ -30,7 +32,7 @@ export function canManageMember(actorRole: Role, memberRole: Role): boolean {
 
 /** False for the messages that the server writes to record an event. */
 export function hasUserContent({ kind }: Pick<Message, 'kind'>): boolean {
-  return kind !== 'system';
+  return kind !== 'system' && kind !== 'call' && kind !== 'game';
 }
 
 export function canDeleteForEveryone(
@@ -52,7 +54,7 @@ export function canEditMessage(
   return (
     canPost(chat) &&
     message.senderId === userId &&
-    message.kind === 'text' &&
+    EDITABLE_KINDS.includes(message.kind) &&
     message.forwardedFromName === undefined
   );
 }

@@ -33,6 +33,7 @@ export const userSchema = z
       .describe('Present if the requesting user has saved this user as a contact.'),
     isBlocked: z.literal(true).optional().describe('Present if the requesting user has blocked this user.'),
     isDeleted: z.literal(true).optional(),
+    avatarKey: idSchema.optional(),
   })
   .meta({ id: 'User' });
 export type User = z.infer<typeof userSchema>;
@@ -55,6 +56,7 @@ const accountChangesSchema = z
   .object({
     displayName: displayNameSchema,
     username: usernameSchema.nullable(),
+    avatarKey: idSchema.nullable(),
     phoneVisible: visibilitySchema,
     lastSeenVisible: visibilitySchema,
   })

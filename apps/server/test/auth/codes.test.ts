@@ -9,10 +9,10 @@ import {
   issueCode,
   requestMailedCode,
   sendSignInRequest,
-  useTestServer,
+  setUpServer,
 } from '../support';
 
-const server = useTestServer();
+const server = setUpServer();
 const MINUTE_MS = 60_000;
 
 async function createUserWithCode(purpose, columns = {}) {

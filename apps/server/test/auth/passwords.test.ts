@@ -10,11 +10,11 @@ import {
   createUniqueEmail,
   sendSignInRequest,
   TEST_PASSWORD,
-  useTestServer,
+  setUpServer,
   waitForBlockedQueries,
 } from '../support';
 
-const server = useTestServer();
+const server = setUpServer();
 const NEW_PASSWORD = 'a new password';
 
 function signUp(login, password = TEST_PASSWORD) {

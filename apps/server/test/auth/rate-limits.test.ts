@@ -1,10 +1,10 @@
 import { authEndpoints, userEndpoints } from '@messenger/protocol';
 import { describe, expect, it } from 'vitest';
 import { RATE_LIMITS } from '../../src/rate-limiter';
-import { createHttpClient, createTestUser, useTestServer } from '../support';
+import { createHttpClient, createTestUser, setUpServer } from '../support';
 
 const RATE_LIMIT_MULTIPLIER = 0.02;
-const server = useTestServer({
+const server = setUpServer({
   RATE_LIMIT_MULTIPLIER: String(RATE_LIMIT_MULTIPLIER),
   TRUSTED_PROXIES: '127.0.0.1',
 });

@@ -7,10 +7,10 @@ import {
   createTestUser,
   issueCode,
   TEST_PASSWORD,
-  useTestServer,
+  setUpServer,
 } from '../support';
 
-const server = useTestServer();
+const server = setUpServer();
 
 function refreshTokens({ refreshToken }) {
   return createHttpClient(server).sendRequest(authEndpoints.refreshTokens, { body: { refreshToken } });

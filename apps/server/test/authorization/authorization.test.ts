@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { createEventHandlers } from '../../src/create-server';
-import { useTestServer } from '../support';
+import { setUpServer } from '../support';
 import { ACTOR_NAMES, createFixture } from './actors';
 import { authorizationRows } from './tables';
 
-const server = useTestServer();
+const server = setUpServer();
 
 function getOperationName({ endpoint, eventName }) {
   return endpoint ? `${endpoint.method} ${endpoint.url}` : eventName;

@@ -9,10 +9,10 @@ import {
   getChat,
   removeMember,
   sendMessages,
-  useTestServer,
+  setUpServer,
 } from '../support';
 
-const server = useTestServer();
+const server = setUpServer();
 
 function createChat(user, body) {
   return user.sendRequest(chatEndpoints.createChat, { body });

@@ -11,11 +11,11 @@ import {
   getInviteCode,
   joinChat,
   removeMember,
-  useTestServer,
+  setUpServer,
   waitForBlockedQueries,
 } from '../support';
 
-const server = useTestServer();
+const server = setUpServer();
 
 async function createInvite(createChat = createGroup) {
   const { chatId, owner } = await createChat(server, 0);

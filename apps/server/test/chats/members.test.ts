@@ -18,10 +18,10 @@ import {
   listMessages,
   removeMember,
   setMemberRole,
-  useTestServer,
+  setUpServer,
 } from '../support';
 
-const server = useTestServer();
+const server = setUpServer();
 
 /** memberCount includes the owner. */
 async function createLargeChat(type, memberCount) {

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { createDirectChat, getChat, sendMessages, updateChatSettings, useTestServer } from '../support';
+import { createDirectChat, getChat, sendMessages, updateChatSettings, setUpServer } from '../support';
 
-const server = useTestServer();
+const server = setUpServer();
 
 describe('chat settings', () => {
   it('change only the given fields', async () => {

@@ -1,8 +1,8 @@
 import { contactEndpoints, userEndpoints } from '@messenger/protocol';
 import { describe, expect, it } from 'vitest';
-import { createTestUser, createUniquePhoneNumber, saveContact, useTestServer } from '../support';
+import { createTestUser, createUniquePhoneNumber, saveContact, setUpServer } from '../support';
 
-const server = useTestServer();
+const server = setUpServer();
 
 function createUserWithPhone(columns = {}) {
   return createTestUser(server, { phone: createUniquePhoneNumber(), ...columns });

@@ -6,10 +6,10 @@ import {
   createDirectChat,
   createTestUser,
   listMessages,
-  useTestServer,
+  setUpServer,
 } from '../support';
 
-const server = useTestServer();
+const server = setUpServer();
 
 describe('handshake', () => {
   it.each([undefined, '', 'not a token', 42, {}])(

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_PAYLOAD_BYTES } from '@messenger/protocol';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { createTestUser, useTestServer } from '../support';
+import { createTestUser, setUpServer } from '../support';
 
-const server = useTestServer();
+const server = setUpServer();
 const chatId = randomUUID();
 
 async function sendRawRequest(method, path, options?) {

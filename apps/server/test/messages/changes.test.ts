@@ -12,10 +12,10 @@ import {
   setPinnedMessage,
   setReaction,
   syncChat,
-  useTestServer,
+  setUpServer,
 } from '../support';
 
-const server = useTestServer();
+const server = setUpServer();
 
 async function createChatWithMessage(fields = {}) {
   const chat = await createDirectChat(server);

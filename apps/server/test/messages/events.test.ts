@@ -8,10 +8,10 @@ import {
   setReaction,
   syncChat,
   updateChatSettings,
-  useTestServer,
+  setUpServer,
 } from '../support';
 
-const server = useTestServer();
+const server = setUpServer();
 
 /** Creates a message with a reply, and gives each member a different own state for the two. */
 async function createGroupWithMemberStates() {

@@ -8,10 +8,10 @@ import {
   getChat,
   sendMessages,
   updateReceipts,
-  useTestServer,
+  setUpServer,
 } from '../support';
 
-const server = useTestServer();
+const server = setUpServer();
 
 /** Returns the peer receipts that a device of user derives from its events alone. */
 async function derivePeerReceipts(user, connection) {

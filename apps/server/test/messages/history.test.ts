@@ -7,10 +7,10 @@ import {
   listMessages,
   sendMessages,
   syncChat,
-  useTestServer,
+  setUpServer,
 } from '../support';
 
-const server = useTestServer();
+const server = setUpServer();
 
 async function createChatWithMessages(messageCount) {
   const chat = await createDirectChat(server);

@@ -13,11 +13,11 @@ import {
   sendMessages,
   syncChat,
   updateReceipts,
-  useTestServer,
+  setUpServer,
   waitForBlockedQueries,
 } from '../support';
 
-const server = useTestServer();
+const server = setUpServer();
 
 /** A node runs one batch at a time, so concurrent inserts need the batcher of a second node. */
 function sendFromSecondNode(sender, request) {

@@ -7,11 +7,11 @@ import {
   getChat,
   sendMessages,
   updateReceipts,
-  useTestServer,
+  setUpServer,
   waitForBlockedQueries,
 } from '../support';
 
-const server = useTestServer();
+const server = setUpServer();
 
 async function createChatWithThreeMessages() {
   const chat = await createDirectChat(server);

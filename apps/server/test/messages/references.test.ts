@@ -9,10 +9,10 @@ import {
   editMessage,
   fetchMessage,
   removeMember,
-  useTestServer,
+  setUpServer,
 } from '../support';
 
-const server = useTestServer();
+const server = setUpServer();
 
 async function forwardToNewGroup(user, source) {
   const group = await createTitledChat(user, 'group');

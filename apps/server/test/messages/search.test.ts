@@ -8,10 +8,10 @@ import {
   editMessage,
   sendMessages,
   updateChatSettings,
-  useTestServer,
+  setUpServer,
 } from '../support';
 
-const server = useTestServer();
+const server = setUpServer();
 
 function searchMessages(user, querystring) {
   return user.callEndpoint(messageEndpoints.searchMessages, { querystring });

@@ -10,10 +10,10 @@ import {
   createTitledChat,
   listMessages,
   sendMessages,
-  useTestServer,
+  setUpServer,
 } from '../support';
 
-const server = useTestServer();
+const server = setUpServer();
 
 describe('sendMessage', () => {
   it('acknowledges with the stored message', async () => {

@@ -3,9 +3,9 @@ import { Server } from 'socket.io';
 import { describe, expect, it } from 'vitest';
 import { OFFLINE_DELAY_MS, presenceJobs } from '../../src/features/presence/jobs';
 import { PresenceTracker } from '../../src/features/presence/presence-tracker';
-import { createTestUser, createTitledChat, saveContact, useTestServer } from '../support';
+import { createTestUser, createTitledChat, saveContact, setUpServer } from '../support';
 
-const server = useTestServer();
+const server = setUpServer();
 
 async function createWatchedUser(lastSeenVisible = 'everyone') {
   const [user, watcher] = await Promise.all([

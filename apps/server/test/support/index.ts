@@ -5,4 +5,4 @@ export * from './row-locks';
 export * from './test-chats';
 export * from './test-socket';
 export * from './test-users';
-export * from './use-test-server';
+export * from './set-up-server';

@@ -6,10 +6,10 @@ import {
   createTestSession,
   createTestUser,
   createUniquePhoneNumber,
-  useTestServer,
+  setUpServer,
 } from '../support';
 
-const server = useTestServer();
+const server = setUpServer();
 
 function updateAccount(user, body) {
   return user.sendRequest(userEndpoints.updateAccount, { body });

@@ -7,6 +7,7 @@ export const accountsMigration = `
     password_hash text,
     display_name text not null default '',
     username text,
+    avatar_key uuid,
     phone_visible text not null default 'contacts',
     last_seen_visible text not null default 'contacts',
     is_deleted boolean not null default false,

@@ -9,6 +9,7 @@ export const chatsMigration = `
     title text,
     description text not null default '',
     username text,
+    avatar_key uuid,
     invite_code text unique,
     pinned_message_id uuid,
     is_deleted boolean not null default false,

@@ -63,6 +63,7 @@ function selectChats(
       'chats.title',
       'chats.description',
       'chats.username',
+      'chats.avatarKey',
       'chats.version',
       'chats.lastSeq',
       'memberships.role',

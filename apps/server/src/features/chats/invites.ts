@@ -40,7 +40,7 @@ export function replaceInviteCode(context: ServerContext, actorId: string, chatI
 function selectPreviews(database: Database): PreviewQuery {
   return database
     .selectFrom('chats')
-    .select(['id', 'type', 'title', 'description', 'username', memberCount.as('memberCount')]);
+    .select(['id', 'type', 'title', 'description', 'username', 'avatarKey', memberCount.as('memberCount')]);
 }
 
 function selectInvitedChat(database: Database, inviteCode: string): PreviewQuery {

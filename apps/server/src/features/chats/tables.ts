@@ -8,6 +8,7 @@ export interface ChatTables {
     title: string | null;
     description: Generated<string>;
     username: string | null;
+    avatarKey: string | null;
     inviteCode: string | null;
     pinnedMessageId: string | null;
     /** The chat has no members, and a job is deleting its messages. */

@@ -17,8 +17,8 @@ export function hasReferences({ replyToId, forwardedFromId }: SendMessageRequest
   return (replyToId ?? forwardedFromId) !== undefined;
 }
 
-export function getOwnContent({ kind, text, effect }: SendMessageRequest): MessageContent {
-  return { kind, text: text ?? null, details: { effect: effect === 0 ? undefined : effect } };
+export function getOwnContent({ kind, text, effect, stickerId }: SendMessageRequest): MessageContent {
+  return { kind, text: text ?? null, details: { effect: effect === 0 ? undefined : effect, stickerId } };
 }
 
 /** A channel post is attributed to the channel, not to the admin who wrote it. */

@@ -10,6 +10,7 @@ export function serializeAccount(user: UserRow): Account {
     id: user.id,
     displayName: user.displayName,
     username: user.username,
+    avatarKey: user.avatarKey ?? undefined,
     phone: user.phone ?? undefined,
     email: user.email,
     isEmailVerified: user.isEmailVerified,

@@ -13,6 +13,7 @@ export function buildUserJson(viewerId: string): RawBuilder<User> {
       'phone', case when ${isVisibleTo(viewerId, 'phone_visible')} then users.phone end,
       'contactName', (select name from contacts where contacts.owner_id = ${viewerId} and contacts.user_id = users.id),
       'isBlocked', (select true from blocks where blocker_id = ${viewerId} and blocked_id = users.id),
+      'avatarKey', users.avatar_key,
       'isDeleted', nullif(users.is_deleted, false)
     ))`;
 }

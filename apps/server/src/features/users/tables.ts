@@ -10,6 +10,7 @@ export interface UserTables {
     passwordHash: string | null;
     displayName: Generated<string>;
     username: string | null;
+    avatarKey: string | null;
     phoneVisible: Generated<Visibility>;
     lastSeenVisible: Generated<Visibility>;
     isDeleted: Generated<boolean>;

@@ -1,0 +1,100 @@
+import { z } from 'zod';
+import { attachmentSchema, attachmentTypeSchema } from './attachment';
+import { emptyResponseSchema, type Endpoint } from './endpoint';
+import { messageSchema } from './message';
+import { chatParamsSchema } from './messages';
+import { createTextSchema, idSchema } from './primitives';
+
+export const MAX_FILE_BYTES = 2 * 1024 ** 3;
+export const MAX_PHOTO_BYTES = 20 * 1024 ** 2;
+export const MAX_SHORT_VIDEO_DURATION_MS = 60_000;
+export const WAVEFORM_SAMPLE_COUNT = 48;
+
+const fractionSchema = z.number().min(0).max(1);
+
+/** The server draws the overlay on the upright frame, then crops, then rotates clockwise. */
+export const videoEditsSchema = z.object({
+  overlayKey: idSchema
+    .optional()
+    .describe('An own upload of type file: a transparent PNG, stretched to the frame.'),
+  crop: z
+    .object({ x: fractionSchema, y: fractionSchema, width: fractionSchema, height: fractionSchema })
+    .optional(),
+  rotation: z.literal([0, 90, 180, 270]).optional(),
+});
+export type VideoEdits = z.infer<typeof videoEditsSchema>;
+
+export const uploadRequestSchema = z.object({
+  type: attachmentTypeSchema,
+  sizeBytes: z.int().nonnegative(),
+  fileName: createTextSchema(1024).optional(),
+  waveform: z.array(z.int().min(0).max(255)).max(WAVEFORM_SAMPLE_COUNT).optional(),
+  posterKey: idSchema
+    .optional()
+    .describe("An own upload of type photo, from which a video's thumbnail is made."),
+  videoEdits: videoEditsSchema.optional(),
+});
+export type UploadRequest = z.infer<typeof uploadRequestSchema>;
+
+export const mediaParamsSchema = z.object({ key: idSchema });
+
+export type MediaVariant = 'original' | 'thumbnail';
+
+export function getMediaPath(key: string, variant: MediaVariant): string {
+  return `/media/${key}/${variant}`;
+}
+
+export const mediaEndpoints = {
+  startUpload: {
+    method: 'PUT',
+    url: '/uploads/:key',
+    schema: {
+      summary: 'Start or resume the upload of a key that the client chose',
+      params: mediaParamsSchema,
+      body: uploadRequestSchema,
+      response: {
+        200: z.object({
+          partSizeBytes: z.int(),
+          missingParts: z.array(
+            z.object({ partIndex: z.int(), path: z.string().describe('PUT the bytes here.') }),
+          ),
+        }),
+      },
+    },
+  },
+  completeUpload: {
+    method: 'POST',
+    url: '/uploads/:key/completion',
+    schema: {
+      summary:
+        'Process an upload; idempotent; attachment is null while processing continues, and the client asks again',
+      params: mediaParamsSchema,
+      response: { 200: z.object({ attachment: attachmentSchema.nullable() }) },
+    },
+  },
+  cancelUpload: {
+    method: 'DELETE',
+    url: '/uploads/:key',
+    schema: {
+      summary: 'Delete an own upload that nothing refers to; idempotent',
+      params: mediaParamsSchema,
+      response: { 200: emptyResponseSchema },
+    },
+  },
+  listSharedMedia: {
+    method: 'GET',
+    url: '/chats/:chatId/media',
+    schema: {
+      summary: 'List the messages of a chat that have attachments of one category, newest first',
+      params: chatParamsSchema,
+      querystring: z.object({
+        category: z.enum(['media', 'files', 'voice']),
+        cursor: z
+          .string()
+          .regex(/^\d{1,9}$/)
+          .optional(),
+      }),
+      response: { 200: z.object({ messages: z.array(messageSchema), nextCursor: z.string().nullable() }) },
+    },
+  },
+} as const satisfies Record<string, Endpoint>;
