@@ -1,3 +1,5 @@
+import { resolve } from 'node:path';
+import { createLocalFileStore } from '../src/adapters/local-file-store';
 import { createSmtpMailer } from '../src/adapters/smtp-mailer';
 import { parseConfig } from '../src/config';
 import { createServer } from '../src/create-server';
@@ -18,6 +20,7 @@ async function main(): Promise<void> {
     MAIL_FROM: 'Messaging Stories <codes@example.com>',
     RATE_LIMIT_MULTIPLIER: '10000',
     LOG_LEVEL: 'warn',
+    MEDIA_DIRECTORY: resolve(import.meta.dirname, '../../../.data/media'),
     ...process.env,
     DATABASE_URL: getDevelopmentDatabaseUrl(),
   });
@@ -30,6 +33,7 @@ async function main(): Promise<void> {
     config,
     databasePool,
     clock: { now: () => new Date() },
+    fileStore: createLocalFileStore(config.MEDIA_DIRECTORY),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     logger,
   };

@@ -10,6 +10,8 @@ const environmentSchema = z.object({
   TOKEN_SECRET: z.string('expected a random string of at least 32 characters').min(32),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string('expected the sender address of outgoing mail').min(3),
+  MEDIA_DIRECTORY: z.string().default('.data/media'),
+  FFMPEG_PATH: z.string().default('ffmpeg'),
   TRUSTED_PROXIES: z.string().optional(),
   RATE_LIMIT_MULTIPLIER: z.coerce.number().positive().default(1),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),

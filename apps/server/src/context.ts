@@ -1,8 +1,10 @@
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
+import type { FileStore } from './adapters/file-store';
 import type { Mailer } from './adapters/smtp-mailer';
 import type { Config } from './config';
 import type { Database } from './database/connection';
+import type { UploadProcessor } from './features/media/processing/upload-processor';
 import type { ReactionBatcher } from './features/messages/reactions';
 import type { MessageBatcher } from './features/messages/send-message';
 import type { PresenceTracker } from './features/presence/presence-tracker';
@@ -19,6 +21,7 @@ export interface ServerDependencies {
   databasePool: Pool;
   clock: Clock;
   mailer: Mailer;
+  fileStore: FileStore;
   logger: Logger;
 }
 
@@ -33,4 +36,5 @@ export interface ServerContext extends ServerServices {
   messageBatcher: MessageBatcher;
   reactionBatcher: ReactionBatcher;
   presenceTracker: PresenceTracker;
+  uploadProcessor: UploadProcessor;
 }

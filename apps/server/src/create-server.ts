@@ -6,6 +6,9 @@ import { chatJobs } from './features/chats/jobs';
 import { registerMemberRoutes } from './features/chats/member-routes';
 import { registerChatRoutes } from './features/chats/routes';
 import { registerContactRoutes } from './features/contacts/routes';
+import { mediaJobs } from './features/media/cleanup';
+import { UploadProcessor } from './features/media/processing/upload-processor';
+import { registerMediaRoutes } from './features/media/routes';
 import { createReactionBatcher } from './features/messages/reactions';
 import { registerMessageRoutes } from './features/messages/routes';
 import { createMessageBatcher } from './features/messages/send-message';
@@ -26,7 +29,7 @@ export interface Server {
   context: ServerContext;
 }
 
-export const PERIODIC_JOBS = [...chatJobs, ...presenceJobs];
+export const PERIODIC_JOBS = [...chatJobs, ...mediaJobs, ...presenceJobs];
 
 export function createEventHandlers(context: ServerContext): EventHandlers<ClientEvents> {
   return { ...createMessageEventHandlers(context), ...createPresenceEventHandlers(context) };
@@ -44,6 +47,7 @@ function createContext(dependencies: ServerDependencies, http: HttpServer): Serv
     messageBatcher: createMessageBatcher(services),
     reactionBatcher: createReactionBatcher(services),
     presenceTracker: new PresenceTracker(services),
+    uploadProcessor: new UploadProcessor(services),
   };
 }
 
@@ -59,9 +63,11 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   registerChatRoutes(http, context);
   registerMemberRoutes(http, context);
   registerMessageRoutes(http, context);
+  registerMediaRoutes(http, context);
 
   acceptConnections(context, createEventHandlers(context));
   schedulePeriodicJobs(http, context, PERIODIC_JOBS);
+  http.addHook('preClose', () => context.uploadProcessor.stopProcessing());
   http.addHook('onClose', () => context.presenceTracker.flushChanges());
 
   return { http, context };

@@ -1,3 +1,4 @@
+import { createLocalFileStore } from './adapters/local-file-store';
 import { createSmtpMailer } from './adapters/smtp-mailer';
 import { parseConfig } from './config';
 import { createServer } from './create-server';
@@ -16,6 +17,7 @@ async function main(): Promise<void> {
     config,
     databasePool,
     clock: { now: () => new Date() },
+    fileStore: createLocalFileStore(config.MEDIA_DIRECTORY),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     logger,
   });

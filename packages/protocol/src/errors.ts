@@ -23,6 +23,7 @@ export const STATUS_BY_ERROR_CODE = {
   client_id_reused: 409,
   group_full: 409,
   too_many_contacts: 409,
+  too_many_uploads: 409,
   payload_too_large: 413,
   file_too_large: 413,
   photo_too_large: 413,

@@ -5,6 +5,7 @@ import { accountsMigration } from './migrations/001-accounts';
 import { chatsMigration } from './migrations/002-chats';
 import { contactsMigration } from './migrations/003-contacts';
 import { presenceMigration } from './migrations/004-presence';
+import { mediaMigration } from './migrations/005-media';
 
 // A released migration never changes. Add a new one instead.
 const SQL_BY_MIGRATION_NAME = {
@@ -12,6 +13,7 @@ const SQL_BY_MIGRATION_NAME = {
   '002-chats': chatsMigration,
   '003-contacts': contactsMigration,
   '004-presence': presenceMigration,
+  '005-media': mediaMigration,
 };
 
 function createMigration(statements: string): Migration {

@@ -1,9 +1,16 @@
 import type { AuthTables } from '../features/auth/tables';
 import type { ChatTables } from '../features/chats/tables';
 import type { ContactTables } from '../features/contacts/tables';
+import type { MediaTables } from '../features/media/tables';
 import type { MessageTables } from '../features/messages/tables';
 import type { PresenceTables } from '../features/presence/tables';
 import type { UserTables } from '../features/users/tables';
 
 /** The schema after all migrations. Names are camelCase here and snake_case in SQL. */
-export type Tables = AuthTables & ChatTables & ContactTables & MessageTables & PresenceTables & UserTables;
+export type Tables = AuthTables &
+  ChatTables &
+  ContactTables &
+  MediaTables &
+  MessageTables &
+  PresenceTables &
+  UserTables;

@@ -1,6 +1,10 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { createTemporaryDatabase } from '../../dev/development-database';
 import { type ReceivedMail, startMailbox } from '../../dev/mailbox';
 import { allowPreviewOrigin } from '../../dev/preview-origin';
+import { createLocalFileStore } from '../../src/adapters/local-file-store';
 import { createSmtpMailer } from '../../src/adapters/smtp-mailer';
 import { parseConfig } from '../../src/config';
 import { createServer, PERIODIC_JOBS } from '../../src/create-server';
@@ -15,7 +19,9 @@ export async function createTestServer(environment: Record<string, string> = {})
   const temporaryDatabase = await createTemporaryDatabase();
   const mails: ReceivedMail[] = [];
   const mailbox = await startMailbox((mail) => mails.push(mail));
+  const mediaDirectory = await mkdtemp(join(tmpdir(), 'messenger-media-'));
   const config = parseConfig({
+    MEDIA_DIRECTORY: mediaDirectory,
     DATABASE_URL: temporaryDatabase.url,
     TOKEN_SECRET: 'test-secret-that-has-32-characters',
     SMTP_URL: mailbox.smtpUrl,
@@ -33,6 +39,7 @@ export async function createTestServer(environment: Record<string, string> = {})
     config,
     databasePool,
     clock: { now: () => new Date(Date.now() + clockOffsetMs) },
+    fileStore: createLocalFileStore(config.MEDIA_DIRECTORY),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     logger,
   });
@@ -56,6 +63,7 @@ export async function createTestServer(environment: Record<string, string> = {})
       await http.close();
       await Promise.all([databasePool.end(), mailbox.close()]);
       await temporaryDatabase.dropDatabase();
+      await rm(mediaDirectory, { recursive: true });
     },
   };
 }

@@ -20,6 +20,7 @@ export const errors = {
   payload_too_large: 'That is too large to send.',
   file_too_large: 'Files can be up to 2 GB.',
   photo_too_large: 'Photos can be up to 20 MB. Send it as a file instead.',
+  too_many_uploads: 'Too many files are still uploading. Try again when they finish.',
   storage_full: 'The server has no space left.',
   invalid_media: 'This file is damaged or in an unsupported format.',
   too_many_pixels: 'This image has too many pixels. Send it as a file instead.',

@@ -9,6 +9,7 @@ import {
 import type { Insertable } from 'kysely';
 import { v5 as createNameBasedUuid } from 'uuid';
 import type { ServerContext } from '../../context';
+import { assertOwnPhoto } from '../media/attachments';
 import { addSystemMessage } from '../messages/add-message';
 import { assertCanAddUsers, getOrdinaryRole, insertMemberships } from './add-members';
 import { type ChatChange, runChatChange } from './chat-change';
@@ -55,6 +56,7 @@ async function createTitledChat(
     if (!(await insertChat(change, { ...columns, createdBy: creatorId, inviteCode: generateInviteCode() }))) {
       return;
     }
+    if (request.avatarKey) await assertOwnPhoto(change.transaction, creatorId, request.avatarKey);
     await assertCanAddUsers(change.transaction, creatorId, memberIds);
     await insertMemberships(change, [creatorId], 'owner');
     await insertMemberships(change, memberIds, getOrdinaryRole(request.type));

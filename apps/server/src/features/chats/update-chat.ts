@@ -9,6 +9,7 @@ import {
 import { sql } from 'kysely';
 import type { ServerContext } from '../../context';
 import { getUserRoom } from '../../gateway/rooms';
+import { assertOwnPhoto } from '../media/attachments';
 import { addSystemMessage } from '../messages/add-message';
 import { getVisibleMessage } from '../messages/message-queries';
 import { changeChatAsMember, invalidateChat } from './chat-change';
@@ -30,6 +31,7 @@ export function updateChatInfo(
     assertPermission(isAdminRole(actor.role), actor, 'change the chat');
     assertUsernameAllowed(actor.type, changes.username);
     const { transaction } = change;
+    if (changes.avatarKey) await assertOwnPhoto(transaction, actorId, changes.avatarKey);
     const previous = await transaction
       .selectFrom('chats')
       .select(['title', 'description'])

@@ -8,13 +8,14 @@ import {
 } from '@messenger/protocol';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
+import { lockAttachments, resolveAttachmentsOfKind } from '../media/attachments';
 import type { MessageContent } from './add-message';
 import { messageJson } from './message-json';
 import { createMessageNotFoundError, findMessage } from './message-queries';
 
 /** True if request refers to other rows, which must be checked and copied. */
-export function hasReferences({ replyToId, forwardedFromId }: SendMessageRequest): boolean {
-  return (replyToId ?? forwardedFromId) !== undefined;
+export function hasReferences({ replyToId, forwardedFromId, attachmentKeys }: SendMessageRequest): boolean {
+  return (replyToId ?? forwardedFromId ?? attachmentKeys?.[0]) !== undefined;
 }
 
 export function getOwnContent({ kind, text, effect, stickerId }: SendMessageRequest): MessageContent {
@@ -37,6 +38,7 @@ async function copyContent(database: Database, senderId: string, sourceId: strin
   const source = await findMessage(database, senderId, sourceId);
   if (!source || source.isDeleted || !hasUserContent(source)) throw createMessageNotFoundError(sourceId);
   const forwardedFromName = source.forwardedFromName ?? (await getAuthorName(database, source));
+  await lockAttachments(database, source.attachments?.map(({ key }) => key) ?? []);
   const { kind, text, ...details } = getForwardedContent(source);
   return { kind, text, details: { ...details, forwardedFromName } };
 }
@@ -57,10 +59,13 @@ export async function resolveContent(
   senderId: string,
   request: SendMessageRequest,
 ): Promise<MessageContent> {
-  const { chatId, replyToId, forwardedFromId } = request;
+  const { chatId, kind, replyToId, forwardedFromId, attachmentKeys = [] } = request;
   const content = forwardedFromId
     ? await copyContent(database, senderId, forwardedFromId)
     : getOwnContent(request);
+  if (!forwardedFromId && attachmentKeys.length > 0) {
+    content.details.attachments = await resolveAttachmentsOfKind(database, senderId, attachmentKeys, kind);
+  }
   if (replyToId) content.details.replyTo = await getQuote(database, chatId, replyToId);
   return content;
 }

@@ -2,6 +2,7 @@ import { type Account, isEmailLogin } from '@messenger/protocol';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { getUserRoom } from '../../gateway/rooms';
+import { assertOwnPhoto } from '../media/attachments';
 import { invalidateProfile } from './profile-events';
 import type { UserRow } from './tables';
 
@@ -38,7 +39,10 @@ export async function updateAccount(
   changes: Partial<UserRow>,
 ): Promise<Account> {
   if (Object.keys(changes).length > 0) {
-    await context.database.updateTable('users').set(changes).where('id', '=', userId).execute();
+    await context.database.transaction().execute(async (transaction) => {
+      if (changes.avatarKey) await assertOwnPhoto(transaction, userId, changes.avatarKey);
+      await transaction.updateTable('users').set(changes).where('id', '=', userId).execute();
+    });
     context.gateway.to(getUserRoom(userId)).emit('accountChanged');
     await invalidateProfile(context, userId);
   }
