@@ -1,10 +1,12 @@
 import { closeTestDevices, type TestDevice } from '@messenger/client/test/support/test-device';
 import { createTestServer, type TestServer } from '@messenger/server/test/support/test-server';
-import { cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { getMockContext } from 'expo-router/testing-library';
 import { App } from '../../src/shell/App';
 import { createAppServices } from '../../src/shell/app-services';
 import { createFakeDependencies } from './fake-dependencies';
+
+const POLLING = { interval: 15 };
 
 /** Runs one real server for the calling test file, and closes the app and all devices after each test. */
 export function setUpServer() {
@@ -31,10 +33,32 @@ export async function launchApp(device: TestDevice, fakes = createFakeDependenci
   return { services, ...fakes };
 }
 
+/** Retries assertion until it passes. */
+export function waitUntil<Result>(assertion: () => Result) {
+  return waitFor(assertion, POLLING);
+}
+
+export async function expectText(text: string | RegExp) {
+  expect(await screen.findByText(text, {}, POLLING)).toBeOnTheScreen();
+}
+
+/** Waits until text is not on the screen. */
+export async function expectNoText(text: string | RegExp) {
+  await waitUntil(() => expect(screen.queryAllByText(text).length).toBe(0));
+}
+
+export function findButton(name: string | RegExp) {
+  return screen.findByRole('button', { name, disabled: false }, POLLING);
+}
+
 export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+  fireEvent.press(await findButton(name));
+}
+
+export async function longPressButton(name: string | RegExp) {
+  fireEvent(await findButton(name), 'longPress');
 }
 
 export async function enterText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  fireEvent.changeText(await screen.findByLabelText(label, {}, POLLING), text);
 }

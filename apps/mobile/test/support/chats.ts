@@ -1,5 +1,6 @@
-import { observeChat, openDirectChat, sendText } from '@messenger/client';
+import { createChat, observeChat, openDirectChat, sendText } from '@messenger/client';
 import { createSignedInDevice } from '@messenger/client/test/support/test-device';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { filter, firstValueFrom } from 'rxjs';
 import { enterText, launchApp, pressButton } from './app';
 
@@ -8,8 +9,8 @@ export function waitForChat(device, chatId, isExpected = (chat) => chat.existsOn
 }
 
 /** Sends text from a device that has no screens, and waits until the server has stored it. */
-export async function sendFromDevice(device, chatId, text) {
-  await sendText(device.client, chatId, text);
+export async function sendFromDevice(device, chatId, text, options = {}) {
+  await sendText(device.client, chatId, text, options);
   return (await waitForChat(device, chatId, (chat) => chat.lastMessage?.text === text)).lastMessage;
 }
 
@@ -36,4 +37,20 @@ export async function openConversation(server) {
 export async function sendFromComposer(text) {
   await enterText('Message', text);
   await pressButton('Send');
+}
+
+/** Creates the group "Hikers", or the chat that fields describe, and waits until each member's device has it. */
+export async function createTitledChat(owner, members, fields = {}) {
+  const chatId = await createChat(owner.client, {
+    type: 'group',
+    title: 'Hikers',
+    memberIds: members.map((member) => member.account.id),
+    ...fields,
+  });
+  await Promise.all(members.map((member) => waitForChat(member, chatId)));
+  return chatId;
+}
+
+export async function openMessageMenu(text) {
+  fireEvent(await screen.findByText(text), 'longPress');
 }
