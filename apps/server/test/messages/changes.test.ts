@@ -104,6 +104,15 @@ it('keeps a message for the other member after a deletion with scope self', asyn
   expect((await fetchMessage(recipient, message)).text).toBe(message.text);
 });
 
+it('deletes a message for everyone after its sender deleted it with scope self', async () => {
+  const { sender, recipient, message } = await createChatWithMessage();
+  await deleteMessage(sender, message, 'self');
+
+  await deleteMessage(sender, message, 'everyone');
+
+  expect((await fetchMessage(recipient, message)).isDeleted).toBe(true);
+});
+
 describe('a reaction', () => {
   it("replaces the user's previous reaction", async () => {
     const { recipient, message } = await createChatWithMessage();

@@ -11,7 +11,14 @@ export async function deleteForEveryone(
   messageId: string,
   pinnedMessageId: string | null,
 ): Promise<void> {
-  await change.transaction.deleteFrom('messageUserStates').where('messageId', '=', messageId).execute();
+  const { transaction } = change;
+  const { isDeleted } = await transaction
+    .selectFrom('messages')
+    .select('isDeleted')
+    .where('id', '=', messageId)
+    .executeTakeFirstOrThrow();
+  if (isDeleted) return;
+  await transaction.deleteFrom('messageUserStates').where('messageId', '=', messageId).execute();
   const tombstone = await updateMessage(change, messageId, { text: null, details: { isDeleted: true } });
   await updateCopies(change, tombstone, pinnedMessageId);
 }
@@ -44,8 +51,7 @@ export function deleteMessage(
     const isAllowed =
       scope === 'self' ? canPost(membership) : canDeleteForEveryone(membership, message, userId);
     assertPermission(isAllowed, membership, `delete message ${message.id} with scope ${scope}`);
-    if (message.isDeleted) return;
-    if (scope === 'self') await deleteForMember(change, message.id, membership);
-    else await deleteForEveryone(change, message.id, membership.pinnedMessageId);
+    if (scope === 'everyone') await deleteForEveryone(change, message.id, membership.pinnedMessageId);
+    else if (!message.isDeleted) await deleteForMember(change, message.id, membership);
   });
 }
