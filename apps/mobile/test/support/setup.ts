@@ -1,5 +1,9 @@
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
+// It installs Reanimated's mock. Loading it here gives a test the same modules alone and in a suite.
+import 'expo-router/testing-library';
+import { failOnConsoleError } from './console-errors';
+import { simulateNativeLayout } from './native-layout';
 
 // These libraries have native code, and each ships its own mock.
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -10,6 +14,11 @@ jest.mock('react-native-keyboard-controller', () =>
 for (const [name, nodeModule] of globalThis.nodeModuleByName) jest.setMock(name, nodeModule);
 
 configure({ asyncUtilTimeout: 15_000 });
+failOnConsoleError();
+simulateNativeLayout();
+
+// React reads this clock for every component, and the preset's jest.fn would record each call.
+performance.now = () => Date.now();
 
 // Sockets and SQLite update the screens at any time, so updates cannot be wrapped in act().
 beforeEach(() => {
