@@ -7,6 +7,7 @@ import { createMMKV } from 'react-native-mmkv';
 import { observeForeground, observeNetwork } from '../src/platform/device-state';
 import { getServerUrl } from '../src/platform/server-url';
 import { startApp } from '../src/shell/start-app';
+import { browserFiles } from './browser-files';
 import { browserNotifications } from './browser-notifications';
 import { showBrowserToast } from './browser-toast';
 import { sampleAddressBook } from './sample-address-book';
@@ -27,6 +28,8 @@ startApp({
   }),
   hasNetwork: observeNetwork(),
   isForeground: observeForeground(),
+  files: browserFiles,
+  compressVideo: (uri) => Promise.resolve(uri),
   createUuid: randomUUID,
   reportError: console.error,
   addressBook: sampleAddressBook,

@@ -4,6 +4,7 @@ import type { ApiClient } from './api/api-client';
 import type { GatewayConnection } from './api/gateway-connection';
 import type { LocalDatabase } from './database/local-database';
 import type { ClientDependencies } from './dependencies';
+import type { MediaState } from './features/media/media-state';
 import type { TypingTracker } from './features/messages/typing-tracker';
 import type { PresenceWatcher } from './features/presence/presence-watcher';
 import type { Outbox } from './outbox/outbox';
@@ -15,6 +16,7 @@ export interface ClientContext extends ClientDependencies {
   database: LocalDatabase;
   api: ApiClient;
   gateway: GatewayConnection;
+  media: MediaState;
   /** Receives the id of a chat whose local copy may be out of date. The chat sync then fetches it. */
   chatInvalidated: Subject<string>;
   /** Receives the ids of users that stored or displayed data refers to. The user sync then fetches their profiles. */

@@ -2,6 +2,8 @@ import type { DeviceKind } from '@messenger/protocol';
 import type { DatabaseAdapter } from '@nozbe/watermelondb';
 import type { BehaviorSubject } from 'rxjs';
 import type { Clock } from './clock';
+import type { DeviceFiles } from './features/media/device-files';
+import type { VideoQuality } from './features/media/local-media';
 
 /** Synchronous, encrypted storage for small values. */
 export interface KeyValueStore {
@@ -22,6 +24,9 @@ export interface ClientDependencies {
   /** A hint from the operating system. Only the socket's heartbeat shows whether the server is reachable. */
   hasNetwork: BehaviorSubject<boolean>;
   isForeground: BehaviorSubject<boolean>;
+  files: DeviceFiles;
+  /** Returns the URI of a temporary H.264 MP4, which the client deletes, or uri itself. */
+  compressVideo: (uri: string, quality: VideoQuality) => Promise<string>;
   createUuid: () => string;
   /** Receives unexpected errors from background work. */
   reportError: (error: unknown) => void;

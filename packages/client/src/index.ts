@@ -15,6 +15,7 @@ export * from './features/contacts/contact-suggestions';
 export { setContactName } from './features/contacts/edit-contacts';
 export * from './features/contacts/local-search';
 export * from './features/contacts/remote-search';
+export * from './features/media';
 export * from './features/messages/forward-message';
 export { deleteMessage, editMessage, setReaction } from './features/messages/message-actions';
 export type { MessageStatus, MessageView } from './features/messages/message-view';
@@ -27,6 +28,11 @@ export type { Typist } from './features/messages/typing-tracker';
 export type { PresenceByUserId } from './features/presence/presence-watcher';
 export { changePassword, updateAccount, verifyEmail } from './features/users/account';
 export { observeUsers, type UserById } from './features/users/user-queries';
-export { queryOutboxItems, requeueOutboxItem } from './outbox/outbox-items';
+export {
+  listActionMedia,
+  observeOutboxItems,
+  queryOutboxItems,
+  requeueOutboxItem,
+} from './outbox/outbox-items';
 export { RETRY_TIMEOUT_CODE } from './outbox/retry-policy';
 export * from './stored-value';

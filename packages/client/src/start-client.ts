@@ -6,6 +6,8 @@ import type { Client, ClientContext } from './client';
 import { LocalDatabase } from './database/local-database';
 import type { ClientDependencies } from './dependencies';
 import { startContactSync } from './features/contacts/contact-sync';
+import { startMediaCleanup } from './features/media/media-cleanup';
+import { MediaState } from './features/media/media-state';
 import { startReceiptSync } from './features/messages/receipt-sync';
 import { TypingTracker } from './features/messages/typing-tracker';
 import { PresenceWatcher } from './features/presence/presence-watcher';
@@ -38,6 +40,7 @@ export function startClient(
     database: new LocalDatabase(dependencies.databaseAdapter),
     api,
     gateway: new GatewayConnection(dependencies, api),
+    media: new MediaState(),
     chatInvalidated: new Subject(),
     usersReferenced: new Subject(),
     usersInvalidated: new Subject(),
@@ -52,6 +55,7 @@ export function startClient(
   startUserSync(context);
   startContactSync(context);
   startReceiptSync(context);
+  startMediaCleanup(context);
   keepConnected(context);
 
   return {

@@ -1,4 +1,4 @@
-import { NetworkError } from '@messenger/client';
+import { DeviceMediaError, NetworkError } from '@messenger/client';
 import { ApiError } from '@messenger/protocol';
 import { errors } from './en/errors';
 import { t } from './translate';
@@ -12,10 +12,10 @@ export function getErrorCodeText(code: string): string {
 }
 
 export function isExpectedError(error: unknown): boolean {
-  return error instanceof ApiError || error instanceof NetworkError;
+  return error instanceof ApiError || error instanceof NetworkError || error instanceof DeviceMediaError;
 }
 
 export function getErrorText(error: unknown): string {
-  if (error instanceof ApiError) return getErrorCodeText(error.code);
+  if (error instanceof ApiError || error instanceof DeviceMediaError) return getErrorCodeText(error.code);
   return t(error instanceof NetworkError ? 'errors.network' : 'errors.unknown');
 }

@@ -5,9 +5,11 @@ import { randomUUID } from 'expo-crypto';
 import * as Device from 'expo-device';
 import { nativeAddressBook } from './address-book';
 import type { AppDependencies, ToastKind } from './app-dependencies';
+import { compressVideo } from './compress-video';
 import { createNativeNotifications } from './device-notifications';
 import { observeForeground, observeNetwork } from './device-state';
 import { createEncryptedStore } from './encrypted-store';
+import { nativeFiles } from './native-files';
 import { getServerUrl } from './server-url';
 
 function showToast(text: string, kind: ToastKind): void {
@@ -24,6 +26,8 @@ export function createNativeDependencies(): AppDependencies {
     databaseAdapter: new SQLiteAdapter({ ...databaseAdapterOptions, dbName: 'messenger', jsi: false }),
     hasNetwork: observeNetwork(),
     isForeground: observeForeground(),
+    files: nativeFiles,
+    compressVideo,
     createUuid: randomUUID,
     reportError: console.error,
     addressBook: nativeAddressBook,

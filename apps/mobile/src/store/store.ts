@@ -2,7 +2,7 @@ import type { Client, SessionManager } from '@messenger/client';
 import { type Action, combineSlices, configureStore, type Store } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
 import { EMPTY, map, merge, type Observable, switchMap } from 'rxjs';
-import { activitySlice, presencesChanged, typistsChanged } from './activity-slice';
+import { activitySlice, presencesChanged, transferProgressChanged, typistsChanged } from './activity-slice';
 import { accountChanged, chatSyncStateChanged, connectionStateChanged, sessionSlice } from './session-slice';
 
 const reducer = combineSlices(sessionSlice, activitySlice);
@@ -16,6 +16,7 @@ function observeClientActions(client: Client): Observable<Action> {
     client.gateway.connectionStateChanged.pipe(map(connectionStateChanged)),
     client.hasSyncedChats.pipe(map(chatSyncStateChanged)),
     client.presence.presences.pipe(map(presencesChanged)),
+    client.media.progressByKey.pipe(map(transferProgressChanged)),
     client.typing.typists.pipe(map(typistsChanged)),
   );
 }

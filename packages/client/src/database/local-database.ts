@@ -4,6 +4,7 @@ import { dequal } from 'dequal';
 import { distinctUntilChanged, filter, type Observable, startWith, Subject } from 'rxjs';
 import { exhaustMapWithTrailing } from 'rxjs-exhaustmap-with-trailing';
 import { chatsTable, type LocalChat } from '../features/chats/chats-table';
+import { type CacheEntry, mediaCacheTable } from '../features/media/cache-table';
 import { messagesTable } from '../features/messages/messages-table';
 import { usersTable } from '../features/users/users-table';
 import { type OutboxItem, outboxTable } from '../outbox/outbox-table';
@@ -27,6 +28,7 @@ function createModelClass({ name }: Table<Entity>): typeof Model {
 /** The device's copy of one account's data. */
 export class LocalDatabase {
   readonly chats: TableStore<LocalChat>;
+  readonly mediaCache: TableStore<CacheEntry>;
   readonly messages: TableStore<Message>;
   readonly metadata: TableStore<MetadataEntry>;
   readonly outbox: TableStore<OutboxItem>;
@@ -39,6 +41,7 @@ export class LocalDatabase {
   constructor(adapter: DatabaseAdapter) {
     this.database = new Database({ adapter, modelClasses: TABLES.map(createModelClass) });
     this.chats = this.createStore(chatsTable);
+    this.mediaCache = this.createStore(mediaCacheTable);
     this.messages = this.createStore(messagesTable);
     this.metadata = this.createStore(metadataTable);
     this.outbox = this.createStore(outboxTable);

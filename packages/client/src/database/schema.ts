@@ -1,13 +1,21 @@
 import { appSchema, type TableSchema, tableSchema } from '@nozbe/watermelondb';
 import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations/index.js';
 import { chatsTable } from '../features/chats/chats-table';
+import { mediaCacheTable } from '../features/media/cache-table';
 import { messagesTable } from '../features/messages/messages-table';
 import { usersTable } from '../features/users/users-table';
 import { outboxTable } from '../outbox/outbox-table';
 import { metadataTable } from './metadata-table';
 import type { Entity, Table } from './table';
 
-export const TABLES: Table<Entity>[] = [chatsTable, messagesTable, metadataTable, outboxTable, usersTable];
+export const TABLES: Table<Entity>[] = [
+  chatsTable,
+  mediaCacheTable,
+  messagesTable,
+  metadataTable,
+  outboxTable,
+  usersTable,
+];
 
 function toTableSchema({ name, columns, indexColumns }: Table<Entity>): TableSchema {
   // WatermelonDB's isIndexed creates only single-column indexes.

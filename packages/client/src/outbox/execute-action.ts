@@ -1,6 +1,7 @@
 import type { ClientContext } from '../client';
 import { executeSetPinnedMessage, executeUpdateChatSettings } from '../features/chats/chat-actions';
 import { executeSetContactName } from '../features/contacts/edit-contacts';
+import { executeCancelUpload } from '../features/media/media-cleanup';
 import {
   executeDeleteMessage,
   executeEditMessage,
@@ -14,6 +15,8 @@ export function executeAction(context: ClientContext, action: OutboxAction): Pro
   switch (action.type) {
     case 'sendMessage':
       return executeSendMessage(context, action);
+    case 'cancelUpload':
+      return executeCancelUpload(context, action);
     case 'editMessage':
       return executeEditMessage(context, action);
     case 'deleteMessage':

@@ -8,6 +8,7 @@ import {
   userParamsSchema,
 } from '@messenger/protocol';
 import { z } from 'zod';
+import { stagedMediaSchema } from '../features/media/local-media';
 
 /** A change that the user made and the server has not confirmed. Every action is idempotent on the server. */
 export const outboxActionSchema = z.discriminatedUnion('type', [
@@ -16,7 +17,9 @@ export const outboxActionSchema = z.discriminatedUnion('type', [
     request: sendMessageRequestSchema,
     /** The fields that the server will derive from request, for display until it has. */
     preview: messageSchema.partial().optional(),
+    media: z.array(stagedMediaSchema).optional(),
   }),
+  z.object({ type: z.literal('cancelUpload'), key: z.string() }),
   messageParamsSchema.extend({ type: z.literal('editMessage'), text: z.string() }),
   messageParamsSchema.extend({ type: z.literal('deleteMessage'), scope: deletionScopeSchema }),
   messageParamsSchema.extend({ type: z.literal('setReaction'), emoji: z.string().nullable() }),

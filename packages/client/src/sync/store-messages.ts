@@ -52,6 +52,8 @@ export async function stageMessages(
     (message) =>
       message.seq > chat.settings.clearedSeq && message.version > (cachedVersionById.get(message.id) ?? 0),
   );
+  const deletedIds = changedMessages.filter((message) => message.isDeleted).map((message) => message.id);
+  context.media.messagesDeleted.next(cachedMessages.filter((message) => deletedIds.includes(message.id)));
   context.usersReferenced.next(changedMessages.flatMap(listReferencedUserIds));
   for (const message of changedMessages) transaction.saveValue(database.messages, message);
   return {

@@ -13,7 +13,7 @@ export const MAX_VERSION_GAP = 1000;
 const PREFETCH_PERIOD_MS = 14 * 24 * 3600_000;
 
 async function stageCacheDeletion(
-  { database }: ClientContext,
+  { database, media }: ClientContext,
   transaction: Transaction,
   chatId: string,
   maxSeq = Number.MAX_SAFE_INTEGER,
@@ -23,6 +23,7 @@ async function stageCacheDeletion(
     Q.where('seq', Q.lte(maxSeq)),
   );
   for (const message of messages) transaction.deleteValue(database.messages, message.id);
+  media.messagesDeleted.next(messages);
 }
 
 /** Starting the cursor one page early makes the following catch-up fetch the newest messages. */

@@ -14,6 +14,7 @@ import {
 } from '../../src';
 import { FakeClock } from './fake-clock';
 import { NetworkProxy } from './network-proxy';
+import { createNodeFiles } from './node-files';
 
 const requireModule = createRequire(import.meta.url);
 const SQLiteAdapter = requireModule('@nozbe/watermelondb/adapters/sqlite').default;
@@ -30,6 +31,8 @@ export class TestDevice {
   readonly reportedErrors: unknown[] = [];
   readonly directory = mkdtempSync(join(tmpdir(), 'messenger-device-'));
   deviceKind: ClientDependencies['deviceKind'] = 'phone';
+  readonly files = createNodeFiles(join(this.directory, 'media'));
+  compressVideo: ClientDependencies['compressVideo'] = async (uri) => uri;
   sessionManager?: SessionManager;
 
   constructor(readonly proxy: NetworkProxy) {}
@@ -62,6 +65,8 @@ export class TestDevice {
       }),
       hasNetwork: this.hasNetwork,
       isForeground: this.isForeground,
+      files: this.files,
+      compressVideo: (uri, quality) => this.compressVideo(uri, quality),
       createUuid: randomUUID,
       reportError: (error) => this.reportedErrors.push(error),
     };

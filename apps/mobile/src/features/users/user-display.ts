@@ -15,7 +15,7 @@ export function getFirstName(user: User | undefined): string {
 }
 
 export function getUserAvatar(user: User): AvatarSubject {
-  return { id: user.id, name: getUserName(user) };
+  return { id: user.id, name: getUserName(user), avatarKey: user.avatarKey };
 }
 
 export function formatUsername(username: string | null): string | undefined {

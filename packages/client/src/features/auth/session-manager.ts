@@ -9,6 +9,7 @@ import { LocalDatabase } from '../../database/local-database';
 import type { ClientDependencies } from '../../dependencies';
 import { startClient } from '../../start-client';
 import { createStoredValue } from '../../stored-value';
+import { deleteAllMedia } from '../media/device-files';
 
 /** Owns the stored session. It starts a Client at sign-in or launch, and deletes the local data at sign-out. */
 export class SessionManager {
@@ -77,6 +78,7 @@ export class SessionManager {
 
   private async deleteLocalData(): Promise<void> {
     await new LocalDatabase(this.dependencies.databaseAdapter).deleteAllData();
+    await deleteAllMedia(this.dependencies.files);
   }
 
   private async revokeTokens(): Promise<void> {
