@@ -1,5 +1,7 @@
+import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useMediaUri } from '../features/media/use-media';
 import { getIdentityColors, getInitials } from './avatar-appearance';
 import { Gradient } from './Gradient';
 import { Text } from './Text';
@@ -9,6 +11,16 @@ import { palette } from './theme';
 export interface AvatarSubject {
   id: string;
   name: string;
+  avatarKey?: string | null;
+}
+
+function AvatarPicture({ avatarKey }: { avatarKey: string }): ReactNode {
+  const { uri } = useMediaUri({ key: avatarKey }, 'thumbnail');
+  if (!uri) return null;
+  // expo-image's own disk cache would outlive a sign-out.
+  return (
+    <Image source={{ uri }} recyclingKey={avatarKey} cachePolicy="memory" style={StyleSheet.absoluteFill} />
+  );
 }
 
 export function Avatar({ subject, size }: { subject: AvatarSubject; size: number }): ReactNode {
@@ -21,6 +33,7 @@ export function Avatar({ subject, size }: { subject: AvatarSubject; size: number
       <Text allowFontScaling={false} style={[styles.initials, { fontSize: size * 0.37 }]}>
         {getInitials(subject.name)}
       </Text>
+      {subject.avatarKey && <AvatarPicture avatarKey={subject.avatarKey} />}
     </Gradient>
   );
 }

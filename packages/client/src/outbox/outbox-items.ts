@@ -1,6 +1,8 @@
 import { Q } from '@nozbe/watermelondb';
+import type { Observable } from 'rxjs';
 import type { ClientContext } from '../client';
 import type { LocalDatabase, Transaction } from '../database/local-database';
+import type { StagedMedia } from '../features/media/local-media';
 import type { OutboxAction } from './outbox-action';
 import type { OutboxItem } from './outbox-table';
 
@@ -10,6 +12,15 @@ type NewOutboxItem = Pick<OutboxItem, 'id' | 'queueId' | 'action'>;
 export function queryOutboxItems(database: LocalDatabase, queueId?: string): Promise<OutboxItem[]> {
   const conditions = queueId ? [Q.where('queue_id', queueId)] : [];
   return database.outbox.queryValues(...conditions, Q.sortBy('position'));
+}
+
+export function observeOutboxItems(database: LocalDatabase): Observable<OutboxItem[]> {
+  return database.observeQuery([database.outbox], () => queryOutboxItems(database));
+}
+
+/** Returns what action uploads. */
+export function listActionMedia(action: OutboxAction): StagedMedia[] {
+  return ('media' in action ? action.media : undefined) ?? [];
 }
 
 /** Stages newItems at the end of the outbox. Call it once per transaction. An existing id is replaced. */

@@ -1,7 +1,7 @@
 import type { ApiError } from '@messenger/protocol';
 import { Subject } from 'rxjs';
 import type { ClientContext } from '../client';
-import { queryOutboxItems } from './outbox-items';
+import { observeOutboxItems } from './outbox-items';
 import { OutboxQueue } from './outbox-queue';
 
 /** Watches the outbox table and runs one OutboxQueue per queueId, so that chats do not block each other. */
@@ -13,9 +13,8 @@ export class Outbox {
 
   constructor(private readonly context: ClientContext) {
     const { database, gateway, hasNetwork, lifetime } = context;
-    const items = database.observeQuery([database.outbox], () => queryOutboxItems(database));
     lifetime.add(
-      items.subscribe((currentItems) => {
+      observeOutboxItems(database).subscribe((currentItems) => {
         const queueIds = new Set(
           currentItems.filter((item) => !item.failureCode).map((item) => item.queueId),
         );

@@ -12,6 +12,7 @@ import type { OutboxActionOfType } from '../../outbox/outbox-action';
 import { appendOutboxItems } from '../../outbox/outbox-items';
 import { storeMessage } from '../../sync/store-messages';
 import { ensureChatExistsOnServer } from '../chats/chat-actions';
+import { uploadStagedMedia } from '../media/upload-media';
 import { splitText } from './split-text';
 
 type SendMessageAction = OutboxActionOfType<'sendMessage'>;
@@ -86,8 +87,9 @@ export function sendText(
 
 export async function executeSendMessage(
   context: ClientContext,
-  { request }: SendMessageAction,
+  { request, media = [] }: SendMessageAction,
 ): Promise<void> {
+  for (const staged of media) await uploadStagedMedia(context, staged);
   await ensureChatExistsOnServer(context, request.chatId);
   const { message } = await context.gateway.sendRequest('sendMessage', request, messageResponseSchema);
   await storeMessage(context, message);

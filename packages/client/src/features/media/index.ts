@@ -1,0 +1,11 @@
+export { startCompression } from './compress-media';
+export * from './device-files';
+export * from './download-media';
+export { discardMedia, importMedia, stageMedia } from './import-media';
+export type { LocalMedia, StagedMedia, VideoQuality } from './local-media';
+export { clearMediaCache, evictMedia, findCachedMedia, getMediaCacheSize } from './media-cache';
+export type { ProgressByKey } from './media-state';
+export * from './observe-media-uri';
+export { TransferCancelledError } from './run-transfer';
+export { sendMedia } from './send-media';
+export { uploadMedia, uploadStagedMedia } from './upload-media';
