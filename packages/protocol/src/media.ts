@@ -3,7 +3,7 @@ import { attachmentSchema, attachmentTypeSchema } from './attachment';
 import { emptyResponseSchema, type Endpoint } from './endpoint';
 import { messageSchema } from './message';
 import { chatParamsSchema } from './messages';
-import { createTextSchema, idSchema } from './primitives';
+import { counterParameterSchema, createTextSchema, idSchema } from './primitives';
 
 export const MAX_FILE_BYTES = 2 * 1024 ** 3;
 export const MAX_PHOTO_BYTES = 20 * 1024 ** 2;
@@ -38,7 +38,8 @@ export type UploadRequest = z.infer<typeof uploadRequestSchema>;
 
 export const mediaParamsSchema = z.object({ key: idSchema });
 
-export type MediaVariant = 'original' | 'thumbnail';
+const mediaVariantSchema = z.enum(['original', 'thumbnail']);
+export type MediaVariant = z.infer<typeof mediaVariantSchema>;
 
 export function getMediaPath(key: string, variant: MediaVariant): string {
   return `/media/${key}/${variant}`;
@@ -98,3 +99,33 @@ export const mediaEndpoints = {
     },
   },
 } as const satisfies Record<string, Endpoint>;
+
+/** The routes whose request or response body is binary. */
+export const mediaTransferRoutes = {
+  uploadPart: {
+    method: 'PUT',
+    url: '/uploads/:key/parts/:partIndex',
+    schema: {
+      summary: 'Store the request body as one part of an own upload; a stored part is never replaced',
+      params: mediaParamsSchema.extend({ partIndex: counterParameterSchema }),
+      response: { 200: emptyResponseSchema },
+    },
+  },
+  downloadMedia: {
+    method: 'GET',
+    url: '/media/:key/:variant',
+    schema: {
+      summary: 'Download an own upload, or one that something readable refers to; supports Range',
+      params: mediaParamsSchema.extend({ variant: mediaVariantSchema }),
+    },
+  },
+  downloadSignedThumbnail: {
+    method: 'GET',
+    url: '/thumbnail.jpg',
+    config: { isPublic: true },
+    schema: {
+      summary: 'Download the thumbnail of a push notification with a short-lived token',
+      querystring: z.object({ token: z.string() }),
+    },
+  },
+} as const;
