@@ -12,7 +12,8 @@ export function createHttpClient(server, accessToken?, defaultHeaders = {}) {
       headers: { ...authorization, ...contentType, ...defaultHeaders, ...headers },
     });
     const location = response.headers.get('location');
-    const responseBody = location ? { location } : await response.json();
+    const isDownload = response.headers.has('accept-ranges');
+    const responseBody = location ? { location } : await (isDownload ? response.blob() : response.json());
     return { status: response.status, body: responseBody, errorCode: responseBody.error?.code };
   }
 

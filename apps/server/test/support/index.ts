@@ -3,6 +3,7 @@ export * from './http-client';
 export * from './mailed-codes';
 export * from './row-locks';
 export * from './test-chats';
+export * from './test-media';
 export * from './test-socket';
 export * from './test-users';
 export * from './set-up-server';

@@ -2,6 +2,7 @@ import { authRows } from './auth';
 import { chatRows } from './chats';
 import { contactRows } from './contacts';
 import { healthRows } from './health';
+import { mediaRows } from './media';
 import { memberRows } from './members';
 import { messageRows } from './messages';
 import { presenceRows } from './presence';
@@ -20,6 +21,7 @@ export const authorizationRows = [
   ...chatRows,
   ...contactRows,
   ...healthRows,
+  ...mediaRows,
   ...memberRows,
   ...messageRows,
   ...presenceRows,
