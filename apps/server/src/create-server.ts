@@ -2,6 +2,7 @@ import type { ClientEvents } from '@messenger/protocol';
 import type { ServerContext, ServerDependencies } from './context';
 import { createDatabase } from './database/connection';
 import { registerAuthRoutes } from './features/auth/routes';
+import { registerBlockRoutes } from './features/blocks/routes';
 import { chatJobs } from './features/chats/jobs';
 import { registerMemberRoutes } from './features/chats/member-routes';
 import { registerChatRoutes } from './features/chats/routes';
@@ -16,6 +17,9 @@ import { createMessageEventHandlers } from './features/messages/socket-handlers'
 import { presenceJobs } from './features/presence/jobs';
 import { PresenceTracker } from './features/presence/presence-tracker';
 import { createPresenceEventHandlers } from './features/presence/socket-handlers';
+import { reportJobs } from './features/reports/jobs';
+import { registerReportRoutes } from './features/reports/routes';
+import { registerSettingsRoutes } from './features/settings/routes';
 import { registerUserRoutes } from './features/users/routes';
 import type { EventHandlers } from './gateway/event-dispatch';
 import { acceptConnections, createGateway } from './gateway/gateway';
@@ -29,7 +33,7 @@ export interface Server {
   context: ServerContext;
 }
 
-export const PERIODIC_JOBS = [...chatJobs, ...mediaJobs, ...presenceJobs];
+export const PERIODIC_JOBS = [...chatJobs, ...mediaJobs, ...presenceJobs, ...reportJobs];
 
 export function createEventHandlers(context: ServerContext): EventHandlers<ClientEvents> {
   return { ...createMessageEventHandlers(context), ...createPresenceEventHandlers(context) };
@@ -59,7 +63,10 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   registerAuthentication(http, context);
   registerAuthRoutes(http, context);
   registerUserRoutes(http, context);
+  registerSettingsRoutes(http, context);
   registerContactRoutes(http, context);
+  registerBlockRoutes(http, context);
+  registerReportRoutes(http, context);
   registerChatRoutes(http, context);
   registerMemberRoutes(http, context);
   registerMessageRoutes(http, context);

@@ -13,6 +13,9 @@ export const RATE_LIMITS = {
   lookupPerUser: { points: 60, duration: 60 },
   phoneMatchPerUser: { points: 20_000, duration: 86_400 },
   phoneMatchPerAddress: { points: 100_000, duration: 86_400 },
+  loginChangePerUser: { points: 10, duration: 3600 },
+  exportPerUser: { points: 5, duration: 3600 },
+  reportPerUser: { points: 50, duration: 86_400 },
   requestPerSession: { points: 1200, duration: 60 },
   socketEventPerSession: { points: 600, duration: 10 },
 };

@@ -6,6 +6,7 @@ export { databaseAdapterOptions } from './database/schema';
 export * from './dependencies';
 export * from './features/auth/session-manager';
 export * from './features/auth/sign-in';
+export * from './features/blocks/blocks';
 export { clearChat, setPinnedMessage, updateChatSettings } from './features/chats/chat-actions';
 export * from './features/chats/chat-administration';
 export * from './features/chats/chat-list';
@@ -26,6 +27,7 @@ export * from './features/messages/timeline';
 export * from './features/messages/timeline-window';
 export type { Typist } from './features/messages/typing-tracker';
 export type { PresenceByUserId } from './features/presence/presence-watcher';
+export * from './features/settings/change-login';
 export { changePassword, updateAccount, verifyEmail } from './features/users/account';
 export { observeUsers, type UserById } from './features/users/user-queries';
 export {

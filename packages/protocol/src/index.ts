@@ -1,5 +1,6 @@
 export * from './attachment';
 export * from './auth';
+export * from './blocks';
 export * from './chat';
 export * from './chats';
 export * from './contacts';
@@ -16,5 +17,7 @@ export * from './presence';
 export * from './primitives';
 export * from './reactions';
 export * from './receipts';
+export * from './reports';
 export * from './search-text';
+export * from './settings';
 export * from './users';

@@ -36,6 +36,19 @@ export function parsePhoneNumber(input: string, regionCode?: string): string | u
   return phoneNumber?.isPossible() ? phoneNumber.number : undefined;
 }
 
+export function createPhoneSchema(regionCode?: string): z.ZodType<string, string> {
+  return z
+    .string()
+    .max(64)
+    .transform((input) => parsePhoneNumber(input, regionCode))
+    .pipe(z.string('expected a phone number with its country code'));
+}
+
+/** Groups the digits of an E.164 number for display. */
+export function formatPhoneNumber(phone: string): string {
+  return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
+}
+
 export const emailSchema = z.string().overwrite(normalizeTypedText).toLowerCase().max(254).pipe(z.email());
 
 /** Returns input as a lower-case e-mail address or an E.164 phone number, or undefined if it is neither. */

@@ -6,6 +6,7 @@ import { chatsMigration } from './migrations/002-chats';
 import { contactsMigration } from './migrations/003-contacts';
 import { presenceMigration } from './migrations/004-presence';
 import { mediaMigration } from './migrations/005-media';
+import { reportsMigration } from './migrations/006-reports';
 
 // A released migration never changes. Add a new one instead.
 const SQL_BY_MIGRATION_NAME = {
@@ -14,6 +15,7 @@ const SQL_BY_MIGRATION_NAME = {
   '003-contacts': contactsMigration,
   '004-presence': presenceMigration,
   '005-media': mediaMigration,
+  '006-reports': reportsMigration,
 };
 
 function createMigration(statements: string): Migration {

@@ -4,6 +4,7 @@ import type { ContactTables } from '../features/contacts/tables';
 import type { MediaTables } from '../features/media/tables';
 import type { MessageTables } from '../features/messages/tables';
 import type { PresenceTables } from '../features/presence/tables';
+import type { ReportTables } from '../features/reports/tables';
 import type { UserTables } from '../features/users/tables';
 
 /** The schema after all migrations. Names are camelCase here and snake_case in SQL. */
@@ -13,4 +14,5 @@ export type Tables = AuthTables &
   MediaTables &
   MessageTables &
   PresenceTables &
+  ReportTables &
   UserTables;

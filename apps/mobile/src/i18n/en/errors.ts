@@ -8,6 +8,8 @@ export const errors = {
   wrong_password: 'That password is not right.',
   login_taken: 'An account with this login already exists. Sign in instead.',
   username_taken: 'That username is taken.',
+  last_login: 'Keep an e-mail address, or a phone number and a password, to sign in with.',
+  account_suspended: 'This account has been suspended.',
   not_a_member: 'You are not in this chat.',
   permission_denied: 'You don’t have permission to do that.',
   user_not_found: 'That account no longer exists.',

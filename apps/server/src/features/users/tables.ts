@@ -14,6 +14,7 @@ export interface UserTables {
     phoneVisible: Generated<Visibility>;
     lastSeenVisible: Generated<Visibility>;
     isDeleted: Generated<boolean>;
+    isSuspended: Generated<boolean>;
     createdAt: Date;
   };
 }

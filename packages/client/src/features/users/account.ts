@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { BackgroundTask } from '../../background-task';
 import type { ClientContext } from '../../client';
 
-function storeAccount({ session }: ClientContext, { user }: { user: Account }): void {
+export function storeAccount({ session }: ClientContext, { user }: { user: Account }): void {
   session.next({ ...session.value, user });
 }
 
