@@ -32,6 +32,8 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-localization',
+    'expo-background-task',
+    './plugins/with-upload-service',
     'expo-notifications',
     [
       'expo-contacts',

@@ -33,6 +33,7 @@ startApp({
   createUuid: randomUUID,
   reportError: console.error,
   addressBook: sampleAddressBook,
+  backgroundWork: { setUploadServiceActive: () => undefined, registerFlushTask: () => Promise.resolve() },
   notifications: browserNotifications,
   showToast: showBrowserToast,
 });

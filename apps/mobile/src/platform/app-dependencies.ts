@@ -1,5 +1,6 @@
 import type { ClientDependencies } from '@messenger/client';
 import type { AddressBook } from './address-book';
+import type { BackgroundWork } from './background-work';
 import type { DeviceNotifications } from './device-notifications';
 
 export type ToastKind = 'success' | 'error';
@@ -7,6 +8,7 @@ export type ToastKind = 'success' | 'error';
 /** The parts of the device that the preview and the tests replace. Every other library is imported directly. */
 export interface AppDependencies extends ClientDependencies {
   addressBook: AddressBook;
+  backgroundWork: BackgroundWork;
   notifications: DeviceNotifications;
   showToast: (text: string, kind: ToastKind) => void;
 }

@@ -5,6 +5,7 @@ import { randomUUID } from 'expo-crypto';
 import * as Device from 'expo-device';
 import { nativeAddressBook } from './address-book';
 import type { AppDependencies, ToastKind } from './app-dependencies';
+import { createNativeBackgroundWork } from './background-work';
 import { compressVideo } from './compress-video';
 import { createNativeNotifications } from './device-notifications';
 import { observeForeground, observeNetwork } from './device-state';
@@ -31,6 +32,7 @@ export function createNativeDependencies(): AppDependencies {
     createUuid: randomUUID,
     reportError: console.error,
     addressBook: nativeAddressBook,
+    backgroundWork: createNativeBackgroundWork(),
     notifications: createNativeNotifications(),
     showToast,
   };

@@ -1,6 +1,7 @@
 import { type Client, SessionManager } from '@messenger/client';
 import type { Store } from '@reduxjs/toolkit';
 import { createContext } from 'react';
+import { startBackgroundSending } from '../features/media/background-sending';
 import { startBadgeSync } from '../features/notifications/badge-sync';
 import type { AppDependencies } from '../platform/app-dependencies';
 import { createAppStore, type RootState } from '../store/store';
@@ -15,6 +16,7 @@ export interface AppServices extends AppDependencies {
 export function createAppServices(dependencies: AppDependencies): AppServices {
   const sessionManager = new SessionManager(dependencies);
   startBadgeSync(sessionManager, dependencies);
+  startBackgroundSending(sessionManager, dependencies);
   return { ...dependencies, sessionManager, store: createAppStore(sessionManager) };
 }
 

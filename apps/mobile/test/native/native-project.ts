@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { afterAll, beforeAll } from 'vitest';
 import { APP_DIRECTORY, runExpo } from './expo-cli';
 
-const CONFIGURATION_PATHS = ['app.config.ts', 'package.json', 'assets'];
+const CONFIGURATION_PATHS = ['app.config.ts', 'package.json', 'assets', 'plugins'];
 
 /** Runs the config plugins on a copy of the app, so that a developer's own ios/ and android/ stay untouched. */
 export function setUpNativeProject() {
@@ -13,8 +13,9 @@ export function setUpNativeProject() {
   const projectDirectory = mkdtempSync(join(parentDirectory, 'prebuild-'));
 
   beforeAll(() => {
-    for (const path of CONFIGURATION_PATHS)
-      {cpSync(join(APP_DIRECTORY, path), join(projectDirectory, path), { recursive: true });}
+    for (const path of CONFIGURATION_PATHS) {
+      cpSync(join(APP_DIRECTORY, path), join(projectDirectory, path), { recursive: true });
+    }
     runExpo(projectDirectory, 'prebuild', '--no-install');
   });
   afterAll(() => rmSync(projectDirectory, { recursive: true }));

@@ -1,3 +1,4 @@
+import { createFakeBackgroundWork } from './fake-background-work';
 import { createFakeNotifications } from './fake-notifications';
 
 /** The device services of AppDependencies. A test sets their state before the launch, and inspects it afterwards. */
@@ -12,6 +13,7 @@ export function createFakeDependencies() {
     toasts,
     showToast: (text) => toasts.push(text),
     addressBook,
+    backgroundWork: createFakeBackgroundWork(),
     notifications: createFakeNotifications(),
   };
 }

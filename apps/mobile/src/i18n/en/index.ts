@@ -9,6 +9,7 @@ import { permissions } from './permissions';
 import { presence } from './presence';
 import { settings } from './settings';
 import { stories } from './stories';
+import { transfers } from './transfers';
 import { users } from './users';
 
 export const english = {
@@ -23,5 +24,6 @@ export const english = {
   presence,
   settings,
   stories,
+  transfers,
   users,
 };
