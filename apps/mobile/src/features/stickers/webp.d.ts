@@ -1,0 +1,5 @@
+declare module '*.webp' {
+  /** The id of the image in Metro's asset registry. */
+  const assetId: number;
+  export default assetId;
+}
