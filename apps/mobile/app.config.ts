@@ -32,6 +32,14 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-localization',
+    [
+      'expo-media-library',
+      {
+        savePhotosPermission: 'Messaging Stories saves the photos and videos you choose to your library.',
+        // The app only adds to the gallery, which needs none of Android's READ_MEDIA permissions.
+        granularPermissions: [],
+      },
+    ],
     'expo-background-task',
     './plugins/with-upload-service',
     'expo-notifications',

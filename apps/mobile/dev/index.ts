@@ -10,15 +10,23 @@ import { startApp } from '../src/shell/start-app';
 import { browserFiles } from './browser-files';
 import { browserNotifications } from './browser-notifications';
 import { showBrowserToast } from './browser-toast';
+import { browserMediaExporter } from './browser-media-exporter';
+import { enableVideoStreaming } from './browser-video-streaming';
+import { fakeStickerStore } from './fake-sticker-store';
 import { sampleAddressBook } from './sample-address-book';
 
+// The browser tests store the address of their own server.
+const serverUrl = localStorage.getItem('serverUrl') ?? getServerUrl();
+const keyValueStore = createMMKV({ id: 'messenger' });
+
+enableVideoStreaming({ serverUrl, keyValueStore });
+
 startApp({
-  // The browser tests store the address of their own server.
-  serverUrl: localStorage.getItem('serverUrl') ?? getServerUrl(),
+  serverUrl,
   deviceKind: 'desktop',
   deviceName: 'Browser preview',
   clock: systemClock,
-  keyValueStore: createMMKV({ id: 'messenger' }),
+  keyValueStore,
   databaseAdapter: new LokiJSAdapter({
     ...databaseAdapterOptions,
     dbName: 'messenger',
@@ -33,6 +41,8 @@ startApp({
   createUuid: randomUUID,
   reportError: console.error,
   addressBook: sampleAddressBook,
+  mediaExporter: browserMediaExporter,
+  stickerStore: fakeStickerStore,
   backgroundWork: { setUploadServiceActive: () => undefined, registerFlushTask: () => Promise.resolve() },
   notifications: browserNotifications,
   showToast: showBrowserToast,

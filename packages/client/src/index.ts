@@ -17,6 +17,7 @@ export { setContactName } from './features/contacts/edit-contacts';
 export * from './features/contacts/local-search';
 export * from './features/contacts/remote-search';
 export * from './features/media';
+export * from './features/media/shared-media';
 export * from './features/messages/forward-message';
 export { deleteMessage, editMessage, setReaction } from './features/messages/message-actions';
 export type { MessageStatus, MessageView } from './features/messages/message-view';
@@ -29,6 +30,7 @@ export type { Typist } from './features/messages/typing-tracker';
 export type { PresenceByUserId } from './features/presence/presence-watcher';
 export * from './features/settings/change-login';
 export { changePassword, updateAccount, verifyEmail } from './features/users/account';
+export * from './features/stickers/send-sticker';
 export { observeUsers, type UserById } from './features/users/user-queries';
 export {
   listActionMedia,

@@ -1,5 +1,7 @@
 import type { ClientDependencies } from '@messenger/client';
+import type { StickerStore } from '../features/stickers/sticker-store';
 import type { AddressBook } from './address-book';
+import type { MediaExporter } from './media-exporter';
 import type { BackgroundWork } from './background-work';
 import type { DeviceNotifications } from './device-notifications';
 
@@ -8,6 +10,8 @@ export type ToastKind = 'success' | 'error';
 /** The parts of the device that the preview and the tests replace. Every other library is imported directly. */
 export interface AppDependencies extends ClientDependencies {
   addressBook: AddressBook;
+  mediaExporter: MediaExporter;
+  stickerStore: StickerStore;
   backgroundWork: BackgroundWork;
   notifications: DeviceNotifications;
   showToast: (text: string, kind: ToastKind) => void;

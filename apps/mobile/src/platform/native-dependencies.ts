@@ -3,7 +3,9 @@ import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
 import { toast } from 'burnt';
 import { randomUUID } from 'expo-crypto';
 import * as Device from 'expo-device';
+import { bundledStickerStore } from '../features/stickers/bundled-sticker-store';
 import { nativeAddressBook } from './address-book';
+import { nativeMediaExporter } from './media-exporter';
 import type { AppDependencies, ToastKind } from './app-dependencies';
 import { createNativeBackgroundWork } from './background-work';
 import { compressVideo } from './compress-video';
@@ -32,6 +34,8 @@ export function createNativeDependencies(): AppDependencies {
     createUuid: randomUUID,
     reportError: console.error,
     addressBook: nativeAddressBook,
+    mediaExporter: nativeMediaExporter,
+    stickerStore: bundledStickerStore,
     backgroundWork: createNativeBackgroundWork(),
     notifications: createNativeNotifications(),
     showToast,

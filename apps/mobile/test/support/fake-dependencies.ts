@@ -1,4 +1,6 @@
 import { createFakeBackgroundWork } from './fake-background-work';
+import { bundledStickerStore } from '../../src/features/stickers/bundled-sticker-store';
+import { createFakeMediaExporter } from './fake-media-exporter';
 import { createFakeNotifications } from './fake-notifications';
 
 /** The device services of AppDependencies. A test sets their state before the launch, and inspects it afterwards. */
@@ -15,5 +17,7 @@ export function createFakeDependencies() {
     addressBook,
     backgroundWork: createFakeBackgroundWork(),
     notifications: createFakeNotifications(),
+    mediaExporter: createFakeMediaExporter(),
+    stickerStore: bundledStickerStore,
   };
 }

@@ -11,6 +11,8 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
 
+jest.mock('expo-video', () => jest.requireActual('./fake-video'));
+
 for (const [name, nodeModule] of globalThis.nodeModuleByName) jest.setMock(name, nodeModule);
 
 configure({ asyncUtilTimeout: 15_000 });

@@ -44,6 +44,12 @@ const CATALOG = [
 
 export const EFFECTS = CATALOG.map((_, index) => index + 1);
 
+export type EffectKey = (typeof CATALOG)[number]['key'];
+
+export function getEffectByKey(effectKey: EffectKey): number {
+  return CATALOG.findIndex(({ key }) => key === effectKey) + 1;
+}
+
 function getCatalogEntry(effect: number): (typeof CATALOG)[number] {
   const entry = CATALOG[effect - 1];
   if (!entry) throw new RangeError(`effect ${effect} is out of range: expected 1 to ${CATALOG.length}`);

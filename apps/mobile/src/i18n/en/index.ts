@@ -8,9 +8,11 @@ import { messages } from './messages';
 import { permissions } from './permissions';
 import { presence } from './presence';
 import { settings } from './settings';
+import { stickers } from './stickers';
 import { stories } from './stories';
 import { transfers } from './transfers';
 import { users } from './users';
+import { viewing } from './viewing';
 
 export const english = {
   auth,
@@ -23,7 +25,9 @@ export const english = {
   permissions,
   presence,
   settings,
+  stickers,
   stories,
   transfers,
   users,
+  viewing,
 };

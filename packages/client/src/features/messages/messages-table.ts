@@ -8,12 +8,14 @@ export const messagesTable: Table<Message> = {
   columns: [
     { name: 'chat_id', type: 'string' },
     { name: 'seq', type: 'number' },
+    { name: 'kind', type: 'string' },
     { name: 'is_deleted', type: 'boolean' },
   ],
   indexColumns: ['chat_id', 'seq'],
   getColumnValues: (message) => ({
     chat_id: message.chatId,
     seq: message.seq,
+    kind: message.kind,
     is_deleted: message.isDeleted ?? false,
   }),
 };

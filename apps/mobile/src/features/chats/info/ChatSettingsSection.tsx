@@ -1,6 +1,7 @@
 import { updateChatSettings } from '@messenger/client';
 import { router } from 'expo-router';
 import BellOff from 'lucide-react-native/icons/bell-off';
+import Images from 'lucide-react-native/icons/images';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { t } from '../../../i18n/translate';
@@ -17,6 +18,12 @@ export function ChatSettingsSection({ chat }: ChatProps): ReactNode {
   const runAction = useRunAction();
   return (
     <Section>
+      <SectionRow
+        icon={Images}
+        iconColor={palette.teal}
+        label={t('viewing.sharedMedia')}
+        onPress={() => router.push(`/chats/${chat.id}/media`)}
+      />
       <SectionRow
         icon={Search}
         iconColor={palette.purple}

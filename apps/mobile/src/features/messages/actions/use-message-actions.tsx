@@ -29,6 +29,7 @@ import { useCopyText } from '../../../shell/use-copy-text';
 import { useRunAction } from '../../../shell/use-run-action';
 import { ActionSheet, type MenuAction, type MenuActions, useWithConfirmation } from '../../../ui/ActionSheet';
 import { useOverlay } from '../../../ui/OverlayProvider';
+import { useCopyMediaAction } from '../../media/use-media-export';
 import { isStored, useChatControls } from '../chat-controls';
 
 function usePinAction(chat: ChatView, message: MessageView): MenuAction {
@@ -88,6 +89,7 @@ export function useMessageActions(chat: ChatView, message: MessageView): MenuAct
   const runAction = useRunAction();
   const copyText = useCopyText();
   const { setComposerMode } = useChatControls();
+  const copyMediaAction = useCopyMediaAction(message);
   const pinAction = usePinAction(chat, message);
   const deleteAction = useDeleteAction(chat, message);
   const { id, text } = message;
@@ -120,6 +122,7 @@ export function useMessageActions(chat: ChatView, message: MessageView): MenuAct
       onPress: () => router.push(`/forward/${id}`),
     },
     copyAction,
+    copyMediaAction,
     canEdit && {
       icon: Pencil,
       label: t('messages.edit'),

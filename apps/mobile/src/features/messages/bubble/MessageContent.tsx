@@ -1,9 +1,20 @@
 import type { MessageView } from '@messenger/client';
 import type { ReactNode } from 'react';
+import { FileMessage } from '../../media/bubbles/FileMessage';
+import { MediaMosaic } from '../../media/bubbles/MediaMosaic';
+import { StickerMessage } from '../../stickers/StickerMessage';
 
 /** The part of a bubble that depends on the message's kind. The text or caption follows it. */
 export function MessageContent({ message }: { message: MessageView }): ReactNode {
   switch (message.kind) {
+    case 'photo':
+    case 'video':
+    case 'album':
+      return <MediaMosaic message={message} />;
+    case 'file':
+      return <FileMessage message={message} />;
+    case 'sticker':
+      return <StickerMessage message={message} />;
     default:
       return null;
   }

@@ -9,6 +9,7 @@ import { useRunAction } from '../../../shell/use-run-action';
 import { IconButton } from '../../../ui/IconButton';
 import { useOverlay } from '../../../ui/OverlayProvider';
 import { EffectPicker } from '../../effects/EffectPicker';
+import { StickerButton } from '../../stickers/StickerButton';
 import { InputBar } from './InputBar';
 import { useDraft } from './use-draft';
 
@@ -59,5 +60,13 @@ export function Composer({ chat, replyTo, onSent }: ComposerProps): ReactNode {
       longPressAction={{ label: t('messages.chooseEffect'), onPress: showEffectPicker }}
     />
   );
-  return <InputBar ref={inputRef} value={text} onChangeText={handleChangeText} trailingButton={sendButton} />;
+  return (
+    <InputBar
+      ref={inputRef}
+      innerButton={<StickerButton chatId={chat.id} replyTo={replyTo} onSent={onSent} />}
+      value={text}
+      onChangeText={handleChangeText}
+      trailingButton={sendButton}
+    />
+  );
 }

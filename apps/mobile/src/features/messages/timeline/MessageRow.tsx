@@ -16,6 +16,7 @@ import { SendAgainButton } from '../bubble/SendAgainButton';
 import { isOutgoing } from '../bubble/use-bubble-colors';
 import { ChatControlsContext, isStored, useChatControls } from '../chat-controls';
 import { summarizeMessage } from '../message-summary';
+import { MessageVisibility } from './MessageVisibility';
 import type { TimelineRow } from './timeline-rows';
 import { DateSeparator, TimelineChip, UnreadDivider } from './TimelineLabels';
 
@@ -67,7 +68,9 @@ function UserMessage({ row }: { row: TimelineRow }): ReactNode {
             onPress={() => controls.playEffect(message)}
             style={styles.bubble}
           >
-            <MessageBubble row={row} />
+            <MessageVisibility>
+              <MessageBubble row={row} />
+            </MessageVisibility>
           </BubbleButton>
         </MessageMenuActionContext>
       </View>
