@@ -19,6 +19,8 @@ interface AppFormOptions<Input extends FieldValues, Output extends FieldValues> 
 export interface FormSubmission {
   submitForm: () => void;
   isSubmitting: boolean;
+  /** False during a submission, so that onSubmit can leave the screen. */
+  hasUnsavedChanges: boolean;
   errorText?: string;
 }
 
@@ -36,6 +38,8 @@ export function useAppForm<Input extends FieldValues, Output extends FieldValues
     resolver: zodResolver(options.schema),
     defaultValues: options.defaultValues,
   });
+  // formState is a proxy that subscribes only to the properties that a render reads.
+  const { isDirty, isSubmitting, isSubmitSuccessful } = formState;
 
   function showError(error: unknown): void {
     if (!isExpectedError(error)) reportError(error);
@@ -44,7 +48,7 @@ export function useAppForm<Input extends FieldValues, Output extends FieldValues
   }
 
   function submitWith(handler: (values: Output) => Promise<void>): void {
-    if (!formState.isSubmitting)
+    if (!isSubmitting)
       {handleSubmit((values) => handler(values).catch(showError))().catch(reportError);}
   }
 
@@ -52,7 +56,8 @@ export function useAppForm<Input extends FieldValues, Output extends FieldValues
     control,
     submitWith,
     submitForm: () => submitWith(options.onSubmit),
-    isSubmitting: formState.isSubmitting,
+    isSubmitting,
+    hasUnsavedChanges: isDirty && !isSubmitting && !isSubmitSuccessful,
     errorText: formState.errors.root?.message,
   };
 }
