@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 import { useColorScheme } from 'react-native';
+import { useDeferredInvite } from '../features/auth/use-deferred-invite';
 import { t } from '../i18n/translate';
 import { useSubjectValue } from '../store/use-observable';
 import { darkTheme, lightTheme, ThemeContext } from '../ui/theme';
@@ -11,6 +12,7 @@ import { getStackOptions } from './stack-options';
 export function RootLayout(): ReactNode {
   const { sessionManager, showToast } = useServices();
   const isSignedIn = useSubjectValue(sessionManager.client) !== null;
+  useDeferredInvite(isSignedIn);
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
 
   useEffect(() => {

@@ -7,6 +7,7 @@ import {
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { t } from '../../i18n/translate';
+import { DiscardConfirmation } from '../../ui/form/DiscardConfirmation';
 import { createOptionalFieldSchema } from '../../ui/form/optional-field';
 import { SubmitButton } from '../../ui/form/SubmitButton';
 import { TextField } from '../../ui/form/TextField';
@@ -65,6 +66,7 @@ export function ChatInfoForm({ chat, submitLabel, onSubmit }: ChatInfoFormProps)
         />
       )}
       <SubmitButton form={form} label={submitLabel} />
+      <DiscardConfirmation form={form} />
     </>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { t } from '../../i18n/translate';
 import { useClient } from '../../shell/app-services';
+import { DiscardConfirmation } from '../../ui/form/DiscardConfirmation';
 import { createOptionalFieldSchema } from '../../ui/form/optional-field';
 import { SubmitButton } from '../../ui/form/SubmitButton';
 import { TextField } from '../../ui/form/TextField';
@@ -49,6 +50,7 @@ export function ProfileForm({
         isLast
       />
       <SubmitButton form={form} label={submitLabel} />
+      {onSaved && <DiscardConfirmation form={form} />}
     </>
   );
 }

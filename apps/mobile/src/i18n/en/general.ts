@@ -3,6 +3,8 @@ export const general = {
   cancel: 'Cancel',
   close: 'Close',
   save: 'Save',
+  discardChanges: 'Discard changes',
+  discardChangesQuestion: 'Leave without saving?',
   copied: 'Copied',
   retry: 'Try again',
   loading: 'Loading',

@@ -41,6 +41,7 @@ export function MessageText({ message, hasInlineMetadata }: MessageTextProps): R
         key={index}
         role="link"
         onPress={() => openLink(url)}
+        onLongPress={menuAction?.onPress}
         style={[styles.link, { color: colors.accent }]}
       >
         {text}

@@ -1,8 +1,8 @@
-import { registerCustomProtocol, tokenize } from 'linkifyjs';
+import { tokenize } from 'linkifyjs';
 
-registerCustomProtocol('tel', true);
-
-const ALLOWED_URL = /^(https?|mailto|tel):/i;
+const ALLOWED_URL = /^(https?|mailto):/i;
+// A custom protocol of linkifyjs does not match a number that starts with a plus sign.
+const PHONE_URL = /(\btel:\+?\d+(?:-\d+)*)/i;
 // Hebrew, Arabic, Syriac, Thaana, N'Ko and their presentation forms.
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 
@@ -11,12 +11,23 @@ export interface TextSegment {
   url?: string;
 }
 
-/** Splits text into plain and link segments. Their concatenation is text. */
-export function splitLinks(text: string): TextSegment[] {
+function splitWebLinks(text: string): TextSegment[] {
   return tokenize(text).map((token) => {
     const url = token.isLink ? token.toHref('https') : '';
     return { text: token.toString(), url: ALLOWED_URL.test(url) ? url : undefined };
   });
+}
+
+function splitPhoneLinks(text: string): TextSegment[] {
+  // split returns each captured match at an odd index.
+  return text
+    .split(PHONE_URL)
+    .map((part, index) => ({ text: part, url: index % 2 === 1 ? part : undefined }));
+}
+
+/** Splits text into plain and link segments. Their concatenation is text. */
+export function splitLinks(text: string): TextSegment[] {
+  return splitWebLinks(text).flatMap((segment) => (segment.url ? segment : splitPhoneLinks(segment.text)));
 }
 
 /** The first letter decides the direction, as in the Unicode bidirectional algorithm. */
