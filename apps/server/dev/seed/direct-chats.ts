@@ -1,6 +1,7 @@
 import { createChat } from '../../src/features/chats/create-chat';
 import { setPinnedMessage } from '../../src/features/chats/update-chat';
 import type { DemoUser } from './demo-accounts';
+import { seedAlbum, seedVoice } from './media';
 import { markRead, MINUTES_PER_DAY, seedConversation, type Seeder, seedReactions, seedText } from './seeder';
 
 async function createChatWithAlex({ context, userIds }: Seeder, peer: DemoUser): Promise<string> {
@@ -25,6 +26,8 @@ async function seedMayaChat(seeder: Seeder): Promise<void> {
   await setPinnedMessage(seeder.context, seeder.userIds.alex, chatId, proposal.id);
 
   seeder.time.minutesAgo = 40;
+  await seedAlbum(seeder, chatId, 'maya');
+  await seedVoice(seeder, chatId, 'maya');
   const question = await seedText(seeder, chatId, 'maya', 'Saturday or Sunday?');
   await seedText(seeder, chatId, 'alex', 'Saturday works', { replyToId: question.id });
   const offer = await seedText(seeder, chatId, 'alex', 'I’ll bring the coffee ☕');

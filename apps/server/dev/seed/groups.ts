@@ -1,5 +1,6 @@
 import { createChat } from '../../src/features/chats/create-chat';
 import { setPinnedMessage } from '../../src/features/chats/update-chat';
+import { seedFile, seedVideo } from './media';
 import { MINUTES_PER_DAY, seedConversation, type Seeder, seedReactions, seedText } from './seeder';
 
 async function seedTripGroup(seeder: Seeder): Promise<void> {
@@ -40,6 +41,9 @@ async function seedTripGroup(seeder: Seeder): Promise<void> {
     ['leo', '🔥'],
   ]);
   await seedText(seeder, chatId, 'leo', 'Then dessert is on me', { replyToId: reply.id });
+  await seedVideo(seeder, chatId, 'leo', 'video');
+  await seedVideo(seeder, chatId, 'maya', 'circle');
+  await seedFile(seeder, chatId, 'sam');
   await seedText(seeder, chatId, 'maya', 'Got train tickets for all four of us! 🎉', { effect: 1 });
 }
 

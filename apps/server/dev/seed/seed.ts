@@ -7,6 +7,7 @@ import { seedContacts } from './contacts';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD, type DemoUser } from './demo-accounts';
 import { seedDirectChats } from './direct-chats';
 import { seedGroups } from './groups';
+import { seedAvatars } from './media';
 import { MINUTES_PER_DAY, type Seeder } from './seeder';
 
 async function createDemoUser(context: ServerContext, name: DemoUser): Promise<string> {
@@ -33,6 +34,7 @@ export async function seedEmptyDatabase(dependencies: ServerDependencies): Promi
   };
   const seeder: Seeder = { context, time, userIds };
 
+  await seedAvatars(seeder);
   await seedContacts(seeder);
   await seedDirectChats(seeder);
   await seedGroups(seeder);
