@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { turnVariables, turnVariablesCheck } from './features/calls/turn-config';
 
 export const portSchema = z.coerce.number().int().min(0).max(65_535);
 export const databaseUrlSchema = z.url({ protocol: /^postgres(ql)?$/, error: 'expected a postgres:// URL' });
@@ -12,6 +13,7 @@ const environmentSchema = z.object({
   MAIL_FROM: z.string('expected the sender address of outgoing mail').min(3),
   MEDIA_DIRECTORY: z.string().default('.data/media'),
   FFMPEG_PATH: z.string().default('ffmpeg'),
+  ...turnVariables,
   TRUSTED_PROXIES: z.string().optional(),
   RATE_LIMIT_MULTIPLIER: z.coerce.number().positive().default(1),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
@@ -26,7 +28,7 @@ export class ConfigError extends Error {}
 export function parseConfig(environment: NodeJS.ProcessEnv): Config {
   // An empty variable counts as unset. Otherwise PORT= would be coerced to 0, which selects a random port.
   const variables = Object.entries(environment).filter(([, value]) => value !== '');
-  const result = environmentSchema.safeParse(Object.fromEntries(variables));
+  const result = environmentSchema.check(turnVariablesCheck).safeParse(Object.fromEntries(variables));
   if (!result.success) {
     throw new ConfigError(`Invalid environment variables:\n${z.prettifyError(result.error)}`);
   }

@@ -3,6 +3,8 @@ import type { ServerContext, ServerDependencies } from './context';
 import { createDatabase } from './database/connection';
 import { registerAuthRoutes } from './features/auth/routes';
 import { registerBlockRoutes } from './features/blocks/routes';
+import { callJobs } from './features/calls/jobs';
+import { createCallEventHandlers } from './features/calls/socket-handlers';
 import { chatJobs } from './features/chats/jobs';
 import { registerMemberRoutes } from './features/chats/member-routes';
 import { registerChatRoutes } from './features/chats/routes';
@@ -33,10 +35,14 @@ export interface Server {
   context: ServerContext;
 }
 
-export const PERIODIC_JOBS = [...chatJobs, ...mediaJobs, ...presenceJobs, ...reportJobs];
+export const PERIODIC_JOBS = [...callJobs, ...chatJobs, ...mediaJobs, ...presenceJobs, ...reportJobs];
 
 export function createEventHandlers(context: ServerContext): EventHandlers<ClientEvents> {
-  return { ...createMessageEventHandlers(context), ...createPresenceEventHandlers(context) };
+  return {
+    ...createCallEventHandlers(context),
+    ...createMessageEventHandlers(context),
+    ...createPresenceEventHandlers(context),
+  };
 }
 
 function createContext(dependencies: ServerDependencies, http: HttpServer): ServerContext {

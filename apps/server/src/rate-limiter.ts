@@ -16,6 +16,7 @@ export const RATE_LIMITS = {
   loginChangePerUser: { points: 10, duration: 3600 },
   exportPerUser: { points: 5, duration: 3600 },
   reportPerUser: { points: 50, duration: 86_400 },
+  callPerUser: { points: 30, duration: 600 },
   requestPerSession: { points: 1200, duration: 60 },
   socketEventPerSession: { points: 600, duration: 10 },
 };

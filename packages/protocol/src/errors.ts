@@ -19,6 +19,8 @@ export const STATUS_BY_ERROR_CODE = {
   message_not_found: 404,
   media_not_found: 404,
   upload_incomplete: 409,
+  call_not_found: 404,
+  already_in_call: 409,
   login_taken: 409,
   last_login: 409,
   username_taken: 409,

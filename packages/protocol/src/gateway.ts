@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { CallClientEvents, CallServerEvents } from './calls';
 import type { ChatServerEvents } from './chats';
 import type { MessageClientEvents, MessageServerEvents } from './messages';
 import type { PresenceClientEvents, PresenceServerEvents } from './presence';
@@ -18,9 +19,10 @@ export const handshakeSchema = z.object({
 });
 export type Handshake = z.infer<typeof handshakeSchema>;
 
-export type ClientEvents = MessageClientEvents & PresenceClientEvents;
+export type ClientEvents = CallClientEvents & MessageClientEvents & PresenceClientEvents;
 
-export type ServerEvents = ChatServerEvents &
+export type ServerEvents = CallServerEvents &
+  ChatServerEvents &
   MessageServerEvents &
   PresenceServerEvents &
   ReceiptServerEvents &

@@ -1,6 +1,7 @@
 export * from './attachment';
 export * from './auth';
 export * from './blocks';
+export * from './calls';
 export * from './chat';
 export * from './chats';
 export * from './contacts';

@@ -1,6 +1,7 @@
 import { v5 as createNameBasedUuid } from 'uuid';
 import { z } from 'zod';
 import { attachmentSchema } from './attachment';
+import { callSummarySchema } from './calls';
 import { counterSchema, idSchema, timestampSchema, truncateText } from './primitives';
 import { reactionCountSchema } from './reactions';
 
@@ -65,6 +66,7 @@ export const messageSchema = quoteSchema
     replyTo: quoteSchema.optional(),
     forwardedFromName: z.string().optional().describe("The original author's name, or the channel's title."),
     event: systemEventSchema.optional(),
+    call: callSummarySchema.optional(),
     reactions: z.array(reactionCountSchema).optional(),
     ownReaction: z.string().optional(),
   })

@@ -1,6 +1,7 @@
 import { type Migration, Migrator, sql } from 'kysely';
 import type { Pool } from 'pg';
 import { createDatabase } from './connection';
+import { callsMigration } from './migrations/009-calls';
 import { accountsMigration } from './migrations/001-accounts';
 import { chatsMigration } from './migrations/002-chats';
 import { contactsMigration } from './migrations/003-contacts';
@@ -16,6 +17,7 @@ const SQL_BY_MIGRATION_NAME = {
   '004-presence': presenceMigration,
   '005-media': mediaMigration,
   '006-reports': reportsMigration,
+  '009-calls': callsMigration,
 };
 
 function createMigration(statements: string): Migration {

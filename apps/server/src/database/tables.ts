@@ -1,4 +1,5 @@
 import type { AuthTables } from '../features/auth/tables';
+import type { CallTables } from '../features/calls/tables';
 import type { ChatTables } from '../features/chats/tables';
 import type { ContactTables } from '../features/contacts/tables';
 import type { MediaTables } from '../features/media/tables';
@@ -9,6 +10,7 @@ import type { UserTables } from '../features/users/tables';
 
 /** The schema after all migrations. Names are camelCase here and snake_case in SQL. */
 export type Tables = AuthTables &
+  CallTables &
   ChatTables &
   ContactTables &
   MediaTables &

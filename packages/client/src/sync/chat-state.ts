@@ -1,4 +1,10 @@
-import { type Chat, MAX_UNREAD_COUNT, type Message, type ReadHorizonEvent } from '@messenger/protocol';
+import {
+  type Chat,
+  isCallMissed,
+  MAX_UNREAD_COUNT,
+  type Message,
+  type ReadHorizonEvent,
+} from '@messenger/protocol';
 import type { LocalChat } from '../features/chats/chats-table';
 
 function toLocalFields({ peer, ...fields }: Chat): Omit<Chat, 'peer'> & Pick<LocalChat, 'peerId'> {
@@ -61,6 +67,8 @@ export function mergeSnapshot(chat: LocalChat, snapshot: Chat): LocalChat {
 function getUnreadCountChange(chat: LocalChat, message: Message, userId: string): number {
   if (message.senderId === userId || message.kind === 'system' || message.seq <= chat.lastReadSeq) return 0;
   const isCounted = message.seq <= chat.lastSeq;
+  // Whether a changed call was counted before is unknown here, so stageChangeRange fetches the count.
+  if (message.kind === 'call') return !isCounted && isCallMissed(message.call) ? 1 : 0;
   if (message.isDeleted) return isCounted ? -1 : 0;
   return isCounted ? 0 : 1;
 }

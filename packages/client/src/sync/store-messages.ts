@@ -98,7 +98,8 @@ async function stageChangeRange(
   }
   const chat = await stageMessages(context, transaction, cachedChat, range);
   const hasGap = range.afterVersion > chat.version;
-  if (hasGap) chatInvalidated.next(chat.id);
+  const hasChangedCall = range.messages.some(({ kind, seq }) => kind === 'call' && seq <= chat.lastSeq);
+  if (hasGap || hasChangedCall) chatInvalidated.next(chat.id);
   const changes = await omitRepeatedTombstones(context, chat, range.messages);
   transaction.saveValue(database.chats, hasGap ? chat : advanceChat(chat, changes, range.version, userId));
 }

@@ -1,4 +1,11 @@
-import { type Chat, type ChatSettings, MAX_UNREAD_COUNT, type Message, type User } from '@messenger/protocol';
+import {
+  type Chat,
+  type ChatSettings,
+  MAX_UNREAD_COUNT,
+  type Message,
+  MISSED_CALL_STATES,
+  type User,
+} from '@messenger/protocol';
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { Tables } from '../../database/tables';
@@ -22,6 +29,7 @@ export const unreadCount = sql<number>`(
     select from messages
     where messages.chat_id = memberships.chat_id and messages.seq > memberships.last_read_seq
       and messages.sender_id <> memberships.user_id and messages.kind <> 'system' and ${isVisibleToMember}
+      and (messages.kind <> 'call' or messages.details #>> '{call,state}' = any(${MISSED_CALL_STATES}))
     order by messages.seq limit ${MAX_UNREAD_COUNT}
   ) unread_messages
 )`;
