@@ -1,0 +1,4 @@
+import { createChatRoute } from '../../../../features/chats/ChatRoute';
+import { SharedMediaScreen } from '../../../../features/media/shared/SharedMediaScreen';
+
+export default createChatRoute(SharedMediaScreen);
