@@ -71,15 +71,14 @@ export function createNodeFiles(rootDirectory: string): DeviceFiles {
       return { status: response.statusCode, body: await readText(response) };
     },
     async downloadFile(path, { url, headers, signal, onProgress }) {
-      const request = createRequest(url, { headers, signal }).end();
-      const [response] = await once(request, 'response');
-      request.on('error', (error) => response.destroy(error));
+      const response = await fetch(url, { headers, signal });
       await pipeline(
-        response,
-        createProgressCounter(onProgress, Number(response.headers['content-length'])),
+        response.body ?? [],
+        createProgressCounter(onProgress, Number(response.headers.get('content-length'))),
+        // Opened synchronously, so that the file cannot appear after a failed download has been cleaned up.
         createWriteStream('', { fd: openSync(prepareDestination(path), 'w') }),
       );
-      return { status: response.statusCode };
+      return { status: response.status };
     },
   };
 }

@@ -80,8 +80,10 @@ export async function getStreamSource(context: ClientContext, key: string): Prom
   await runTransfer(context, {
     urlPath,
     signal: new AbortController().signal,
-    sendRequest: ({ url, headers, signal }) =>
-      fetch(url, { headers: { ...headers, range: 'bytes=0-0' }, signal }),
+    async sendRequest({ url, headers, signal }) {
+      const { status } = await fetch(url, { headers: { ...headers, range: 'bytes=0-0' }, signal });
+      return { status };
+    },
     onProgress: () => undefined,
   });
   return {

@@ -56,7 +56,10 @@ export function observeSharedMedia(
   );
 }
 
-/** Caches one page of the chat's messages of category. The first page has the newest ones. */
+/**
+ * Caches the newest page of the chat's messages of category. With a cursor, it caches the first later page that has
+ * an uncached message, so that a list of the cached messages grows with each call.
+ */
 export async function fetchSharedMediaPage(
   context: ClientContext,
   chatId: string,
@@ -70,6 +73,10 @@ export async function fetchSharedMediaPage(
     params: { chatId },
     querystring: { category, cursor },
   });
+  const cachedMessages = await database.messages.findByIds(messages.map(({ id }) => id));
+  if (cursor && nextCursor && cachedMessages.length === messages.length) {
+    return fetchSharedMediaPage(context, chatId, category, nextCursor);
+  }
   // The server read the page at this version or a later one.
   const page = { messages, version: chatBeforeRequest.version };
   await database.runTransaction(async (transaction) => {

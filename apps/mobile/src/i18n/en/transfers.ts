@@ -1,0 +1,4 @@
+export const transfers = {
+  notificationTitle: 'Sending',
+  notificationText: 'Your photos, videos and files are on their way.',
+} as const;
