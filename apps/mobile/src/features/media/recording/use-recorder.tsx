@@ -1,0 +1,81 @@
+import { saveVoiceDraft, sendMedia } from '@messenger/client';
+import type { Quote } from '@messenger/protocol';
+import { useEffect, useMemo, useState } from 'react';
+import { distinctUntilChanged, map } from 'rxjs';
+import { t } from '../../../i18n/translate';
+import { useClient, useServices } from '../../../shell/app-services';
+import { useIsScreenVisible } from '../../../shell/use-is-screen-visible';
+import { useRunAction } from '../../../shell/use-run-action';
+import { useObservable } from '../../../store/use-observable';
+import { playHapticImpact } from '../../../ui/haptics';
+import { useOverlay } from '../../../ui/OverlayProvider';
+import { PermissionSheet } from '../../../ui/PermissionNotice';
+import { useExclusivePlayback } from '../exclusive-playback';
+import { type RecordedMedia, Recorder, type RecordingKind, type RecordingResult } from './recorder';
+
+export interface RecordingTarget {
+  chatId: string;
+  replyTo?: Quote;
+  onSent: () => void;
+}
+
+interface RecorderControls {
+  recorder: Recorder;
+  isRecording: boolean;
+  startRecording: (kind: RecordingKind) => void;
+}
+
+/** Connects a Recorder to the calling screen, and sends, saves or explains the result of each recording. */
+export function useRecorder(
+  { chatId, replyTo, onSent }: RecordingTarget,
+  setHint: (hint: string | null) => void,
+): RecorderControls {
+  const services = useServices();
+  const client = useClient();
+  const runAction = useRunAction();
+  const { showOverlay } = useOverlay();
+  const isVisible = useIsScreenVisible();
+  const [recorder] = useState(() => new Recorder(services));
+  const isRecording =
+    useObservable(useMemo(() => recorder.state.pipe(map(Boolean), distinctUntilChanged()), [recorder])) ??
+    false;
+
+  useExclusivePlayback(isRecording, () => recorder.stopRecording('interrupt'));
+  useEffect(() => {
+    if (!isVisible) return;
+    return () => recorder.stopRecording('interrupt');
+  }, [recorder, isVisible]);
+
+  async function sendRecording(media: RecordedMedia): Promise<void> {
+    await sendMedia(client, chatId, [media], { replyTo });
+    onSent();
+  }
+
+  async function handleResult(result: RecordingResult): Promise<void> {
+    if (client.lifetime.closed) return;
+    playHapticImpact();
+    switch (result.type) {
+      case 'completed':
+        await sendRecording(result.media);
+        return client.files.deleteSource(result.media.uri);
+      case 'draft':
+        await saveVoiceDraft(client, chatId, result.media);
+        return client.files.deleteSource(result.media.uri);
+      case 'denied':
+        return showOverlay(<PermissionSheet permission={result.permission} />);
+      case 'tooShort':
+      case 'circleInterrupted':
+        return setHint(t(`recording.${result.type}`));
+      case 'cancelled':
+        return;
+    }
+  }
+
+  function startRecording(kind: RecordingKind): void {
+    setHint(null);
+    playHapticImpact();
+    runAction(recorder.recordMedia(kind).then(handleResult));
+  }
+
+  return { recorder, isRecording, startRecording };
+}

@@ -1,0 +1,87 @@
+import type { MessageView } from '@messenger/client';
+import type { Attachment } from '@messenger/protocol';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatDuration } from '../../../i18n/format-media';
+import { t } from '../../../i18n/translate';
+import { Gradient } from '../../../ui/Gradient';
+import { Text } from '../../../ui/Text';
+import { MIN_TOUCH_SIZE, palette } from '../../../ui/theme';
+import { BubbleButton } from '../../messages/bubble/BubbleButton';
+import { isOutgoing, useBubbleColors } from '../../messages/bubble/use-bubble-colors';
+import { useMediaUri } from '../use-media';
+import { getPlayAction } from './use-play-state';
+import { useVoicePlayback } from './use-voice-playback';
+import { WaveformSlider } from './WaveformSlider';
+
+const MAX_AUTO_DOWNLOAD_BYTES = 2 * 1024 ** 2;
+const RATE_HIT_SLOP = { left: 8, right: 16, bottom: 16 };
+
+function VoicePlayer({ message, attachment }: { message: MessageView; attachment: Attachment }): ReactNode {
+  const { durationMs = 0, sizeBytes, waveform } = attachment;
+  const colors = useBubbleColors(message);
+  const { uri, error, startDownload } = useMediaUri(attachment, 'original', {
+    autoDownload: sizeBytes <= MAX_AUTO_DOWNLOAD_BYTES,
+  });
+  const { isPlaying, positionMs, rate, setIsPlaying, seekTo, selectNextRate } = useVoicePlayback(uri);
+  const action = getPlayAction(isPlaying, error);
+  const Disc = isOutgoing(message) ? View : Gradient;
+  const iconColor = isOutgoing(message) ? palette.blue : palette.white;
+  const hasStarted = isPlaying || positionMs > 0;
+
+  function handlePress(): void {
+    if (!uri && action !== 'pause') startDownload();
+    setIsPlaying(action !== 'pause');
+  }
+
+  return (
+    <View style={styles.player}>
+      <BubbleButton aria-label={t(`recording.${action}.voice`)} onPress={handlePress}>
+        <Disc style={[styles.disc, isOutgoing(message) && styles.outgoingDisc]}>
+          <PlayIcon action={action} attachmentKey={attachment.key} color={iconColor} />
+        </Disc>
+      </BubbleButton>
+      <View style={styles.details}>
+        <WaveformSlider
+          waveform={waveform}
+          positionMs={positionMs}
+          durationMs={durationMs}
+          color={colors.accent}
+          onSeek={seekTo}
+        />
+        <View style={styles.caption}>
+          <Text variant="footnote" style={[styles.time, { color: colors.secondaryText }]}>
+            {formatDuration(hasStarted ? positionMs : durationMs)}
+          </Text>
+          {hasStarted && (
+            <BubbleButton
+              aria-label={t('recording.changeRate', { rate })}
+              hitSlop={RATE_HIT_SLOP}
+              onPress={selectNextRate}
+              style={[styles.rate, { backgroundColor: colors.accentTint }]}
+            >
+              <Text variant="footnote" style={{ color: colors.accent }}>
+                {t('recording.rate', { rate })}
+              </Text>
+            </BubbleButton>
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+export function VoiceMessage({ message }: { message: MessageView }): ReactNode {
+  const attachment = message.attachments?.[0];
+  return attachment && <VoicePlayer key={message.id} message={message} attachment={attachment} />;
+}
+
+const styles = StyleSheet.create({
+  player: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 1 },
+  disc: { borderRadius: MIN_TOUCH_SIZE / 2 },
+  outgoingDisc: { backgroundColor: palette.white },
+  details: { width: 165, flexGrow: 1, flexShrink: 1, gap: 3 },
+  caption: { flexDirection: 'row', alignSelf: 'flex-start', alignItems: 'center', gap: 6 },
+  time: { fontVariant: ['tabular-nums'] },
+  rate: { paddingHorizontal: 7, borderRadius: 9 },
+});

@@ -1,0 +1,146 @@
+import {
+  type AudioMode,
+  AudioModule,
+  type AudioRecorder,
+  createAudioPlayer,
+  getRecordingPermissionsAsync,
+  RecordingPresets,
+  requestRecordingPermissionsAsync,
+  setAudioModeAsync,
+} from 'expo-audio';
+import { Platform } from 'react-native';
+
+export interface AudioRecording {
+  /** isRecording becomes false when the system takes the microphone. levelDb is in dBFS, from -160 to 0. */
+  getStatus: () => { isRecording: boolean; levelDb: number };
+  /** Releases the microphone, restores the audio mode, and returns the URI of a temporary file. */
+  stopRecording: () => Promise<string>;
+}
+
+export interface PlaybackOptions {
+  positionMs: number;
+  rate: number;
+  onProgress: (positionMs: number) => void;
+  /** The system paused the player, for example because the headphones were unplugged. */
+  onPause: () => void;
+  onFinish: () => void;
+  onError: (error: unknown) => void;
+}
+
+export interface AudioPlayback {
+  seekTo: (positionMs: number) => void;
+  setRate: (rate: number) => void;
+  /** Stops the sound and frees the native player. */
+  release: () => void;
+}
+
+export interface DeviceAudio {
+  requestMicrophonePermission: () => Promise<boolean>;
+  startRecording: () => Promise<AudioRecording>;
+  startPlayback: (uri: string, options: PlaybackOptions) => AudioPlayback;
+}
+
+const SILENCE_DB = -160;
+const PROGRESS_INTERVAL_MS = 100;
+
+const PLAYBACK_MODE: Partial<AudioMode> = {
+  playsInSilentMode: true,
+  interruptionMode: 'doNotMix',
+  allowsRecording: false,
+};
+
+// The native constructor reads the options of its platform from the top level.
+const RECORDING_OPTIONS = {
+  ...RecordingPresets.HIGH_QUALITY,
+  ...RecordingPresets.HIGH_QUALITY[Platform.OS === 'ios' ? 'ios' : 'android'],
+  numberOfChannels: 1,
+  bitRate: 64_000,
+  isMeteringEnabled: true,
+};
+
+// On Android a request pauses the activity, which would interrupt the recording that is about to start.
+async function requestMicrophonePermission(): Promise<boolean> {
+  return (await getRecordingPermissionsAsync()).granted || (await requestRecordingPermissionsAsync()).granted;
+}
+
+async function releaseRecorder(recorder: AudioRecorder): Promise<void> {
+  recorder.release();
+  await setAudioModeAsync(PLAYBACK_MODE);
+}
+
+async function startRecording(): Promise<AudioRecording> {
+  // useAudioRecorder releases its recorder on unmount, before the file of a draft could be finalized.
+  const recorder = new AudioModule.AudioRecorder(RECORDING_OPTIONS);
+  try {
+    await setAudioModeAsync({ ...PLAYBACK_MODE, allowsRecording: true });
+    await recorder.prepareToRecordAsync();
+    recorder.record();
+  } catch (error) {
+    await releaseRecorder(recorder);
+    throw error;
+  }
+  return {
+    getStatus() {
+      const { isRecording, metering = SILENCE_DB } = recorder.getStatus();
+      return { isRecording, levelDb: metering };
+    },
+    async stopRecording() {
+      try {
+        await recorder.stop();
+        if (!recorder.uri) throw new Error('AudioRecorder.uri is empty after stop()');
+        return recorder.uri;
+      } finally {
+        await releaseRecorder(recorder);
+      }
+    },
+  };
+}
+
+function startPlayback(uri: string, options: PlaybackOptions): AudioPlayback {
+  const player = createAudioPlayer({ uri }, { updateInterval: PROGRESS_INTERVAL_MS });
+  let phase: 'loading' | 'starting' | 'playing' | 'released' = 'loading';
+
+  // Without the two tolerances of 0, iOS may seek to any nearby position.
+  function seekExactly(positionMs: number): Promise<void> {
+    return player.seekTo(positionMs / 1000, 0, 0);
+  }
+
+  async function playFromPosition(): Promise<void> {
+    await Promise.all([setAudioModeAsync(PLAYBACK_MODE), seekExactly(options.positionMs)]);
+    if (phase !== 'released') player.play();
+  }
+
+  player.setPlaybackRate(options.rate);
+  const subscription = player.addListener('playbackStatusUpdate', (status) => {
+    if (status.error) {
+      options.onError(new Error(`audio playback failed: ${status.error}`));
+    } else if (status.didJustFinish) {
+      options.onFinish();
+    } else if (phase === 'loading' && status.isLoaded) {
+      phase = 'starting';
+      playFromPosition().catch(options.onError);
+    } else if (status.playing) {
+      phase = 'playing';
+      options.onProgress(status.currentTime * 1000);
+    } else if (phase === 'playing' && status.timeControlStatus === 'paused' && !status.isBuffering) {
+      // iOS can report the end as a pause before it reports didJustFinish.
+      if ((status.duration - status.currentTime) * 1000 < PROGRESS_INTERVAL_MS) options.onFinish();
+      else options.onPause();
+    }
+  });
+
+  return {
+    seekTo(positionMs) {
+      seekExactly(positionMs).catch(options.onError);
+    },
+    setRate: (rate) => player.setPlaybackRate(rate),
+    // pause() is not called: on iOS it deactivates the audio session 100 ms later, which ends a new recording.
+    release() {
+      phase = 'released';
+      subscription.remove();
+      player.release();
+    },
+  };
+}
+
+export const nativeAudio: DeviceAudio = { requestMicrophonePermission, startRecording, startPlayback };
