@@ -33,6 +33,30 @@ const config: ExpoConfig = {
     'expo-router',
     'expo-localization',
     [
+      'expo-image-picker',
+      {
+        photosPermission: 'Messaging Stories reads the photos and videos that you choose to send.',
+        cameraPermission: 'Messaging Stories uses the camera for photos, video messages and stories.',
+        microphonePermission: 'Messaging Stories uses the microphone for calls, voice messages and videos.',
+      },
+    ],
+    [
+      'expo-sharing',
+      {
+        ios: {
+          enabled: true,
+          appGroupId: `group.${APPLICATION_ID}`,
+          extensionBundleIdentifier: `${APPLICATION_ID}.share`,
+          activationRule: { supportsImageWithMaxCount: 50, supportsMovieWithMaxCount: 50 },
+        },
+        android: {
+          enabled: true,
+          singleShareMimeTypes: ['image/*', 'video/*'],
+          multipleShareMimeTypes: ['image/*', 'video/*'],
+        },
+      },
+    ],
+    [
       'expo-media-library',
       {
         savePhotosPermission: 'Messaging Stories saves the photos and videos you choose to your library.',

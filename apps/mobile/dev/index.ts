@@ -13,6 +13,8 @@ import { showBrowserToast } from './browser-toast';
 import { browserMediaExporter } from './browser-media-exporter';
 import { enableVideoStreaming } from './browser-video-streaming';
 import { fakeStickerStore } from './fake-sticker-store';
+import { systemMediaPicker } from '../src/platform/media-picker';
+import { browserMediaProcessor } from './browser-media-processor';
 import { sampleAddressBook } from './sample-address-book';
 
 // The browser tests store the address of their own server.
@@ -41,6 +43,9 @@ startApp({
   createUuid: randomUUID,
   reportError: console.error,
   addressBook: sampleAddressBook,
+  incomingShare: { getItemCount: () => 0, readItems: () => Promise.resolve([]), clearItems: () => undefined },
+  mediaPicker: systemMediaPicker,
+  mediaProcessor: browserMediaProcessor,
   mediaExporter: browserMediaExporter,
   stickerStore: fakeStickerStore,
   backgroundWork: { setUploadServiceActive: () => undefined, registerFlushTask: () => Promise.resolve() },

@@ -1,6 +1,9 @@
 import type { ClientDependencies } from '@messenger/client';
 import type { StickerStore } from '../features/stickers/sticker-store';
 import type { AddressBook } from './address-book';
+import type { IncomingShare } from './incoming-share';
+import type { MediaPicker } from './media-picker';
+import type { MediaProcessor } from './media-processor';
 import type { MediaExporter } from './media-exporter';
 import type { BackgroundWork } from './background-work';
 import type { DeviceNotifications } from './device-notifications';
@@ -10,6 +13,9 @@ export type ToastKind = 'success' | 'error';
 /** The parts of the device that the preview and the tests replace. Every other library is imported directly. */
 export interface AppDependencies extends ClientDependencies {
   addressBook: AddressBook;
+  incomingShare: IncomingShare;
+  mediaPicker: MediaPicker;
+  mediaProcessor: MediaProcessor;
   mediaExporter: MediaExporter;
   stickerStore: StickerStore;
   backgroundWork: BackgroundWork;

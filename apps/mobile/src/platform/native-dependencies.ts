@@ -5,6 +5,9 @@ import { randomUUID } from 'expo-crypto';
 import * as Device from 'expo-device';
 import { bundledStickerStore } from '../features/stickers/bundled-sticker-store';
 import { nativeAddressBook } from './address-book';
+import { nativeIncomingShare } from './incoming-share';
+import { systemMediaPicker } from './media-picker';
+import { nativeMediaProcessor } from './media-processor';
 import { nativeMediaExporter } from './media-exporter';
 import type { AppDependencies, ToastKind } from './app-dependencies';
 import { createNativeBackgroundWork } from './background-work';
@@ -34,6 +37,9 @@ export function createNativeDependencies(): AppDependencies {
     createUuid: randomUUID,
     reportError: console.error,
     addressBook: nativeAddressBook,
+    incomingShare: nativeIncomingShare,
+    mediaPicker: systemMediaPicker,
+    mediaProcessor: nativeMediaProcessor,
     mediaExporter: nativeMediaExporter,
     stickerStore: bundledStickerStore,
     backgroundWork: createNativeBackgroundWork(),

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
+import { PendingShareRedirect } from '../features/media/share/PendingShareRedirect';
 import { ProfileSetupScreen } from '../features/users/ProfileSetupScreen';
 import { useAccount } from '../features/users/use-account';
 import { getErrorText } from '../i18n/error-text';
@@ -20,7 +21,14 @@ function MainStack(): ReactNode {
     return () => subscription.unsubscribe();
   }, [outbox, showToast]);
 
-  return needsProfile ? <ProfileSetupScreen /> : <Stack screenOptions={getStackOptions(theme)} />;
+  return needsProfile ? (
+    <ProfileSetupScreen />
+  ) : (
+    <>
+      <Stack screenOptions={getStackOptions(theme)} />
+      <PendingShareRedirect />
+    </>
+  );
 }
 
 /** The layout of every screen that requires a session. */

@@ -1,6 +1,8 @@
 import { type Client, SessionManager } from '@messenger/client';
 import type { Store } from '@reduxjs/toolkit';
 import { createContext } from 'react';
+import { BehaviorSubject } from 'rxjs';
+import type { AttachRequest } from '../features/media/picker/attach-request';
 import { startBackgroundSending } from '../features/media/background-sending';
 import { startBadgeSync } from '../features/notifications/badge-sync';
 import type { AppDependencies } from '../platform/app-dependencies';
@@ -11,13 +13,19 @@ import { useRequiredContext } from '../ui/use-required-context';
 export interface AppServices extends AppDependencies {
   sessionManager: SessionManager;
   store: Store<RootState>;
+  attachRequest: BehaviorSubject<AttachRequest | null>;
 }
 
 export function createAppServices(dependencies: AppDependencies): AppServices {
   const sessionManager = new SessionManager(dependencies);
   startBadgeSync(sessionManager, dependencies);
   startBackgroundSending(sessionManager, dependencies);
-  return { ...dependencies, sessionManager, store: createAppStore(sessionManager) };
+  return {
+    ...dependencies,
+    sessionManager,
+    attachRequest: new BehaviorSubject<AttachRequest | null>(null),
+    store: createAppStore(sessionManager),
+  };
 }
 
 export const ServicesContext = createContext<AppServices | null>(null);

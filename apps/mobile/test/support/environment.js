@@ -5,8 +5,11 @@ const NODE_MODULE_NAMES = [
   '@messenger/client',
   '@messenger/client/test/support/test-device',
   '@messenger/protocol',
+  '@messenger/server/src/features/messages/add-message',
+  '@messenger/server/test/support/mailed-codes',
   '@messenger/server/test/support/test-server',
   'rxjs',
+  'sharp',
   'zod',
 ];
 

@@ -1,6 +1,11 @@
 import { createFakeBackgroundWork } from './fake-background-work';
 import { bundledStickerStore } from '../../src/features/stickers/bundled-sticker-store';
 import { createFakeMediaExporter } from './fake-media-exporter';
+import {
+  createFakeIncomingShare,
+  createFakeMediaPicker,
+  createFakeMediaProcessor,
+} from './fake-media-sources';
 import { createFakeNotifications } from './fake-notifications';
 
 /** The device services of AppDependencies. A test sets their state before the launch, and inspects it afterwards. */
@@ -18,6 +23,9 @@ export function createFakeDependencies() {
     backgroundWork: createFakeBackgroundWork(),
     notifications: createFakeNotifications(),
     mediaExporter: createFakeMediaExporter(),
+    incomingShare: createFakeIncomingShare(),
+    mediaPicker: createFakeMediaPicker(),
+    mediaProcessor: createFakeMediaProcessor(),
     stickerStore: bundledStickerStore,
   };
 }

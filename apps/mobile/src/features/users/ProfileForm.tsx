@@ -9,6 +9,7 @@ import { createOptionalFieldSchema } from '../../ui/form/optional-field';
 import { SubmitButton } from '../../ui/form/SubmitButton';
 import { TextField } from '../../ui/form/TextField';
 import { useAppForm } from '../../ui/form/use-app-form';
+import { AvatarPicker } from '../media/picker/AvatarPicker';
 import { useAccount } from './use-account';
 
 const profileSchema = z.object({
@@ -24,7 +25,7 @@ export function ProfileForm({
   onSaved?: () => void;
 }): ReactNode {
   const client = useClient();
-  const { displayName, username } = useAccount();
+  const { id, displayName, username, avatarKey } = useAccount();
   const form = useAppForm({
     schema: profileSchema,
     defaultValues: { displayName, username: username ?? '' },
@@ -34,6 +35,10 @@ export function ProfileForm({
 
   return (
     <>
+      <AvatarPicker
+        subject={{ id, name: displayName, avatarKey }}
+        onChange={(newKey) => updateAccount(client, { avatarKey: newKey })}
+      />
       <TextField
         form={form}
         name="displayName"

@@ -4,6 +4,8 @@ import { contacts } from './contacts';
 import { effects } from './effects';
 import { errors } from './errors';
 import { general } from './general';
+import { mediaEditor } from './media-editor';
+import { mediaPicker } from './media-picker';
 import { messages } from './messages';
 import { permissions } from './permissions';
 import { presence } from './presence';
@@ -21,6 +23,8 @@ export const english = {
   effects,
   errors,
   general,
+  mediaEditor,
+  mediaPicker,
   messages,
   permissions,
   presence,

@@ -10,6 +10,7 @@ import { IconButton } from '../../../ui/IconButton';
 import { useOverlay } from '../../../ui/OverlayProvider';
 import { EffectPicker } from '../../effects/EffectPicker';
 import { StickerButton } from '../../stickers/StickerButton';
+import { AttachButton } from '../../media/picker/AttachButton';
 import { InputBar } from './InputBar';
 import { useDraft } from './use-draft';
 
@@ -46,6 +47,11 @@ export function Composer({ chat, replyTo, onSent }: ComposerProps): ReactNode {
     onSent();
   }
 
+  function handleAttachmentSent(): void {
+    setText('');
+    onSent();
+  }
+
   function showEffectPicker(): void {
     showOverlay(<EffectPicker text={text} onSend={(effect) => runAction(submitText(effect))} />);
   }
@@ -63,6 +69,9 @@ export function Composer({ chat, replyTo, onSent }: ComposerProps): ReactNode {
   return (
     <InputBar
       ref={inputRef}
+      leadingButton={
+        <AttachButton chatId={chat.id} caption={text} replyTo={replyTo} onSent={handleAttachmentSent} />
+      }
       innerButton={<StickerButton chatId={chat.id} replyTo={replyTo} onSent={onSent} />}
       value={text}
       onChangeText={handleChangeText}
