@@ -33,6 +33,20 @@ const config: ExpoConfig = {
     'expo-router',
     'expo-localization',
     [
+      'expo-audio',
+      {
+        microphonePermission: 'Messaging Stories uses the microphone for calls, voice messages and videos.',
+        enableBackgroundPlayback: false,
+      },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'Messaging Stories uses the camera for photos, video messages and stories.',
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
       'expo-image-picker',
       {
         photosPermission: 'Messaging Stories reads the photos and videos that you choose to send.',

@@ -9,6 +9,7 @@ import { getServerUrl } from '../src/platform/server-url';
 import { startApp } from '../src/shell/start-app';
 import { browserFiles } from './browser-files';
 import { browserNotifications } from './browser-notifications';
+import { browserAudio, browserCamera } from './browser-recording';
 import { showBrowserToast } from './browser-toast';
 import { browserMediaExporter } from './browser-media-exporter';
 import { enableVideoStreaming } from './browser-video-streaming';
@@ -43,6 +44,8 @@ startApp({
   createUuid: randomUUID,
   reportError: console.error,
   addressBook: sampleAddressBook,
+  audio: browserAudio,
+  camera: browserCamera,
   incomingShare: { getItemCount: () => 0, readItems: () => Promise.resolve([]), clearItems: () => undefined },
   mediaPicker: systemMediaPicker,
   mediaProcessor: browserMediaProcessor,

@@ -43,4 +43,5 @@ export {
   requeueOutboxItem,
 } from './outbox/outbox-items';
 export { RETRY_TIMEOUT_CODE } from './outbox/retry-policy';
+export * from './features/recording/voice-drafts';
 export * from './stored-value';

@@ -1,6 +1,8 @@
 import type { ClientDependencies } from '@messenger/client';
 import type { StickerStore } from '../features/stickers/sticker-store';
 import type { AddressBook } from './address-book';
+import type { DeviceAudio } from './device-audio';
+import type { DeviceCamera } from './device-camera';
 import type { IncomingShare } from './incoming-share';
 import type { MediaPicker } from './media-picker';
 import type { MediaProcessor } from './media-processor';
@@ -13,6 +15,8 @@ export type ToastKind = 'success' | 'error';
 /** The parts of the device that the preview and the tests replace. Every other library is imported directly. */
 export interface AppDependencies extends ClientDependencies {
   addressBook: AddressBook;
+  audio: DeviceAudio;
+  camera: DeviceCamera;
   incomingShare: IncomingShare;
   mediaPicker: MediaPicker;
   mediaProcessor: MediaProcessor;

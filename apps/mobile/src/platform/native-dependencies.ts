@@ -5,6 +5,8 @@ import { randomUUID } from 'expo-crypto';
 import * as Device from 'expo-device';
 import { bundledStickerStore } from '../features/stickers/bundled-sticker-store';
 import { nativeAddressBook } from './address-book';
+import { nativeAudio } from './device-audio';
+import { nativeCamera } from './device-camera';
 import { nativeIncomingShare } from './incoming-share';
 import { systemMediaPicker } from './media-picker';
 import { nativeMediaProcessor } from './media-processor';
@@ -37,6 +39,8 @@ export function createNativeDependencies(): AppDependencies {
     createUuid: randomUUID,
     reportError: console.error,
     addressBook: nativeAddressBook,
+    audio: nativeAudio,
+    camera: nativeCamera,
     incomingShare: nativeIncomingShare,
     mediaPicker: systemMediaPicker,
     mediaProcessor: nativeMediaProcessor,

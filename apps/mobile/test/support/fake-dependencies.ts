@@ -7,6 +7,7 @@ import {
   createFakeMediaProcessor,
 } from './fake-media-sources';
 import { createFakeNotifications } from './fake-notifications';
+import { createFakeAudio, createFakeCamera } from './fake-recording';
 
 /** The device services of AppDependencies. A test sets their state before the launch, and inspects it afterwards. */
 export function createFakeDependencies() {
@@ -20,6 +21,8 @@ export function createFakeDependencies() {
     toasts,
     showToast: (text) => toasts.push(text),
     addressBook,
+    audio: createFakeAudio(),
+    camera: createFakeCamera(),
     backgroundWork: createFakeBackgroundWork(),
     notifications: createFakeNotifications(),
     mediaExporter: createFakeMediaExporter(),

@@ -9,6 +9,7 @@ import { mediaPicker } from './media-picker';
 import { messages } from './messages';
 import { permissions } from './permissions';
 import { presence } from './presence';
+import { recording } from './recording';
 import { settings } from './settings';
 import { stickers } from './stickers';
 import { stories } from './stories';
@@ -28,6 +29,7 @@ export const english = {
   messages,
   permissions,
   presence,
+  recording,
   settings,
   stickers,
   stories,

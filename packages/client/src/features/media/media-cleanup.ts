@@ -5,6 +5,7 @@ import type { ClientContext } from '../../client';
 import type { OutboxActionOfType } from '../../outbox/outbox-action';
 import { enqueueAction, listActionMedia, observeOutboxItems } from '../../outbox/outbox-items';
 import type { OutboxItem } from '../../outbox/outbox-table';
+import { listVoiceDraftPaths } from '../recording/voice-drafts';
 import { listDerivedPaths, listStagedFiles } from './local-media';
 import { evictMedia, trimMediaCache } from './media-cache';
 import { cacheSentMedia, deleteStagedMedia } from './release-media';
@@ -17,10 +18,11 @@ export async function executeCancelUpload(
 }
 
 /** Registers the uploads of the stored outbox, and deletes the files that an earlier launch left behind. */
-async function restoreUploads({ files, media }: ClientContext, items: OutboxItem[]): Promise<void> {
+async function restoreUploads({ database, files, media }: ClientContext, items: OutboxItem[]): Promise<void> {
   for (const staged of items.flatMap((item) => listActionMedia(item.action))) media.registerUpload(staged);
   const referencedPaths = new Set(media.listStagedPaths().flatMap(listDerivedPaths));
   try {
+    for (const path of await listVoiceDraftPaths(database)) referencedPaths.add(path);
     const [unsentPaths] = await Promise.all([files.listUnsentPaths(), files.deletePath('temporary')]);
     for (const path of unsentPaths) {
       if (!referencedPaths.has(path)) await files.deletePath(path);

@@ -11,7 +11,7 @@ import { useOverlay } from '../../../ui/OverlayProvider';
 import { EffectPicker } from '../../effects/EffectPicker';
 import { StickerButton } from '../../stickers/StickerButton';
 import { AttachButton } from '../../media/picker/AttachButton';
-import { InputBar } from './InputBar';
+import { RecordingInputBar } from '../../media/recording/RecordingInputBar';
 import { useDraft } from './use-draft';
 
 export interface ComposerProps {
@@ -67,7 +67,10 @@ export function Composer({ chat, replyTo, onSent }: ComposerProps): ReactNode {
     />
   );
   return (
-    <InputBar
+    <RecordingInputBar
+      chatId={chat.id}
+      replyTo={replyTo}
+      onSent={onSent}
       ref={inputRef}
       leadingButton={
         <AttachButton chatId={chat.id} caption={text} replyTo={replyTo} onSent={handleAttachmentSent} />
