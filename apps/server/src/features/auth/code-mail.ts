@@ -1,13 +1,14 @@
-import type { CodePurpose } from '@messenger/protocol';
 import type { Mail } from '../../adapters/smtp-mailer';
+import type { StoredCodePurpose } from './tables';
 
-const ACTION_BY_PURPOSE: Record<CodePurpose, string> = {
+const ACTION_BY_PURPOSE: Record<StoredCodePurpose, string> = {
   verifyEmail: 'confirm your e-mail address',
+  changeEmail: 'use this e-mail address for your account',
   signIn: 'sign in',
   resetPassword: 'choose a new password',
 };
 
-export function buildCodeMail(email: string, purpose: CodePurpose, code: string): Mail {
+export function buildCodeMail(email: string, purpose: StoredCodePurpose, code: string): Mail {
   return {
     to: email,
     subject: `${code} is your Messaging Stories code`,

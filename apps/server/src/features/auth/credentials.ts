@@ -1,10 +1,11 @@
 import { ApiError } from '@messenger/protocol';
 import type { ServerContext } from '../../context';
+import { getUserRow } from '../users/accounts';
 import type { UserRow } from '../users/tables';
 import { verifyPassword } from './passwords';
 import { assertSessionExists, disconnectSessions } from './sessions';
 
-type CredentialChanges = Pick<UserRow, 'passwordHash'> & Partial<Pick<UserRow, 'isEmailVerified'>>;
+type CredentialChanges = Partial<Pick<UserRow, 'passwordHash' | 'isEmailVerified' | 'isSuspended'>>;
 
 /** Updates the credentials and, in the same transaction, revokes every session except retainedSessionId. */
 export async function replaceCredentials(
@@ -37,15 +38,24 @@ export async function replaceCredentials(
   return user;
 }
 
-/** Re-authenticates a signed-in user. An account without a password passes. */
-export async function assertCurrentPassword(
+/** An account without a password never matches. */
+export async function assertPasswordMatches(
   context: ServerContext,
   user: UserRow,
-  password = '',
+  password: string,
 ): Promise<void> {
-  if (user.passwordHash === null) return;
   await context.rateLimiter.consumePoint('passwordPerAccount', user.id);
   if (!(await verifyPassword(user.passwordHash, password))) {
     throw new ApiError('wrong_password', `password does not match the password of user ${user.id}`);
   }
+}
+
+/** Re-authenticates a signed-in user. An account without a password passes. */
+export async function assertCurrentPassword(
+  context: ServerContext,
+  userId: string,
+  password = '',
+): Promise<void> {
+  const user = await getUserRow(context.database, userId);
+  if (user.passwordHash !== null) await assertPasswordMatches(context, user, password);
 }

@@ -1,6 +1,6 @@
 import { type Account, ApiError, isEmailLogin, type Session } from '@messenger/protocol';
 import type { ServerContext } from '../../context';
-import { findUserByLogin, getUserRow, serializeAccount } from '../users/accounts';
+import { findUserByLogin, serializeAccount } from '../users/accounts';
 import { assertCurrentPassword, replaceCredentials } from './credentials';
 import { hashPassword, verifyPassword } from './passwords';
 import { createSession } from './sessions';
@@ -45,7 +45,7 @@ export async function changePassword(
   { userId, sessionId }: Identity,
   { currentPassword, newPassword }: { currentPassword?: string; newPassword: string },
 ): Promise<Account> {
-  await assertCurrentPassword(context, await getUserRow(context.database, userId), currentPassword);
+  await assertCurrentPassword(context, userId, currentPassword);
   const passwordHash = await hashPassword(newPassword);
   return serializeAccount(await replaceCredentials(context, userId, { passwordHash }, sessionId));
 }

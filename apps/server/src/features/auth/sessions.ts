@@ -1,12 +1,12 @@
-import { ApiError, type Session, type Tokens } from '@messenger/protocol';
+import { ApiError, type Device, type Session, type Tokens } from '@messenger/protocol';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { getSessionRoom, selectRooms } from '../../gateway/rooms';
 import { serializeAccount } from '../users/accounts';
 import type { UserRow } from '../users/tables';
-import { issueTokens, verifyRefreshToken } from './tokens';
+import { type Identity, issueTokens, verifyRefreshToken } from './tokens';
 
-/** Throws invalid_credentials if the password changed after `user` was read, so that a sign-in cannot outlive a revocation. */
+/** Reads the credentials again under a lock, so that a sign-in in progress cannot outlive a revocation. */
 export async function createSession(
   context: ServerContext,
   user: UserRow,
@@ -14,15 +14,16 @@ export async function createSession(
 ): Promise<Session> {
   const now = context.clock.now();
   const session = await context.database.transaction().execute(async (transaction) => {
-    const { passwordHash } = await transaction
+    const { passwordHash, isDeleted, isSuspended } = await transaction
       .selectFrom('users')
-      .select('passwordHash')
+      .select(['passwordHash', 'isDeleted', 'isSuspended'])
       .where('id', '=', user.id)
       .forShare()
       .executeTakeFirstOrThrow();
-    if (passwordHash !== user.passwordHash) {
-      throw new ApiError('invalid_credentials', 'password changed during sign-in');
+    if (isDeleted || passwordHash !== user.passwordHash) {
+      throw new ApiError('invalid_credentials', 'credentials changed during sign-in');
     }
+    if (isSuspended) throw new ApiError('account_suspended', `user ${user.id} is suspended`);
     return transaction
       .insertInto('sessions')
       .values({ userId: user.id, deviceName, createdAt: now, refreshedAt: now })
@@ -47,6 +48,23 @@ export async function refreshSession(context: ServerContext, refreshToken: strin
     throw new ApiError('invalid_refresh_token', 'refreshToken is revoked or superseded');
   }
   return issueTokens(context, { ...claims, generation: nextGeneration });
+}
+
+export async function listDevices(database: Database, { userId, sessionId }: Identity): Promise<Device[]> {
+  const sessions = await database
+    .selectFrom('sessions')
+    .selectAll()
+    .where('userId', '=', userId)
+    .orderBy((builder) => builder('id', '=', sessionId), 'desc')
+    .orderBy('refreshedAt', 'desc')
+    .execute();
+  return sessions.map((session) => ({
+    sessionId: session.id,
+    name: session.deviceName,
+    createdAt: session.createdAt.getTime(),
+    refreshedAt: session.refreshedAt.getTime(),
+    isCurrent: session.id === sessionId,
+  }));
 }
 
 export function disconnectSessions(context: ServerContext, sessionIds: string[]): void {

@@ -1,6 +1,9 @@
 import type { CodePurpose } from '@messenger/protocol';
 import type { Generated } from 'kysely';
 
+/** changeEmail is not a CodePurpose, because its request requires a session and the password. */
+export type StoredCodePurpose = CodePurpose | 'changeEmail';
+
 export interface AuthTables {
   sessions: {
     id: Generated<string>;
@@ -12,7 +15,7 @@ export interface AuthTables {
   };
   emailCodes: {
     userId: string;
-    purpose: CodePurpose;
+    purpose: StoredCodePurpose;
     codeHash: string;
     attemptCount: number;
     expiresAt: Date;
