@@ -1,5 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 
+const FACE_ID_PERMISSION = 'Messaging Stories can use Face ID instead of your PIN.';
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.messagingstories';
 
 const config: ExpoConfig = {
@@ -88,7 +89,8 @@ const config: ExpoConfig = {
           'Messaging Stories compares the numbers in your address book to find people you know.',
       },
     ],
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-secure-store', { faceIDPermission: FACE_ID_PERMISSION }],
+    ['expo-local-authentication', { faceIDPermission: FACE_ID_PERMISSION }],
     [
       'expo-splash-screen',
       {

@@ -10,6 +10,7 @@ import { startApp } from '../src/shell/start-app';
 import { browserFiles } from './browser-files';
 import { browserNotifications } from './browser-notifications';
 import { browserAudio, browserCamera } from './browser-recording';
+import { browserSecurity } from './browser-security';
 import { showBrowserToast } from './browser-toast';
 import { browserMediaExporter } from './browser-media-exporter';
 import { enableVideoStreaming } from './browser-video-streaming';
@@ -53,5 +54,7 @@ startApp({
   stickerStore: fakeStickerStore,
   backgroundWork: { setUploadServiceActive: () => undefined, registerFlushTask: () => Promise.resolve() },
   notifications: browserNotifications,
+  security: browserSecurity,
+  setNativeColorScheme: (colorScheme) => document.body.style.setProperty('color-scheme', colorScheme),
   showToast: showBrowserToast,
 });

@@ -33,6 +33,7 @@ export * from './features/messages/timeline-window';
 export type { Typist } from './features/messages/typing-tracker';
 export type { PresenceByUserId } from './features/presence/presence-watcher';
 export * from './features/settings/change-login';
+export * from './features/settings/download-export';
 export { changePassword, updateAccount, verifyEmail } from './features/users/account';
 export * from './features/stickers/send-sticker';
 export { observeUsers, type UserById } from './features/users/user-queries';

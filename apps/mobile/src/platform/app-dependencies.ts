@@ -1,5 +1,6 @@
 import type { ClientDependencies } from '@messenger/client';
 import type { StickerStore } from '../features/stickers/sticker-store';
+import type { ColorSchemeName } from 'react-native';
 import type { AddressBook } from './address-book';
 import type { DeviceAudio } from './device-audio';
 import type { DeviceCamera } from './device-camera';
@@ -9,6 +10,7 @@ import type { MediaProcessor } from './media-processor';
 import type { MediaExporter } from './media-exporter';
 import type { BackgroundWork } from './background-work';
 import type { DeviceNotifications } from './device-notifications';
+import type { DeviceSecurity } from './device-security';
 
 export type ToastKind = 'success' | 'error';
 
@@ -24,5 +26,7 @@ export interface AppDependencies extends ClientDependencies {
   stickerStore: StickerStore;
   backgroundWork: BackgroundWork;
   notifications: DeviceNotifications;
+  security: DeviceSecurity;
+  setNativeColorScheme: (colorScheme: ColorSchemeName) => void;
   showToast: (text: string, kind: ToastKind) => void;
 }

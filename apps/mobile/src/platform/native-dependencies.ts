@@ -3,6 +3,7 @@ import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
 import { toast } from 'burnt';
 import { randomUUID } from 'expo-crypto';
 import * as Device from 'expo-device';
+import { Appearance } from 'react-native';
 import { bundledStickerStore } from '../features/stickers/bundled-sticker-store';
 import { nativeAddressBook } from './address-book';
 import { nativeAudio } from './device-audio';
@@ -15,6 +16,7 @@ import type { AppDependencies, ToastKind } from './app-dependencies';
 import { createNativeBackgroundWork } from './background-work';
 import { compressVideo } from './compress-video';
 import { createNativeNotifications } from './device-notifications';
+import { createNativeSecurity } from './device-security';
 import { observeForeground, observeNetwork } from './device-state';
 import { createEncryptedStore } from './encrypted-store';
 import { nativeFiles } from './native-files';
@@ -48,6 +50,8 @@ export function createNativeDependencies(): AppDependencies {
     stickerStore: bundledStickerStore,
     backgroundWork: createNativeBackgroundWork(),
     notifications: createNativeNotifications(),
+    security: createNativeSecurity(),
+    setNativeColorScheme: Appearance.setColorScheme,
     showToast,
   };
 }

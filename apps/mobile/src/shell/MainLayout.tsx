@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { PendingShareRedirect } from '../features/media/share/PendingShareRedirect';
+import { PinGate } from '../features/settings/lock/PinGate';
 import { ProfileSetupScreen } from '../features/users/ProfileSetupScreen';
 import { useAccount } from '../features/users/use-account';
 import { getErrorText } from '../i18n/error-text';
@@ -37,9 +38,11 @@ export function MainLayout(): ReactNode {
   if (!client) return null;
   return (
     <SignedInClientContext value={client}>
-      <OverlayProvider>
-        <MainStack />
-      </OverlayProvider>
+      <PinGate>
+        <OverlayProvider>
+          <MainStack />
+        </OverlayProvider>
+      </PinGate>
     </SignedInClientContext>
   );
 }

@@ -1,10 +1,13 @@
 import { type Client, SessionManager } from '@messenger/client';
 import type { Store } from '@reduxjs/toolkit';
 import { createContext } from 'react';
+import type { BehaviorSubject } from 'rxjs';
 import { BehaviorSubject } from 'rxjs';
 import type { AttachRequest } from '../features/media/picker/attach-request';
 import { startBackgroundSending } from '../features/media/background-sending';
 import { startBadgeSync } from '../features/notifications/badge-sync';
+import { type Appearance, loadAppearance } from '../features/settings/appearance/appearance';
+import { AppLock } from '../features/settings/lock/app-lock';
 import type { AppDependencies } from '../platform/app-dependencies';
 import { createAppStore, type RootState } from '../store/store';
 import { useRequiredContext } from '../ui/use-required-context';
@@ -12,6 +15,8 @@ import { useRequiredContext } from '../ui/use-required-context';
 /** What lives as long as the process. It runs without any screen, for example after a launch in the background. */
 export interface AppServices extends AppDependencies {
   sessionManager: SessionManager;
+  appLock: AppLock;
+  appearance: BehaviorSubject<Appearance>;
   store: Store<RootState>;
   attachRequest: BehaviorSubject<AttachRequest | null>;
 }
@@ -24,6 +29,8 @@ export function createAppServices(dependencies: AppDependencies): AppServices {
     ...dependencies,
     sessionManager,
     attachRequest: new BehaviorSubject<AttachRequest | null>(null),
+    appLock: new AppLock(dependencies, sessionManager),
+    appearance: loadAppearance(dependencies),
     store: createAppStore(sessionManager),
   };
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import {
   type AccessibilityProps,
   type GestureResponderEvent,
@@ -7,6 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { IsCoveredContext } from './covered-context';
 import { playHapticImpact } from './haptics';
 import { createThemedStyles } from './theme';
 
@@ -51,6 +52,7 @@ export function Touchable({
   return (
     <Pressable
       role="button"
+      tabIndex={use(IsCoveredContext) ? -1 : undefined}
       {...(longPressAction && getLongPressProps(longPressAction))}
       {...props}
       style={({ pressed }) => [style, pressed && styles[feedback], props.disabled && styles.fade]}

@@ -7,6 +7,7 @@ import {
   createFakeMediaProcessor,
 } from './fake-media-sources';
 import { createFakeNotifications } from './fake-notifications';
+import { createFakeSecurity } from './fake-security';
 import { createFakeAudio, createFakeCamera } from './fake-recording';
 
 /** The device services of AppDependencies. A test sets their state before the launch, and inspects it afterwards. */
@@ -25,6 +26,8 @@ export function createFakeDependencies() {
     camera: createFakeCamera(),
     backgroundWork: createFakeBackgroundWork(),
     notifications: createFakeNotifications(),
+    security: createFakeSecurity(),
+    setNativeColorScheme: jest.fn(),
     mediaExporter: createFakeMediaExporter(),
     incomingShare: createFakeIncomingShare(),
     mediaPicker: createFakeMediaPicker(),

@@ -1,5 +1,5 @@
 import { changePassword } from '@messenger/client';
-import { newPasswordSchema, passwordSchema } from '@messenger/protocol';
+import { newPasswordSchema } from '@messenger/protocol';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { t } from '../../i18n/translate';
@@ -9,9 +9,8 @@ import { SubmitButton } from '../../ui/form/SubmitButton';
 import { TextField } from '../../ui/form/TextField';
 import { useAppForm } from '../../ui/form/use-app-form';
 import { navigateBack } from '../../ui/Header';
+import { usePasswordFieldSchema } from '../settings/account/PasswordField';
 import { useAccount } from '../users/use-account';
-
-const unusedFieldSchema = z.string().transform(() => undefined);
 
 export function ChangePasswordScreen(): ReactNode {
   const { showToast } = useServices();
@@ -19,7 +18,7 @@ export function ChangePasswordScreen(): ReactNode {
   const { hasPassword } = useAccount();
   const form = useAppForm({
     schema: z.object({
-      currentPassword: hasPassword ? passwordSchema : unusedFieldSchema,
+      currentPassword: usePasswordFieldSchema(),
       newPassword: newPasswordSchema,
     }),
     defaultValues: { currentPassword: '', newPassword: '' },

@@ -12,16 +12,21 @@ import { useAppForm } from '../../ui/form/use-app-form';
 import { navigateBack } from '../../ui/Header';
 import { ResendCodeButton } from './ResendCodeButton';
 
-export function VerifyEmailScreen(): ReactNode {
-  const { email } = useLocalSearchParams<{ email: string }>();
+interface EmailCodeFormProps {
+  email: string;
+  submitCode: (code: string) => Promise<void>;
+  /** The button that sends a new code. */
+  children: ReactNode;
+}
+
+export function EmailCodeForm({ email, submitCode, children }: EmailCodeFormProps): ReactNode {
   const { showToast } = useServices();
-  const client = useClient();
   const form = useAppForm({
     schema: z.object({ code: codeSchema }),
     defaultValues: { code: '' },
     fieldByErrorCode: { invalid_code: 'code' },
     async onSubmit({ code }) {
-      await verifyEmail(client, code);
+      await submitCode(code);
       showToast(t('auth.emailVerified'), 'success');
       navigateBack();
     },
@@ -39,7 +44,17 @@ export function VerifyEmailScreen(): ReactNode {
         isLast
       />
       <SubmitButton form={form} label={t('auth.confirm')} />
-      <ResendCodeButton email={email} purpose="verifyEmail" />
+      {children}
     </FormScreen>
+  );
+}
+
+export function VerifyEmailScreen(): ReactNode {
+  const { email } = useLocalSearchParams<{ email: string }>();
+  const client = useClient();
+  return (
+    <EmailCodeForm email={email} submitCode={(code) => verifyEmail(client, code)}>
+      <ResendCodeButton email={email} purpose="verifyEmail" />
+    </EmailCodeForm>
   );
 }

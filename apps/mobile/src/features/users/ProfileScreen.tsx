@@ -9,11 +9,13 @@ import { ProfileHeading } from '../../ui/ProfileHeading';
 import { Screen } from '../../ui/Screen';
 import { Section, SectionScrollView } from '../../ui/Section';
 import { SectionRow, ValueRow } from '../../ui/SectionRow';
+import { BlockAndReportSection } from '../blocks/BlockControls';
 import { useOpenDirectChat } from '../chats/chat-navigation';
 import { ChatSettingsSection } from '../chats/info/ChatSettingsSection';
 import { useChat } from '../chats/use-chat';
 import { ContactSection } from '../contacts/ContactSection';
 import { usePresenceText } from '../presence/use-presence';
+import { PhoneRow } from './PhoneRow';
 import { formatUsername, getUserAvatar } from './user-display';
 import type { UserProps } from './UserRoute';
 
@@ -29,6 +31,7 @@ export function ProfileScreen({ user }: UserProps): ReactNode {
       <SectionScrollView>
         <ProfileHeading subject={getUserAvatar(user)} subtitle={presence.text} />
         <Section>
+          {user.phone && <PhoneRow phone={user.phone} />}
           {username && (
             <ValueRow label={t('users.usernameLabel')} value={username} onPress={() => copyText(username)} />
           )}
@@ -36,6 +39,7 @@ export function ProfileScreen({ user }: UserProps): ReactNode {
         </Section>
         {chat && <ChatSettingsSection chat={chat} />}
         {!user.isDeleted && <ContactSection user={user} />}
+        {!user.isDeleted && <BlockAndReportSection user={user} />}
       </SectionScrollView>
     </Screen>
   );

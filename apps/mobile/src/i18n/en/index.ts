@@ -1,15 +1,18 @@
 import { auth } from './auth';
+import { blocks } from './blocks';
 import { chats } from './chats';
 import { contacts } from './contacts';
 import { effects } from './effects';
 import { errors } from './errors';
 import { general } from './general';
+import { lock } from './lock';
 import { mediaEditor } from './media-editor';
 import { mediaPicker } from './media-picker';
 import { messages } from './messages';
 import { permissions } from './permissions';
 import { presence } from './presence';
 import { recording } from './recording';
+import { reports } from './reports';
 import { settings } from './settings';
 import { stickers } from './stickers';
 import { stories } from './stories';
@@ -19,17 +22,20 @@ import { viewing } from './viewing';
 
 export const english = {
   auth,
+  blocks,
   chats,
   contacts,
   effects,
   errors,
   general,
+  lock,
   mediaEditor,
   mediaPicker,
   messages,
   permissions,
   presence,
   recording,
+  reports,
   settings,
   stickers,
   stories,

@@ -6,6 +6,7 @@ import { mediaRows } from './media';
 import { memberRows } from './members';
 import { messageRows } from './messages';
 import { presenceRows } from './presence';
+import { privacyRows } from './privacy';
 import { userRows } from './users';
 
 /**
@@ -25,5 +26,6 @@ export const authorizationRows = [
   ...memberRows,
   ...messageRows,
   ...presenceRows,
+  ...privacyRows,
   ...userRows,
 ];

@@ -10,12 +10,14 @@ import { useRunAction } from '../../../shell/use-run-action';
 import { Section } from '../../../ui/Section';
 import { SectionRow, SwitchRow } from '../../../ui/SectionRow';
 import { palette } from '../../../ui/theme';
+import { useHideChatAction } from '../../settings/hidden-chats/use-hide-chat';
 import type { ChatProps } from '../ChatRoute';
 
 /** The rows that a profile, a group and a channel have in common. */
 export function ChatSettingsSection({ chat }: ChatProps): ReactNode {
   const client = useClient();
   const runAction = useRunAction();
+  const hideAction = useHideChatAction(chat);
   return (
     <Section>
       <SectionRow
@@ -37,6 +39,7 @@ export function ChatSettingsSection({ chat }: ChatProps): ReactNode {
         isOn={chat.settings.isMuted}
         onChange={(isMuted) => runAction(updateChatSettings(client, chat.id, { isMuted }))}
       />
+      <SectionRow {...hideAction} iconColor={palette.gray} />
     </Section>
   );
 }

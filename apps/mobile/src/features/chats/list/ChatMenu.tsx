@@ -9,6 +9,7 @@ import { t } from '../../../i18n/translate';
 import { useClient } from '../../../shell/app-services';
 import { useRunAction } from '../../../shell/use-run-action';
 import { ActionSheet } from '../../../ui/ActionSheet';
+import { useHideChatAction } from '../../settings/hidden-chats/use-hide-chat';
 import { getChatAvatar } from '../chat-display';
 import type { ChatProps } from '../ChatRoute';
 import { useChatRemovalActions } from '../use-chat-removal-actions';
@@ -16,6 +17,7 @@ import { useChatRemovalActions } from '../use-chat-removal-actions';
 export function ChatMenu({ chat }: ChatProps): ReactNode {
   const client = useClient();
   const runAction = useRunAction();
+  const hideAction = useHideChatAction(chat);
   const removalActions = useChatRemovalActions(chat);
   const { isPinned, isMuted } = chat.settings;
   return (
@@ -37,6 +39,7 @@ export function ChatMenu({ chat }: ChatProps): ReactNode {
           label: t('chats.markRead'),
           onPress: () => runAction(markChatRead(client, chat.id)),
         },
+        hideAction,
         ...removalActions,
       ]}
     />

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Settings from 'lucide-react-native/icons/settings';
 import SquarePen from 'lucide-react-native/icons/square-pen';
@@ -14,6 +15,7 @@ export function MainMenu(): ReactNode {
         { icon: SquarePen, label: t('chats.newChat'), onPress: () => router.push('/search') },
         { icon: Users, label: t('chats.newGroup'), onPress: () => router.push('/new-group') },
         { icon: Megaphone, label: t('chats.newChannel'), onPress: () => router.push('/new-channel') },
+        { icon: EyeOff, label: t('lock.hiddenChats'), onPress: () => router.push('/hidden-chats') },
         { icon: Settings, label: t('settings.title'), onPress: () => router.push('/settings') },
       ]}
     />

@@ -29,7 +29,9 @@ import { useCopyText } from '../../../shell/use-copy-text';
 import { useRunAction } from '../../../shell/use-run-action';
 import { ActionSheet, type MenuAction, type MenuActions, useWithConfirmation } from '../../../ui/ActionSheet';
 import { useOverlay } from '../../../ui/OverlayProvider';
+import { useBlockAction } from '../../blocks/use-block-action';
 import { useCopyMediaAction } from '../../media/use-media-export';
+import { useReport } from '../../reports/use-report';
 import { isStored, useChatControls } from '../chat-controls';
 
 function usePinAction(chat: ChatView, message: MessageView): MenuAction {
@@ -92,6 +94,9 @@ export function useMessageActions(chat: ChatView, message: MessageView): MenuAct
   const copyMediaAction = useCopyMediaAction(message);
   const pinAction = usePinAction(chat, message);
   const deleteAction = useDeleteAction(chat, message);
+  const reportAction = useReport('message', message.id);
+  const blockAction = useBlockAction(message.senderId, message.userById[message.senderId]);
+  const isIncoming = message.senderId !== client.userId;
   const { id, text } = message;
   const copyAction = text !== null && {
     icon: Copy,
@@ -130,5 +135,7 @@ export function useMessageActions(chat: ChatView, message: MessageView): MenuAct
     },
     canPinMessages(chat) && pinAction,
     canPost(chat) && deleteAction,
+    isIncoming && reportAction,
+    isIncoming && chat.type !== 'channel' && blockAction,
   ];
 }

@@ -6,6 +6,7 @@ import { t } from '../../../i18n/translate';
 import { useClient } from '../../../shell/app-services';
 import { useRunAction } from '../../../shell/use-run-action';
 import { TextButton } from '../../../ui/Button';
+import { UnblockButton } from '../../blocks/BlockControls';
 import type { ChatProps } from '../../chats/ChatRoute';
 import type { ComposerMode } from '../chat-controls';
 import { Composer } from './Composer';
@@ -34,6 +35,8 @@ interface ChatFooterProps {
 
 export function ChatFooter({ chat, mode, onSent }: ChatFooterProps): ReactNode {
   if (!canPost(chat)) return <MuteButton chat={chat} />;
+  if (chat.peer?.isDeleted) return null;
+  if (chat.peer?.isBlocked) return <UnblockButton user={chat.peer} />;
   return (
     <>
       {mode && <ComposerModeBar mode={mode} />}
