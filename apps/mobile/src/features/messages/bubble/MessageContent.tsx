@@ -2,6 +2,8 @@ import type { MessageView } from '@messenger/client';
 import type { ReactNode } from 'react';
 import { FileMessage } from '../../media/bubbles/FileMessage';
 import { MediaMosaic } from '../../media/bubbles/MediaMosaic';
+import { CircleMessage } from '../../media/circle/CircleMessage';
+import { VoiceMessage } from '../../media/voice/VoiceMessage';
 import { StickerMessage } from '../../stickers/StickerMessage';
 
 /** The part of a bubble that depends on the message's kind. The text or caption follows it. */
@@ -11,6 +13,10 @@ export function MessageContent({ message }: { message: MessageView }): ReactNode
     case 'video':
     case 'album':
       return <MediaMosaic message={message} />;
+    case 'voice':
+      return <VoiceMessage message={message} />;
+    case 'circle':
+      return <CircleMessage message={message} />;
     case 'file':
       return <FileMessage message={message} />;
     case 'sticker':
