@@ -1,11 +1,11 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
-import { useColorScheme } from 'react-native';
+import { useSelectedTheme } from '../features/settings/appearance/use-selected-theme';
 import { useDeferredInvite } from '../features/auth/use-deferred-invite';
 import { t } from '../i18n/translate';
 import { useSubjectValue } from '../store/use-observable';
-import { darkTheme, lightTheme, ThemeContext } from '../ui/theme';
+import { ThemeContext } from '../ui/theme';
 import { useServices } from './app-services';
 import { getStackOptions } from './stack-options';
 
@@ -13,7 +13,7 @@ export function RootLayout(): ReactNode {
   const { sessionManager, showToast } = useServices();
   const isSignedIn = useSubjectValue(sessionManager.client) !== null;
   useDeferredInvite(isSignedIn);
-  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  const theme = useSelectedTheme();
 
   useEffect(() => {
     const subscription = sessionManager.sessionRevoked.subscribe(() =>

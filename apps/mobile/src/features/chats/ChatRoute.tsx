@@ -1,14 +1,16 @@
-import type { ChatView } from '@messenger/client';
+import { type ChatView, observeChat } from '@messenger/client';
 import { useLocalSearchParams } from 'expo-router';
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
-import type { ComponentType, ReactNode } from 'react';
+import { type ComponentType, type ReactNode, useMemo } from 'react';
 import { t } from '../../i18n/translate';
+import { useClient } from '../../shell/app-services';
 import { ConnectionBanner } from '../../shell/ConnectionBanner';
 import { useAppSelector } from '../../store/store';
+import { useObservable } from '../../store/use-observable';
 import { EmptyState, LoadingState } from '../../ui/EmptyState';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
-import { useChat } from './use-chat';
+import { HiddenContent } from '../settings/hidden-chats/HiddenContent';
 
 export interface ChatProps {
   chat: ChatView;
@@ -29,12 +31,21 @@ function MissingChatScreen(): ReactNode {
   );
 }
 
-/** Returns a route component that passes ChatScreen the live chat that the chatId parameter names. */
+/**
+ * Returns a route component that passes ChatScreen the live chat that the chatId parameter names.
+ * Every screen of a chat must use it, because it keeps a hidden chat behind the PIN.
+ */
 export function createChatRoute(ChatScreen: ComponentType<ChatProps>): ComponentType {
   return function ChatRoute() {
     const { chatId } = useLocalSearchParams<{ chatId: string }>();
-    const chat = useChat(chatId);
+    const client = useClient();
+    const chat = useObservable(useMemo(() => observeChat(client, chatId), [client, chatId]));
     if (chat === undefined) return <Screen />;
-    return chat ? <ChatScreen key={chat.id} chat={chat} /> : <MissingChatScreen />;
+    if (chat === null) return <MissingChatScreen />;
+    return (
+      <HiddenContent key={chat.id} isHidden={chat.settings.isHidden}>
+        <ChatScreen chat={chat} />
+      </HiddenContent>
+    );
   };
 }

@@ -1,12 +1,16 @@
 import { requestCode } from '@messenger/client';
 import { router } from 'expo-router';
-import KeyRound from 'lucide-react-native/icons/key-round';
+import Download from 'lucide-react-native/icons/download';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MailCheck from 'lucide-react-native/icons/mail-check';
+import Palette from 'lucide-react-native/icons/palette';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { t } from '../../i18n/translate';
-import { useClient } from '../../shell/app-services';
+import { useClient, useServices } from '../../shell/app-services';
 import { useRunAction } from '../../shell/use-run-action';
+import { useSubjectValue } from '../../store/use-observable';
 import { TextButton } from '../../ui/Button';
 import { Header } from '../../ui/Header';
 import { ProfileHeading } from '../../ui/ProfileHeading';
@@ -17,12 +21,16 @@ import { palette } from '../../ui/theme';
 import { useConfirmSignOut } from '../auth/use-confirm-sign-out';
 import { useAccount } from '../users/use-account';
 import { formatUsername, getUserAvatar } from '../users/user-display';
+import { PrivacySection } from './PrivacySection';
+import { SecuritySection } from './SecuritySection';
+import { StorageRow } from './StorageRow';
 
 export function SettingsScreen(): ReactNode {
   const client = useClient();
   const account = useAccount();
   const runAction = useRunAction();
   const confirmSignOut = useConfirmSignOut();
+  const { themeMode } = useSubjectValue(useServices().appearance);
   const unverifiedEmail = account.isEmailVerified ? null : account.email;
 
   async function startEmailVerification(email: string): Promise<void> {
@@ -50,15 +58,40 @@ export function SettingsScreen(): ReactNode {
               onPress={() => runAction(startEmailVerification(unverifiedEmail))}
             />
           )}
+        </Section>
+        <PrivacySection />
+        <SecuritySection />
+        <Section>
           <SectionRow
-            icon={KeyRound}
+            icon={Palette}
             iconColor={palette.purple}
-            label={t(account.hasPassword ? 'auth.changePassword' : 'auth.setPassword')}
-            onPress={() => router.push('/settings/password')}
+            label={t('settings.appearance')}
+            value={t(`settings.themeModes.${themeMode}`)}
+            onPress={() => router.push('/settings/appearance')}
+          />
+          <StorageRow />
+        </Section>
+        <Section>
+          <SectionRow
+            icon={Download}
+            label={t('settings.exportData')}
+            onPress={() => router.push('/settings/export')}
+          />
+          <SectionRow
+            icon={ScrollText}
+            iconColor={palette.gray}
+            label={t('settings.licenses')}
+            onPress={() => router.push('/settings/licenses')}
           />
         </Section>
         <Section>
           <SectionRow icon={LogOut} label={t('auth.signOut')} isDestructive onPress={confirmSignOut} />
+          <SectionRow
+            icon={Trash}
+            label={t('settings.deleteAccount')}
+            isDestructive
+            onPress={() => router.push('/settings/delete-account')}
+          />
         </Section>
       </SectionScrollView>
     </Screen>

@@ -1,0 +1,1 @@
+export { HiddenChatsScreen as default } from '../../features/settings/hidden-chats/HiddenChatsScreen';

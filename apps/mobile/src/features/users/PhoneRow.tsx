@@ -1,0 +1,33 @@
+import { formatPhoneNumber } from '@messenger/protocol';
+import Copy from 'lucide-react-native/icons/copy';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
+import { t } from '../../i18n/translate';
+import { useCopyText } from '../../shell/use-copy-text';
+import { useRunAction } from '../../shell/use-run-action';
+import { ActionSheet } from '../../ui/ActionSheet';
+import { useOverlay } from '../../ui/OverlayProvider';
+import { ValueRow } from '../../ui/SectionRow';
+
+export function PhoneRow({ phone }: { phone: string }): ReactNode {
+  const { showOverlay } = useOverlay();
+  const runAction = useRunAction();
+  const copyText = useCopyText();
+  const formattedPhone = formatPhoneNumber(phone);
+  const actions = [
+    {
+      icon: Smartphone,
+      label: t('settings.phoneCall'),
+      onPress: () => runAction(Linking.openURL(`tel:${phone}`)),
+    },
+    { icon: Copy, label: t('settings.copyPhone'), onPress: () => copyText(phone) },
+  ];
+  return (
+    <ValueRow
+      label={t('settings.phone')}
+      value={formattedPhone}
+      onPress={() => showOverlay(<ActionSheet title={formattedPhone} actions={actions} />)}
+    />
+  );
+}

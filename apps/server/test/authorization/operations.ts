@@ -1,0 +1,8 @@
+export function getOperationName({ endpoint, eventName }) {
+  return endpoint ? `${endpoint.method} ${endpoint.url}` : eventName;
+}
+
+/** Returns the response body of row's endpoint, or the acknowledgement of its event. */
+export async function sendOperation({ endpoint, eventName }, actor, request) {
+  return endpoint ? (await actor.sendRequest(endpoint, request)).body : actor.emitEvent(eventName, request);
+}
