@@ -1,0 +1,1 @@
+export { AttachScreen as default } from '../../features/media/picker/AttachScreen';

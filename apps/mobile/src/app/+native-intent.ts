@@ -1,0 +1,1 @@
+export { redirectShareLink as redirectSystemPath } from '../features/media/share/share-link';

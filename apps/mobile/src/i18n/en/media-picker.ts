@@ -1,0 +1,15 @@
+export const mediaPicker = {
+  attach: 'Attach',
+  gallery: 'Gallery',
+  takePhoto: 'Take a photo',
+  recordVideo: 'Record a video',
+  file: 'File',
+  addPhoto: 'Add a photo',
+  changePhoto: 'Change photo',
+  choosePhoto: 'Choose a photo',
+  removePhoto: 'Remove photo',
+  shareTitle_one: 'Send to…',
+  shareTitle_other: 'Send {{count}} items to…',
+  emptyShare: 'Nothing to send',
+  emptyShareHint: 'Share photos or videos from your gallery to send them here.',
+} as const;
