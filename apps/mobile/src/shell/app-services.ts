@@ -1,7 +1,6 @@
 import { type Client, SessionManager } from '@messenger/client';
 import type { Store } from '@reduxjs/toolkit';
 import { createContext } from 'react';
-import type { BehaviorSubject } from 'rxjs';
 import { BehaviorSubject } from 'rxjs';
 import type { AttachRequest } from '../features/media/picker/attach-request';
 import { startBackgroundSending } from '../features/media/background-sending';
