@@ -78,7 +78,10 @@ export const browserFiles: DeviceFiles = {
       () => null,
     ),
   copySource: async (uri, path) => writeBlob(path, await fetchBlob(uri)),
-  deleteSource: (uri) => Promise.resolve(URL.revokeObjectURL(uri)),
+  deleteSource(uri) {
+    URL.revokeObjectURL(uri);
+    return Promise.resolve();
+  },
   async moveFile(sourcePath, destinationPath) {
     await writeBlob(destinationPath, await readBlob(sourcePath));
     await deletePath(sourcePath);

@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import {
+  copyFileSync,
   createReadStream,
   createWriteStream,
-  copyFileSync,
   existsSync,
   mkdirSync,
   openSync,

@@ -1,6 +1,6 @@
 import {
-  type AttachmentType,
   attachmentSchema,
+  type AttachmentType,
   type MediaVariant,
   type VideoEdits,
   videoEditsSchema,

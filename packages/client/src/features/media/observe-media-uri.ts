@@ -28,8 +28,9 @@ export function observeMediaUri(
 
   async function loadState(): Promise<MediaUriState> {
     try {
-      if (!shouldDownload)
+      if (!shouldDownload) {
         return { uri: (await findCachedMedia(context, attachment.key, variant)) ?? undefined };
+      }
       const uri = await downloadMedia(context, attachment, variant);
       shouldDownload = autoDownload;
       return { uri };

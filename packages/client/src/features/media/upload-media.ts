@@ -28,8 +28,9 @@ async function uploadMissingParts(
   });
   let storedBytes = parts.reduce((remainder, { range }) => remainder - range.sizeBytes, sizeBytes);
   function publishProgress(partBytes: number): void {
-    if (key === upload.staged.key && sizeBytes > 0)
+    if (key === upload.staged.key && sizeBytes > 0) {
       media.setProgress(key, (storedBytes + partBytes) / sizeBytes);
+    }
   }
 
   publishProgress(0);
