@@ -45,8 +45,9 @@ export async function resolveAttachmentsOfKind(
   keys: string[],
   kind: MessageKind,
 ): Promise<Attachment[]> {
-  if (new Set(keys).size < keys.length)
+  if (new Set(keys).size < keys.length) {
     throw new ApiError('validation_failed', 'attachmentKeys has a duplicate');
+  }
   const attachments = await resolveOwnAttachments(database, userId, keys);
   if (!matchesKind(attachments, kind)) {
     const types = attachments.map(({ type }) => type).join(', ');

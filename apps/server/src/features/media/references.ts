@@ -37,8 +37,12 @@ function hasReference(
   key: string,
   getCondition: (reference: MediaReference) => RawBuilder<boolean>,
 ): RawBuilder<boolean> {
+  // With a plain `exists`, the planner can expect an early match and prefer a table scan to the GIN index.
   const conditions = MEDIA_REFERENCES.map(
-    (reference) => sql`exists (select ${reference.buildSource(key)} and (${getCondition(reference)}))`,
+    (reference) => sql`exists (
+      with matches as materialized (select ${reference.buildSource(key)} and (${getCondition(reference)}))
+      select from matches
+    )`,
   );
   return sql`(${sql.join(conditions, sql` or `)})`;
 }

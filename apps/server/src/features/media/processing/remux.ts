@@ -1,17 +1,19 @@
+import { open } from 'node:fs/promises';
 import {
   Conversion,
   FilePathSource,
   Input,
+  type InputTrack,
   MATROSKA,
   MP4,
   Mp4OutputFormat,
   Output,
+  PCM_AUDIO_CODECS,
   QTFF,
   StreamTarget,
   type StreamTargetChunk,
   WEBM,
 } from 'mediabunny';
-import { open } from 'node:fs/promises';
 import { rethrowDecodingError } from '../media-errors';
 import type { Dimensions } from './images';
 
@@ -27,6 +29,14 @@ async function readInput<Result>(path: string, read: (input: Input) => Promise<R
   }
 }
 
+/** mediabunny's own estimate of the index size is too small or far too large for a variable frame rate. */
+async function getTrackOptions(track: InputTrack): Promise<{ maximumPacketCount: number }> {
+  const codec = await track.getCodec();
+  // mediabunny fills gaps in PCM audio with silence, so a small input could produce a huge output.
+  if (PCM_AUDIO_CODECS.some((pcmCodec) => pcmCodec === codec)) throw new Error('PCM audio is unsupported');
+  return { maximumPacketCount: (await track.computePacketStats()).packetCount };
+}
+
 async function copyTracks(
   input: Input,
   target: StreamTarget,
@@ -36,7 +46,8 @@ async function copyTracks(
     input,
     output: new Output({ format: new Mp4OutputFormat({ fastStart: 'reserve' }), target }),
     tracks: 'primary',
-    video: { discard: mainTrackType === 'audio' },
+    video: mainTrackType === 'video' ? getTrackOptions : { discard: true },
+    audio: getTrackOptions,
     copy: { mode: 'forced', shiftTolerance: Infinity },
     tags: {},
     showWarnings: false,

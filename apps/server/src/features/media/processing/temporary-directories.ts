@@ -31,7 +31,8 @@ export async function deleteStaleTemporaryDirectories(dependencies: ServerDepend
   const parentDirectory = await ensureParentDirectory(dependencies);
   const minCreatedAt = dependencies.clock.now().getTime() - TEMPORARY_DIRECTORY_LIFETIME_MS;
   for (const name of await readdir(parentDirectory)) {
-    if (Number.parseInt(name) < minCreatedAt)
+    if (Number.parseInt(name) < minCreatedAt) {
       await rm(join(parentDirectory, name), { recursive: true, force: true });
+    }
   }
 }
