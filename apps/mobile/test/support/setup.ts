@@ -13,6 +13,9 @@ jest.mock('react-native-keyboard-controller', () =>
 
 jest.mock('expo-video', () => jest.requireActual('./fake-video'));
 
+// Reanimated's mock lacks this hook.
+Object.assign(jest.requireMock('react-native-reanimated'), { useReducedMotion: () => false });
+
 for (const [name, nodeModule] of globalThis.nodeModuleByName) jest.setMock(name, nodeModule);
 
 configure({ asyncUtilTimeout: 15_000 });

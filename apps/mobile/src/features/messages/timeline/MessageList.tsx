@@ -6,12 +6,13 @@ import { t } from '../../../i18n/translate';
 import { LoadingState } from '../../../ui/EmptyState';
 import { List } from '../../../ui/List';
 import { MessageRow } from './MessageRow';
+import { MESSAGE_VIEWABILITY } from './MessageVisibility';
 import { ScrollToBottomButton } from './ScrollToBottomButton';
-import { buildTimelineRows, type TimelineRow } from './timeline-rows';
+import { buildTimelineRows, countIncomingMessages, type TimelineRow } from './timeline-rows';
 import { TimelineChip } from './TimelineLabels';
 import { useFirstDisplayEffects } from './use-first-display-effects';
 import { useHighlightedSeq } from './use-highlighted-seq';
-import { type ScrollTarget, useTimeline } from './use-timeline';
+import { getScrollKey, type ScrollTarget, useTimeline } from './use-timeline';
 
 const SCROLL_BUTTON_DISTANCE = 240;
 
@@ -29,10 +30,6 @@ function getInitialScrollIndex(
     target.type === 'unread' ? row.startsUnread : (row.message.seq ?? 0) >= target.seq,
   );
   return index === -1 ? undefined : { index, viewPosition: target.type === 'unread' ? 0.1 : 0.5 };
-}
-
-function countIncomingMessages(rows: TimelineRow[], afterSeq: number): number {
-  return rows.filter(({ message }) => message.status === null && (message.seq ?? 0) > afterSeq).length;
 }
 
 function getInitialTarget(chat: ChatView, initialSeq?: number): ScrollTarget {
@@ -64,7 +61,7 @@ export function MessageList({ ref, chat, initialSeq, topInset }: MessageListProp
     [type, role, timeline?.messages, unreadRange],
   );
   const handleMessageDisplayed = useFirstDisplayEffects(unreadRange);
-  const [highlightedSeq, setHighlightedSeq] = useHighlightedSeq(initialSeq);
+  const [highlightedSeq, setHighlightedSeq] = useHighlightedSeq(rows, initialSeq);
   // The chat's lastSeq when the user scrolled away from the end, or null while the end is in view.
   const [lastSeenSeq, setLastSeenSeq] = useState<number | null>(null);
 
@@ -90,10 +87,17 @@ export function MessageList({ ref, chat, initialSeq, topInset }: MessageListProp
   useImperativeHandle(ref, () => ({ scrollToEnd, jumpToMessage }));
 
   if (!timeline) return null;
+  const scrollButton = (lastSeenSeq !== null || timeline.hasNewer) && (
+    <ScrollToBottomButton
+      newMessageCount={countIncomingMessages(rows, lastSeenSeq ?? chat.lastSeq)}
+      onPress={scrollToEnd}
+    />
+  );
   if (rows.length === 0) {
     return (
       <View style={styles.empty}>
         {timeline.missingBeforeSeq === null ? <TimelineChip text={t('messages.empty')} /> : <LoadingState />}
+        {timeline.hasNewer && scrollButton}
       </View>
     );
   }
@@ -103,12 +107,13 @@ export function MessageList({ ref, chat, initialSeq, topInset }: MessageListProp
       <List
         ref={listRef}
         data={rows}
-        dataKey={timeline.placementId}
+        dataKey={getScrollKey(timeline)}
         keyExtractor={(row) => row.message.id}
         renderItem={({ item }) => (
           <MessageRow row={item} isHighlighted={item.message.seq === highlightedSeq} />
         )}
         extraData={highlightedSeq}
+        viewabilityConfig={MESSAGE_VIEWABILITY}
         onViewableItemsChanged={({ viewableItems }) =>
           viewableItems.forEach(({ item }) => handleMessageDisplayed(item.message))
         }
@@ -125,12 +130,7 @@ export function MessageList({ ref, chat, initialSeq, topInset }: MessageListProp
         ListHeaderComponent={timeline.hasOlder ? LoadingState : null}
         contentContainerStyle={{ paddingTop: topInset, paddingBottom: 8 }}
       />
-      {(lastSeenSeq !== null || timeline.hasNewer) && (
-        <ScrollToBottomButton
-          newMessageCount={countIncomingMessages(rows, lastSeenSeq ?? chat.lastSeq)}
-          onPress={scrollToEnd}
-        />
-      )}
+      {scrollButton}
     </>
   );
 }
