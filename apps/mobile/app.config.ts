@@ -33,6 +33,7 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-localization',
+    './plugins/with-calls',
     [
       'expo-audio',
       {

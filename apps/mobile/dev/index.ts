@@ -11,6 +11,7 @@ import { browserFiles } from './browser-files';
 import { browserNotifications } from './browser-notifications';
 import { browserAudio, browserCamera } from './browser-recording';
 import { browserSecurity } from './browser-security';
+import { browserCallTransport, browserCallUi } from './browser-calls';
 import { showBrowserToast } from './browser-toast';
 import { browserMediaExporter } from './browser-media-exporter';
 import { enableVideoStreaming } from './browser-video-streaming';
@@ -45,6 +46,8 @@ startApp({
   createUuid: randomUUID,
   reportError: console.error,
   addressBook: sampleAddressBook,
+  callTransport: browserCallTransport,
+  systemCallUi: browserCallUi,
   audio: browserAudio,
   camera: browserCamera,
   incomingShare: { getItemCount: () => 0, readItems: () => Promise.resolve([]), clearItems: () => undefined },

@@ -1,4 +1,4 @@
-import type { ClientDependencies } from '@messenger/client';
+import type { CallDependencies, ClientDependencies } from '@messenger/client';
 import type { StickerStore } from '../features/stickers/sticker-store';
 import type { ColorSchemeName } from 'react-native';
 import type { AddressBook } from './address-book';
@@ -15,7 +15,7 @@ import type { DeviceSecurity } from './device-security';
 export type ToastKind = 'success' | 'error';
 
 /** The parts of the device that the preview and the tests replace. Every other library is imported directly. */
-export interface AppDependencies extends ClientDependencies {
+export interface AppDependencies extends CallDependencies, ClientDependencies {
   addressBook: AddressBook;
   audio: DeviceAudio;
   camera: DeviceCamera;

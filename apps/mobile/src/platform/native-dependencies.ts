@@ -20,13 +20,16 @@ import { createNativeSecurity } from './device-security';
 import { observeForeground, observeNetwork } from './device-state';
 import { createEncryptedStore } from './encrypted-store';
 import { nativeFiles } from './native-files';
+import { createNativeCallTransport } from './native-call-transport';
 import { getServerUrl } from './server-url';
+import { NativeSystemCallUi } from './system-call-ui';
 
 function showToast(text: string, kind: ToastKind): void {
   toast({ title: text, preset: kind === 'success' ? 'done' : 'error', haptic: kind, duration: 3 });
 }
 
 export function createNativeDependencies(): AppDependencies {
+  const isForeground = observeForeground();
   return {
     serverUrl: getServerUrl(),
     deviceKind: Device.deviceType === Device.DeviceType.DESKTOP ? 'desktop' : 'phone',
@@ -35,7 +38,9 @@ export function createNativeDependencies(): AppDependencies {
     keyValueStore: createEncryptedStore(),
     databaseAdapter: new SQLiteAdapter({ ...databaseAdapterOptions, dbName: 'messenger', jsi: false }),
     hasNetwork: observeNetwork(),
-    isForeground: observeForeground(),
+    isForeground,
+    callTransport: createNativeCallTransport(),
+    systemCallUi: new NativeSystemCallUi(isForeground),
     files: nativeFiles,
     compressVideo,
     createUuid: randomUUID,

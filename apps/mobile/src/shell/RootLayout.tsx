@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 import { useSelectedTheme } from '../features/settings/appearance/use-selected-theme';
 import { useDeferredInvite } from '../features/auth/use-deferred-invite';
+import { CallHost } from '../features/calls/CallHost';
 import { t } from '../i18n/translate';
 import { useSubjectValue } from '../store/use-observable';
 import { ThemeContext } from '../ui/theme';
@@ -25,18 +26,20 @@ export function RootLayout(): ReactNode {
   return (
     <ThemeContext value={theme}>
       <StatusBar style={theme.isDark ? 'light' : 'dark'} />
-      <Stack screenOptions={getStackOptions(theme)}>
-        <Stack.Protected guard={isSignedIn}>
-          <Stack.Screen name="(main)" />
-        </Stack.Protected>
-        <Stack.Protected guard={!isSignedIn}>
-          <Stack.Screen name="(auth)/sign-in" />
-          <Stack.Screen name="(auth)/sign-up" />
-          <Stack.Screen name="(auth)/request-code" />
-          <Stack.Screen name="(auth)/code-sign-in" />
-          <Stack.Screen name="(auth)/reset-password" />
-        </Stack.Protected>
-      </Stack>
+      <CallHost>
+        <Stack screenOptions={getStackOptions(theme)}>
+          <Stack.Protected guard={isSignedIn}>
+            <Stack.Screen name="(main)" />
+          </Stack.Protected>
+          <Stack.Protected guard={!isSignedIn}>
+            <Stack.Screen name="(auth)/sign-in" />
+            <Stack.Screen name="(auth)/sign-up" />
+            <Stack.Screen name="(auth)/request-code" />
+            <Stack.Screen name="(auth)/code-sign-in" />
+            <Stack.Screen name="(auth)/reset-password" />
+          </Stack.Protected>
+        </Stack>
+      </CallHost>
     </ThemeContext>
   );
 }

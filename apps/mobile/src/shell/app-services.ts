@@ -4,6 +4,7 @@ import { createContext } from 'react';
 import { BehaviorSubject } from 'rxjs';
 import type { AttachRequest } from '../features/media/picker/attach-request';
 import { startBackgroundSending } from '../features/media/background-sending';
+import { type Calls, startCalls } from '../features/calls/start-calls';
 import { startBadgeSync } from '../features/notifications/badge-sync';
 import { type Appearance, loadAppearance } from '../features/settings/appearance/appearance';
 import { AppLock } from '../features/settings/lock/app-lock';
@@ -15,6 +16,7 @@ import { useRequiredContext } from '../ui/use-required-context';
 export interface AppServices extends AppDependencies {
   sessionManager: SessionManager;
   appLock: AppLock;
+  calls: Calls;
   appearance: BehaviorSubject<Appearance>;
   store: Store<RootState>;
   attachRequest: BehaviorSubject<AttachRequest | null>;
@@ -30,6 +32,7 @@ export function createAppServices(dependencies: AppDependencies): AppServices {
     attachRequest: new BehaviorSubject<AttachRequest | null>(null),
     appLock: new AppLock(dependencies, sessionManager),
     appearance: loadAppearance(dependencies),
+    calls: startCalls(sessionManager, dependencies),
     store: createAppStore(sessionManager),
   };
 }

@@ -6,6 +6,7 @@ import {
   createFakeMediaPicker,
   createFakeMediaProcessor,
 } from './fake-media-sources';
+import { FakeCallTransport, FakeSystemCallUi } from '@messenger/client/test/support/fake-calls';
 import { createFakeNotifications } from './fake-notifications';
 import { createFakeSecurity } from './fake-security';
 import { createFakeAudio, createFakeCamera } from './fake-recording';
@@ -22,6 +23,8 @@ export function createFakeDependencies() {
     toasts,
     showToast: (text) => toasts.push(text),
     addressBook,
+    callTransport: new FakeCallTransport(),
+    systemCallUi: new FakeSystemCallUi(),
     audio: createFakeAudio(),
     camera: createFakeCamera(),
     backgroundWork: createFakeBackgroundWork(),

@@ -2,6 +2,7 @@ import type { ServerContext, ServerDependencies } from '../../src/context';
 import { createServer } from '../../src/create-server';
 import { signUp } from '../../src/features/auth/password-auth';
 import { updateAccount } from '../../src/features/users/accounts';
+import { seedCalls } from './calls';
 import { seedChannel } from './channel';
 import { seedContacts } from './contacts';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD, type DemoUser } from './demo-accounts';
@@ -37,6 +38,7 @@ export async function seedEmptyDatabase(dependencies: ServerDependencies): Promi
   await seedAvatars(seeder);
   await seedContacts(seeder);
   await seedDirectChats(seeder);
+  await seedCalls(seeder);
   await seedGroups(seeder);
   await seedChannel(seeder);
   await http.close();

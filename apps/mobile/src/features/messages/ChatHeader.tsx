@@ -8,6 +8,7 @@ import { Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { formatMemberCount, getChatAvatar } from '../chats/chat-display';
+import { CallButton } from '../calls/CallButton';
 import type { ChatProps } from '../chats/ChatRoute';
 import { useTypingText } from '../chats/use-typing-text';
 import { PresenceMarker } from '../presence/PresenceMarker';
@@ -19,7 +20,7 @@ export function ChatHeader({ chat }: ChatProps): ReactNode {
   const presence = usePresenceText(chat.peerId);
   const subtitle = typingText ?? (chat.peerId ? presence.text : formatMemberCount(chat));
   return (
-    <Header>
+    <Header actions={<CallButton peer={chat.peer} />}>
       <Touchable
         accessibilityHint={t('chats.openInfo')}
         onPress={() => router.push(chat.peerId ? `/users/${chat.peerId}` : `/chats/${chat.id}/info`)}

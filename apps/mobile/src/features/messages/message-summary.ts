@@ -1,6 +1,7 @@
 import type { MessageView, UserById } from '@messenger/client';
 import { type SystemEvent, truncateText } from '@messenger/protocol';
 import { t } from '../../i18n/translate';
+import { describeCall } from '../calls/call-summary';
 import { getUserName } from '../users/user-display';
 
 const MAX_LISTED_USER_COUNT = 4;
@@ -34,6 +35,7 @@ function getFileName({ kind, attachments }: SummarizedMessage): string | undefin
 /** Returns the single line that stands for message in the chat list, a quote or the pinned capsule. */
 export function summarizeMessage(message: SummarizedMessage): string {
   if (message.isDeleted) return t('messages.deleted');
+  if (message.call) return describeCall(message.call, Boolean(message.status));
   if (message.event) return describeEvent(message.event, message.senderId, message.userById ?? {});
   return toSingleLine(message.text ?? getFileName(message) ?? t(`messages.kind.${message.kind}`));
 }

@@ -1,4 +1,6 @@
-import { formatPhoneNumber } from '@messenger/protocol';
+import { formatPhoneNumber, type User } from '@messenger/protocol';
+import Phone from 'lucide-react-native/icons/phone';
+import { useStartCall } from '../calls/use-start-call';
 import Copy from 'lucide-react-native/icons/copy';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
@@ -10,12 +12,14 @@ import { ActionSheet } from '../../ui/ActionSheet';
 import { useOverlay } from '../../ui/OverlayProvider';
 import { ValueRow } from '../../ui/SectionRow';
 
-export function PhoneRow({ phone }: { phone: string }): ReactNode {
+export function PhoneRow({ user, phone }: { user: User; phone: string }): ReactNode {
+  const startCall = useStartCall();
   const { showOverlay } = useOverlay();
   const runAction = useRunAction();
   const copyText = useCopyText();
   const formattedPhone = formatPhoneNumber(phone);
   const actions = [
+    { icon: Phone, label: t('calls.callInApp'), onPress: () => startCall(user) },
     {
       icon: Smartphone,
       label: t('settings.phoneCall'),

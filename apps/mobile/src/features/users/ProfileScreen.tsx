@@ -31,7 +31,7 @@ export function ProfileScreen({ user }: UserProps): ReactNode {
       <SectionScrollView>
         <ProfileHeading subject={getUserAvatar(user)} subtitle={presence.text} />
         <Section>
-          {user.phone && <PhoneRow phone={user.phone} />}
+          {user.phone && <PhoneRow user={user} phone={user.phone} />}
           {username && (
             <ValueRow label={t('users.usernameLabel')} value={username} onPress={() => copyText(username)} />
           )}

@@ -14,6 +14,8 @@ export const errors = {
   permission_denied: 'You don’t have permission to do that.',
   user_not_found: 'That account no longer exists.',
   blocked: 'You can’t contact this person.',
+  already_in_call: 'You are already in a call.',
+  call_not_found: 'That call is over.',
   edit_period_expired: 'Messages can be edited for 48 hours.',
   invite_not_found: 'This link no longer works. Ask for a new one.',
   group_full: 'A group can have up to 1,000 members.',

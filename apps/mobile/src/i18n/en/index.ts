@@ -1,5 +1,6 @@
 import { auth } from './auth';
 import { blocks } from './blocks';
+import { calls } from './calls';
 import { chats } from './chats';
 import { contacts } from './contacts';
 import { effects } from './effects';
@@ -23,6 +24,7 @@ import { viewing } from './viewing';
 export const english = {
   auth,
   blocks,
+  calls,
   chats,
   contacts,
   effects,

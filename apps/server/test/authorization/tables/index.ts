@@ -1,4 +1,5 @@
 import { authRows } from './auth';
+import { callRows } from './calls';
 import { chatRows } from './chats';
 import { contactRows } from './contacts';
 import { healthRows } from './health';
@@ -19,6 +20,7 @@ import { userRows } from './users';
  */
 export const authorizationRows = [
   ...authRows,
+  ...callRows,
   ...chatRows,
   ...contactRows,
   ...healthRows,

@@ -10,6 +10,7 @@ import { useObservable } from '../../../store/use-observable';
 import { playHapticImpact } from '../../../ui/haptics';
 import { useOverlay } from '../../../ui/OverlayProvider';
 import { PermissionSheet } from '../../../ui/PermissionNotice';
+import { useRunOutsideCall } from '../../calls/use-run-outside-call';
 import { useExclusivePlayback } from '../exclusive-playback';
 import { type RecordedMedia, Recorder, type RecordingKind, type RecordingResult } from './recorder';
 
@@ -33,6 +34,7 @@ export function useRecorder(
   const services = useServices();
   const client = useClient();
   const runAction = useRunAction();
+  const runOutsideCall = useRunOutsideCall();
   const { showOverlay } = useOverlay();
   const isVisible = useIsScreenVisible();
   const [recorder] = useState(() => new Recorder(services));
@@ -47,7 +49,12 @@ export function useRecorder(
   }, [recorder, isVisible]);
 
   async function sendRecording(media: RecordedMedia): Promise<void> {
-    await sendMedia(client, chatId, [media], { replyTo });
+    // A circle whose poster cannot be extracted is sent without a thumbnail.
+    const video =
+      media.type === 'circle'
+        ? await services.mediaProcessor.readVideo(media.uri).catch(client.reportError)
+        : undefined;
+    await sendMedia(client, chatId, [{ ...media, posterUri: video?.posterUri }], { replyTo });
     onSent();
   }
 
@@ -74,7 +81,7 @@ export function useRecorder(
   function startRecording(kind: RecordingKind): void {
     setHint(null);
     playHapticImpact();
-    runAction(recorder.recordMedia(kind).then(handleResult));
+    runOutsideCall(() => runAction(recorder.recordMedia(kind).then(handleResult)));
   }
 
   return { recorder, isRecording, startRecording };

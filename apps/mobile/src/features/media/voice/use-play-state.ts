@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { t } from '../../../i18n/translate';
 import { useServices } from '../../../shell/app-services';
 import { useIsScreenVisible } from '../../../shell/use-is-screen-visible';
+import { useRunOutsideCall } from '../../calls/use-run-outside-call';
 import { useExclusivePlayback } from '../exclusive-playback';
 
 export interface PlayState {
@@ -14,6 +15,7 @@ export interface PlayState {
 export function usePlayState(): PlayState {
   const { reportError, showToast } = useServices();
   const isVisible = useIsScreenVisible();
+  const runOutsideCall = useRunOutsideCall();
   const [isPlaying, setIsPlaying] = useState(false);
   if (isPlaying && !isVisible) setIsPlaying(false);
   useExclusivePlayback(isPlaying, () => setIsPlaying(false));
@@ -24,7 +26,12 @@ export function usePlayState(): PlayState {
     showToast(t('recording.playbackFailed'), 'error');
   }
 
-  return { isPlaying, setIsPlaying, handleError };
+  function requestPlayState(shouldPlay: boolean): void {
+    if (shouldPlay) runOutsideCall(() => setIsPlaying(true));
+    else setIsPlaying(false);
+  }
+
+  return { isPlaying, setIsPlaying: requestPlayState, handleError };
 }
 
 /** Returns what a press on the play button does. */

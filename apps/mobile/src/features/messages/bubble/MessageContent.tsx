@@ -1,5 +1,6 @@
 import type { MessageView } from '@messenger/client';
 import type { ReactNode } from 'react';
+import { CallMessage } from '../../calls/CallMessage';
 import { FileMessage } from '../../media/bubbles/FileMessage';
 import { MediaMosaic } from '../../media/bubbles/MediaMosaic';
 import { CircleMessage } from '../../media/circle/CircleMessage';
@@ -17,6 +18,8 @@ export function MessageContent({ message }: { message: MessageView }): ReactNode
       return <VoiceMessage message={message} />;
     case 'circle':
       return <CircleMessage message={message} />;
+    case 'call':
+      return message.call && <CallMessage message={message} call={message.call} />;
     case 'file':
       return <FileMessage message={message} />;
     case 'sticker':

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, use } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useServices } from '../../../shell/app-services';
 import { useSubjectValue } from '../../../store/use-observable';
@@ -45,7 +45,7 @@ export function PinGate({ children }: { children: ReactNode }): ReactNode {
         onFocus={isLocked ? () => Keyboard.dismiss() : undefined}
         style={[styles.content, isConcealed && styles.concealed]}
       >
-        <IsCoveredContext value={isLocked}>{children}</IsCoveredContext>
+        <IsCoveredContext value={isLocked || use(IsCoveredContext)}>{children}</IsCoveredContext>
       </View>
       {isLocked && (
         <View style={styles.lockScreen}>
