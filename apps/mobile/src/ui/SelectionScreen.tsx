@@ -1,13 +1,14 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getErrorText } from '../i18n/error-text';
 import { t } from '../i18n/translate';
 import { useRunAction } from '../shell/use-run-action';
 import type { AvatarSubject } from './Avatar';
 import { AVATAR_ROW_HEIGHT, AvatarRow } from './AvatarRow';
 import { Button } from './Button';
 import { Checkmark } from './Checkmark';
-import { EmptyState } from './EmptyState';
+import { EmptyState, LoadingState } from './EmptyState';
 import { Header } from './Header';
 import { List } from './List';
 import { Screen } from './Screen';
@@ -31,6 +32,9 @@ export interface SelectionProps<Value> {
 
 interface SelectionScreenProps<Value> extends SelectionProps<Value> {
   options?: SelectionOption<Value>[];
+  /** The state of a request for more options. It is shown while there are none. */
+  isLoading?: boolean;
+  error?: unknown;
   initialSelection?: SelectionOption<Value>[];
   query: string;
   onChangeQuery: (query: string) => void;
@@ -67,6 +71,13 @@ export function SelectionScreen<Value>(props: SelectionScreenProps<Value>): Reac
     );
   }
 
+  function renderEmptyState(): ReactElement | null {
+    if (!props.options) return null;
+    if (props.isLoading) return <LoadingState />;
+    const emptyText = t(props.query ? 'contacts.noResults' : 'contacts.empty');
+    return <EmptyState icon={SearchX} title={props.error ? getErrorText(props.error) : emptyText} />;
+  }
+
   return (
     <Screen>
       <Header title={props.title} onBack={props.onBack} />
@@ -84,11 +95,7 @@ export function SelectionScreen<Value>(props: SelectionScreenProps<Value>): Reac
         renderItem={({ item }) => renderOption(item)}
         estimatedItemSize={AVATAR_ROW_HEIGHT}
         onEndReached={props.onEndReached}
-        ListEmptyComponent={
-          props.options && (
-            <EmptyState icon={SearchX} title={t(props.query ? 'contacts.noResults' : 'contacts.empty')} />
-          )
-        }
+        ListEmptyComponent={renderEmptyState()}
       />
       <View style={styles.bar}>
         <Text variant="footnote" color="secondaryText" numberOfLines={2}>

@@ -25,8 +25,8 @@ export function Sheet({ title, description, children }: SheetProps): ReactNode {
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
   const dragGesture = Gesture.Pan()
     .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
-    .onEnd(({ translationY }) => {
-      if (translationY > DISMISS_DISTANCE) scheduleOnRN(hideOverlay);
+    .onEnd(({ translationY }, isCompleted) => {
+      if (isCompleted && translationY > DISMISS_DISTANCE) scheduleOnRN(hideOverlay);
       else dragOffset.set(withTiming(0));
     });
 

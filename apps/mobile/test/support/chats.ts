@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { createChat, observeChat, openDirectChat, sendText } from '@messenger/client';
 import { createSignedInDevice } from '@messenger/client/test/support/test-device';
+import { buildNewMessage } from '@messenger/server/src/features/messages/add-message';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { filter, firstValueFrom } from 'rxjs';
 import { enterText, launchApp, pressButton } from './app';
@@ -53,4 +55,15 @@ export async function createTitledChat(owner, members, fields = {}) {
 
 export async function openMessageMenu(text) {
   fireEvent(await screen.findByText(text), 'longPress');
+}
+
+/** Stores "message 1" to "message <messageCount>" on the server, without emitting events. */
+export async function insertMessages(server, sender, chatId, messageCount) {
+  const insertions = Array.from({ length: messageCount }, (_, index) => {
+    const content = { kind: 'text', text: `message ${index + 1}`, details: {} } as const;
+    return server.context.messageBatcher.processInput(
+      buildNewMessage(chatId, sender.account.id, randomUUID(), content),
+    );
+  });
+  await Promise.all(insertions);
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { t } from '../../i18n/translate';
 import { useClient } from '../../shell/app-services';
+import { DiscardConfirmation } from '../../ui/form/DiscardConfirmation';
 import { FormScreen } from '../../ui/form/FormScreen';
 import { SubmitButton } from '../../ui/form/SubmitButton';
 import { TextField } from '../../ui/form/TextField';
@@ -34,6 +35,7 @@ export function EditContactScreen({ user }: UserProps): ReactNode {
         isLast
       />
       <SubmitButton form={form} label={t('general.save')} />
+      <DiscardConfirmation form={form} />
     </FormScreen>
   );
 }

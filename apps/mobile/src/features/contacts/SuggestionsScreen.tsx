@@ -9,6 +9,7 @@ import { useClient, useServices } from '../../shell/app-services';
 import { useRunAction } from '../../shell/use-run-action';
 import { useRemoteQuery } from '../../store/use-remote-query';
 import { AVATAR_ROW_HEIGHT, AvatarRow } from '../../ui/AvatarRow';
+import { TextButton } from '../../ui/Button';
 import { Checkmark } from '../../ui/Checkmark';
 import { EmptyState, RequestState } from '../../ui/EmptyState';
 import { Header } from '../../ui/Header';
@@ -51,7 +52,12 @@ export function SuggestionsScreen(): ReactNode {
     <Screen>
       <Header title={t('contacts.suggestionsTitle')} />
       <RequestState {...request} />
-      {suggestions === null && <PermissionNotice permission="contacts" />}
+      {suggestions === null && (
+        <>
+          <PermissionNotice permission="contacts" />
+          <TextButton label={t('general.retry')} onPress={request.reloadData} />
+        </>
+      )}
       {suggestions && (
         <List
           data={suggestions}

@@ -21,6 +21,8 @@ export function UserPicker({
     <SelectionScreen
       {...props}
       options={options}
+      isLoading={serverResults.isLoading}
+      error={serverResults.error}
       initialSelection={initialUsers.map(toUserOption)}
       query={query}
       onChangeQuery={setQuery}

@@ -48,8 +48,9 @@ export function useAppForm<Input extends FieldValues, Output extends FieldValues
   }
 
   function submitWith(handler: (values: Output) => Promise<void>): void {
-    if (!isSubmitting)
-      {handleSubmit((values) => handler(values).catch(showError))().catch(reportError);}
+    if (!isSubmitting) {
+      handleSubmit((values) => handler(values).catch(showError))().catch(reportError);
+    }
   }
 
   return {

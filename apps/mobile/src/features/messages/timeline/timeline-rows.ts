@@ -24,14 +24,21 @@ function isSameDay(first: MessageView, second: MessageView): boolean {
   return getStartOfDay(first.createdAt) === getStartOfDay(second.createdAt);
 }
 
+/** Like the unread count, it leaves out own and system messages. */
+function isUnread({ seq, status, event }: MessageView, { afterSeq, lastSeq }: UnreadRange): boolean {
+  return status === null && !event && seq !== null && seq > afterSeq && seq <= lastSeq;
+}
+
+export function countIncomingMessages(rows: TimelineRow[], afterSeq: number): number {
+  return rows.filter(({ message }) => isUnread(message, { afterSeq, lastSeq: Infinity })).length;
+}
+
 export function buildTimelineRows(
   chat: Pick<ChatView, 'type' | 'role'>,
   messages: MessageView[],
-  { afterSeq, lastSeq }: UnreadRange,
+  unreadRange: UnreadRange,
 ): TimelineRow[] {
-  const firstUnread = messages.find(
-    ({ seq, status }) => status === null && seq !== null && seq > afterSeq && seq <= lastSeq,
-  );
+  const firstUnread = messages.find((message) => isUnread(message, unreadRange));
 
   function areJoined(earlier?: MessageView, later?: MessageView): boolean {
     if (!earlier || !later || later === firstUnread || earlier.event || later.event) return false;

@@ -37,14 +37,24 @@ export interface TimelineControls {
 function createPlacement(chat: ChatView, target: ScrollTarget, placementId: number): Placement {
   const anchorSeq = target.type === 'message' ? Math.min(target.seq, chat.lastSeq) : chat.lastSeq;
   const window = createWindow(anchorSeq, chat.lastSeq);
+  const placement = { placementId, target, window, cacheStartVersion: chat.cacheStartVersion };
+  if (target.type !== 'unread') return placement;
+
   // The newest message is always cached, so a window that is anchored there opens without the network.
-  if (target.type === 'unread')
-    {window.fromSeq = Math.max(
-      1,
-      chat.lastSeq - MAX_UNREAD_WINDOW_SIZE,
-      Math.min(window.fromSeq, target.seq - MIN_MESSAGE_COUNT),
-    );}
-  return { placementId, target, window, cacheStartVersion: chat.cacheStartVersion };
+  const seq = Math.max(target.seq, chat.lastSeq - MAX_UNREAD_WINDOW_SIZE);
+  const fromSeq = Math.max(1, Math.min(window.fromSeq, seq - MIN_MESSAGE_COUNT));
+  return { ...placement, target: { type: 'unread', seq }, window: { ...window, fromSeq } };
+}
+
+/** Changes when the list must scroll to the target: for a new window, and once the first unread message is fetched. */
+export function getScrollKey({
+  placementId,
+  target,
+  hasNewer,
+  missingBeforeSeq,
+}: Timeline & Placement): string {
+  const isTargetMissing = target.type === 'unread' && !hasNewer && (missingBeforeSeq ?? 0) > target.seq;
+  return `${placementId}:${isTargetMissing ? 'missing' : 'cached'}`;
 }
 
 /** Observes a bounded window of the chat's messages, which grows as the user scrolls. */
@@ -61,13 +71,15 @@ export function useTimeline(chat: ChatView, initialTarget: ScrollTarget): Timeli
   const isComplete = timeline?.window === placement.window && timeline.missingBeforeSeq === null;
 
   function loadOlder(): void {
-    if (isComplete && timeline.hasOlder)
-      {setPlacement({ ...placement, window: extendWindowBackward(placement.window) });}
+    if (isComplete && timeline.hasOlder) {
+      setPlacement({ ...placement, window: extendWindowBackward(placement.window) });
+    }
   }
 
   function loadNewer(): void {
-    if (isComplete && timeline.hasNewer)
-      {setPlacement({ ...placement, window: extendWindowForward(placement.window, chat.lastSeq) });}
+    if (isComplete && timeline.hasNewer) {
+      setPlacement({ ...placement, window: extendWindowForward(placement.window, chat.lastSeq) });
+    }
   }
 
   function openWindowAt(target: ScrollTarget): void {

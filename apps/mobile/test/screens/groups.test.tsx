@@ -1,0 +1,129 @@
+import { createSignedInDevice } from '@messenger/client/test/support/test-device';
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  enterText,
+  expectNoText,
+  expectText,
+  findButton,
+  launchApp,
+  pressButton,
+  setUpServer,
+} from '../support/app';
+import { createConversation, createTitledChat } from '../support/chats';
+
+const server = setUpServer();
+
+/** Launches the app as Alice, the owner of a group with Bob, and opens the group's details. */
+async function openGroupInfo() {
+  const { alice, bob } = await createConversation(server);
+  const chatId = await createTitledChat(alice, [bob]);
+  await launchApp(alice);
+  await pressButton('Hikers');
+  await pressButton('2 members');
+  await expectText('owner');
+  return { bob, chatId };
+}
+
+it('creates a group with the selected members', async () => {
+  await launchApp((await createConversation(server)).alice);
+
+  await pressButton('Menu');
+  await pressButton('New group');
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Bob' }));
+  await pressButton('Next');
+  await enterText('Name', 'Hikers');
+  await pressButton('Create');
+
+  await expectText('2 members');
+  await expectText('Alice created “Hikers”');
+});
+
+it('creates a channel', async () => {
+  await launchApp(await createSignedInDevice(server));
+
+  await pressButton('Menu');
+  await pressButton('New channel');
+  await enterText('Name', 'News');
+  await pressButton('Create');
+
+  await expectText('1 subscriber');
+});
+
+it('asks before it discards a typed channel name', async () => {
+  await launchApp(await createSignedInDevice(server));
+  await pressButton('Menu');
+  await pressButton('New channel');
+  await enterText('Name', 'News');
+
+  await pressButton('Back');
+  await pressButton('Discard changes');
+
+  await expectText('Chats');
+});
+
+it('says why the member search finds nobody without a network', async () => {
+  const device = await createSignedInDevice(server);
+  device.disableNetwork();
+  await launchApp(device);
+  await pressButton('Menu');
+  await pressButton('New group');
+
+  await enterText('Search', 'carol');
+
+  await expectText('Can’t reach the server. Check your connection.');
+});
+
+it('adds a member who is found by username', async () => {
+  const carol = await createSignedInDevice(server, 'Carol');
+  await openGroupInfo();
+
+  await pressButton('Add members');
+  await enterText('Search', carol.account.username);
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Carol' }));
+  await pressButton('Add');
+
+  expect(await findButton('Carol')).toBeOnTheScreen();
+});
+
+it('promotes a member', async () => {
+  await openGroupInfo();
+
+  await pressButton('Bob');
+  await pressButton('Make admin');
+
+  expect(await findButton('admin')).toHaveTextContent(/Bob/);
+});
+
+it('removes a member after confirmation', async () => {
+  await openGroupInfo();
+
+  await pressButton('Bob');
+  await pressButton('Remove');
+  await expectText('Remove Bob?');
+  await pressButton('Remove');
+
+  await expectNoText('Bob');
+});
+
+it('takes a group off the chat list when the user leaves it', async () => {
+  await openGroupInfo();
+
+  await pressButton('Leave');
+  await expectText('Leave Hikers?');
+  await pressButton('Leave');
+
+  await expectText('Chats');
+  await expectNoText('Hikers');
+});
+
+it('gives a subscriber a mute button instead of the composer', async () => {
+  const { alice, bob } = await createConversation(server);
+  await createTitledChat(bob, [alice], { type: 'channel', title: 'News' });
+  await launchApp(alice);
+
+  await pressButton('News');
+  await pressButton('Mute');
+
+  expect(await findButton('Unmute')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
+});
