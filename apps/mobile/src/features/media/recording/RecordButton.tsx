@@ -35,8 +35,9 @@ export function RecordButton({
   onChangeKind,
 }: RecordButtonProps): ReactNode {
   const { colors } = useTheme();
-  const isHeld = useSharedValue(false);
-  const pressedStyle = useAnimatedStyle(() => ({ opacity: isHeld.get() ? 0.6 : 1 }));
+  const isPressed = useSharedValue(false);
+  const hasReachedThreshold = useSharedValue(false);
+  const pressedStyle = useAnimatedStyle(() => ({ opacity: isPressed.get() ? 0.6 : 1 }));
   const otherKind = kind === 'voice' ? 'circle' : 'voice';
   const Icon = ICON_BY_KIND[kind];
 
@@ -62,13 +63,13 @@ export function RecordButton({
   const hold = Gesture.Pan()
     .withTestId('record-hold')
     .activateAfterLongPress(HOLD_DELAY_MS)
-    .onBegin(() => isHeld.set(true))
+    .onBegin(() => isPressed.set(true))
     .onStart(() => scheduleOnRN(onStart))
     .onUpdate(({ translationX, translationY }) => {
-      if (!isHeld.get()) return;
+      if (hasReachedThreshold.get()) return;
       const isCancelled = translationX <= -CANCEL_DISTANCE;
       if (isCancelled || translationY <= -LOCK_DISTANCE) {
-        isHeld.set(false);
+        hasReachedThreshold.set(true);
         dragOffset.set(NO_DRAG);
         if (isCancelled) scheduleOnRN(releaseButton, 'cancel');
         else scheduleOnRN(lockRecording);
@@ -78,7 +79,8 @@ export function RecordButton({
     })
     .onEnd((_event, isCompleted) => scheduleOnRN(releaseButton, isCompleted ? 'send' : 'interrupt'))
     .onFinalize(() => {
-      isHeld.set(false);
+      isPressed.set(false);
+      hasReachedThreshold.set(false);
       dragOffset.set(NO_DRAG);
     });
   const tap = Gesture.Tap()

@@ -10,6 +10,7 @@ import { MIN_TOUCH_SIZE, palette } from '../../../ui/theme';
 import { BubbleButton } from '../../messages/bubble/BubbleButton';
 import { isOutgoing, useBubbleColors } from '../../messages/bubble/use-bubble-colors';
 import { useMediaUri } from '../use-media';
+import { PlayIcon } from './PlayIcon';
 import { getPlayAction } from './use-play-state';
 import { useVoicePlayback } from './use-voice-playback';
 import { WaveformSlider } from './WaveformSlider';
