@@ -6,12 +6,14 @@ import { t } from '../../../i18n/translate';
 import { EmptyState } from '../../../ui/EmptyState';
 import { Header } from '../../../ui/Header';
 import { Screen } from '../../../ui/Screen';
-import { darkTheme, ThemeContext } from '../../../ui/theme';
+import { darkTheme, palette, type Theme, ThemeContext } from '../../../ui/theme';
 import type { ChatProps } from '../../chats/ChatRoute';
 import { getUserName } from '../../users/user-display';
 import { useSharedMedia } from '../shared/use-shared-media';
 import { listMediaItems } from './media-items';
 import { MediaPager } from './MediaPager';
+
+const VIEWER_THEME: Theme = { ...darkTheme, colors: { ...darkTheme.colors, accent: palette.white } };
 
 // The back swipe would compete with the swipe to the previous item.
 const SCREEN_OPTIONS = { animation: 'fade', gestureEnabled: false } as const;
@@ -46,7 +48,7 @@ function ViewerContent({ chat }: ChatProps): ReactNode {
 /** Shows the photos and videos of a chat, starting at the itemId parameter. It is dark in both themes. */
 export function ViewerScreen({ chat }: ChatProps): ReactNode {
   return (
-    <ThemeContext value={darkTheme}>
+    <ThemeContext value={VIEWER_THEME}>
       <Stack.Screen options={SCREEN_OPTIONS} />
       <StatusBar style="light" />
       <ViewerContent chat={chat} />

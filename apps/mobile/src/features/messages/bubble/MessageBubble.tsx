@@ -128,7 +128,7 @@ function TransparentBubble({ row }: BubbleProps): ReactNode {
       )}
       <View>
         <MessageContent message={message} />
-        <View style={styles.footer}>
+        <View style={hasChips(message) ? styles.footer : styles.cornerFooter}>
           <BubbleChips message={message} colors={{ ...colors, accentTint: colors.incomingBubble }} />
           <MessageMetadata
             message={message}
@@ -167,6 +167,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   footer: { flexDirection: 'row', flexWrap: 'wrap', gap: 5, marginTop: 4 },
   metadata: { marginLeft: 'auto' },
   inlineFooter: { position: 'absolute', right: 11, bottom: VERTICAL_PADDING, pointerEvents: 'none' },
+  cornerFooter: { position: 'absolute', right: 0, bottom: 0, pointerEvents: 'none' },
   media: {
     marginHorizontal: MEDIA_INSET - HORIZONTAL_PADDING,
     marginVertical: MEDIA_INSET - VERTICAL_PADDING,

@@ -1,12 +1,15 @@
 import { useViewability, type ViewToken } from '@legendapp/list/react-native';
 import { createContext, type ReactNode, use, useCallback, useState } from 'react';
 
+export const MESSAGE_VIEWABILITY = { id: 'message', viewAreaCoveragePercentThreshold: 0 };
+
 const IsMessageInViewportContext = createContext(false);
 
-/** Must be rendered inside a row of the message list. */
+/** Must be rendered inside a row of a list whose viewabilityConfig is MESSAGE_VIEWABILITY. */
 export function MessageVisibility({ children }: { children: ReactNode }): ReactNode {
   const [isInViewport, setIsInViewport] = useState(false);
-  useViewability(useCallback(({ isViewable }: ViewToken) => setIsInViewport(isViewable), []));
+  const handleViewabilityChange = useCallback(({ isViewable }: ViewToken) => setIsInViewport(isViewable), []);
+  useViewability(handleViewabilityChange, MESSAGE_VIEWABILITY.id);
   return <IsMessageInViewportContext value={isInViewport}>{children}</IsMessageInViewportContext>;
 }
 
