@@ -47,8 +47,17 @@ export async function expectNoText(text: string | RegExp) {
   await waitUntil(() => expect(screen.queryAllByText(text).length).toBe(0));
 }
 
+function acceptsTouches(element) {
+  return !element || (element.props.pointerEvents !== 'none' && acceptsTouches(element.parent));
+}
+
+/** A list row ignores touches until its layout is ready, so this also waits for that. */
 export function findButton(name: string | RegExp) {
-  return screen.findByRole('button', { name, disabled: false }, POLLING);
+  return waitUntil(() => {
+    const button = screen.getByRole('button', { name, disabled: false });
+    expect(acceptsTouches(button)).toBe(true);
+    return button;
+  });
 }
 
 export async function pressButton(name: string | RegExp) {
