@@ -17,10 +17,11 @@ export function Button({
   onPress,
   isDisabled = false,
   isLoading = false,
-}: ButtonProps & { isLoading?: boolean }): ReactNode {
+  isDestructive = false,
+}: ButtonProps & { isLoading?: boolean; isDestructive?: boolean }): ReactNode {
   return (
     <Touchable aria-label={label} aria-busy={isLoading} disabled={isDisabled || isLoading} onPress={onPress}>
-      <Gradient style={styles.button}>
+      <Gradient colors={isDestructive ? [palette.red, palette.red] : undefined} style={styles.button}>
         {isLoading ? (
           <ActivityIndicator color={palette.white} />
         ) : (

@@ -2,13 +2,10 @@ import { describe, expect, it } from 'vitest';
 import { createEventHandlers } from '../../src/create-server';
 import { setUpServer } from '../support';
 import { ACTOR_NAMES, createFixture } from './actors';
+import { getOperationName, sendOperation } from './operations';
 import { authorizationRows } from './tables';
 
 const server = setUpServer();
-
-function getOperationName({ endpoint, eventName }) {
-  return endpoint ? `${endpoint.method} ${endpoint.url}` : eventName;
-}
 
 function listRegisteredRoutes() {
   return Object.entries(server.http.swagger().paths).flatMap(([path, operations]) =>
@@ -19,9 +16,7 @@ function listRegisteredRoutes() {
 /** Runs the operation of row as fixture.actor. Returns 'allowed', 'ignored' or the error code. */
 async function runOperation(row, fixture) {
   const request = await row.buildRequest?.(fixture);
-  const responseBody = row.endpoint
-    ? (await fixture.actor.sendRequest(row.endpoint, request)).body
-    : await fixture.actor.emitEvent(row.eventName, request);
+  const responseBody = await sendOperation(row, fixture.actor, request);
   if (responseBody.error) return responseBody.error.code;
   if (!row.hasEffect) return 'allowed';
   return (await row.hasEffect(responseBody, fixture)) ? 'allowed' : 'ignored';

@@ -4,11 +4,18 @@ import { Button } from '../Button';
 import { ErrorText } from './ErrorText';
 import type { FormSubmission } from './use-app-form';
 
-export function SubmitButton({ form, label }: { form: FormSubmission; label: string }): ReactNode {
+export function SubmitButton({
+  form,
+  ...buttonProps
+}: {
+  form: FormSubmission;
+  label: string;
+  isDestructive?: boolean;
+}): ReactNode {
   return (
     <View style={styles.container}>
       <ErrorText text={form.errorText} />
-      <Button label={label} isLoading={form.isSubmitting} onPress={form.submitForm} />
+      <Button {...buttonProps} isLoading={form.isSubmitting} onPress={form.submitForm} />
     </View>
   );
 }
