@@ -1,6 +1,7 @@
 import { REQUEST_TIMEOUT_MS } from '../api/send-request';
 import { MAX_RETRY_DELAY_MS } from '../retry-delay';
 import type { OutboxAction } from './outbox-action';
+import { listActionMedia } from './outbox-items';
 import type { OutboxItem } from './outbox-table';
 
 export const MAX_REFUSED_DURATION_MS = 10 * 60_000;
@@ -10,7 +11,7 @@ export const RETRY_TIMEOUT_CODE = 'retry_timeout';
 
 /** True if the user sees the action fail and can send it again. Other actions are retried without a time limit. */
 export function canFail(action: OutboxAction): boolean {
-  return action.type === 'sendMessage';
+  return action.type === 'sendMessage' || listActionMedia(action).length > 0;
 }
 
 /**
