@@ -1,0 +1,5 @@
+declare module '*.wav' {
+  /** The id of the sound in Metro's asset registry. */
+  const soundId: number;
+  export default soundId;
+}

@@ -1,0 +1,58 @@
+import type { CallSession } from '@messenger/client';
+import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../shell/app-services';
+import { useSubjectValue } from '../../store/use-observable';
+import { IsCoveredContext } from '../../ui/covered-context';
+import { CallBar } from './CallBar';
+import { CallScreen, isMicrophoneDenied } from './CallScreen';
+
+export const ENDED_CALL_DISPLAY_MS = 2000;
+
+interface CurrentCallProps {
+  session: CallSession;
+  isScreenOpen: boolean;
+  onScreenOpenChange: (isOpen: boolean) => void;
+}
+
+function CurrentCall({ session, isScreenOpen, onScreenOpenChange }: CurrentCallProps): ReactNode {
+  const { clock } = useServices();
+  const view = useSubjectValue(session.view);
+  const closesItself = view.status.phase === 'ended' && !view.status.errorCode && !isMicrophoneDenied(view);
+
+  useEffect(() => {
+    if (!closesItself) return;
+    return clock.startTimer(ENDED_CALL_DISPLAY_MS, () => session.dismissCall());
+  }, [clock, closesItself, session]);
+
+  if (!isScreenOpen) return <CallBar view={view} onPress={() => onScreenOpenChange(true)} />;
+  return <CallScreen session={session} view={view} onMinimize={() => onScreenOpenChange(false)} />;
+}
+
+/** Shows the current call over children, or as a bar above them. children include the PIN lock. */
+export function CallHost({ children }: { children: ReactNode }): ReactNode {
+  const session = useSubjectValue(useServices().calls.currentCall);
+  const [minimizedSession, setMinimizedSession] = useState<CallSession | null>(null);
+  const isScreenOpen = session !== null && session !== minimizedSession;
+  return (
+    <View style={styles.host}>
+      <View aria-hidden={isScreenOpen} collapsable={false} style={styles.screens}>
+        <IsCoveredContext value={isScreenOpen}>{children}</IsCoveredContext>
+      </View>
+      {session && (
+        <CurrentCall
+          key={session.id}
+          session={session}
+          isScreenOpen={isScreenOpen}
+          onScreenOpenChange={(isOpen) => setMinimizedSession(isOpen ? null : session)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The last child is drawn in front, and the reversed direction puts the bar at the top.
+  host: { flex: 1, flexDirection: 'column-reverse' },
+  screens: { flex: 1 },
+});
