@@ -1,5 +1,4 @@
 import { createSignedInDevice } from '@messenger/client/test/support/test-device';
-import { fireEvent, screen } from '@testing-library/react-native';
 import {
   enterText,
   expectNoText,
@@ -7,6 +6,7 @@ import {
   findButton,
   launchApp,
   pressButton,
+  pressCheckbox,
   setUpServer,
 } from '../support/app';
 import { createConversation, createTitledChat } from '../support/chats';
@@ -29,7 +29,7 @@ it('creates a group with the selected members', async () => {
 
   await pressButton('Menu');
   await pressButton('New group');
-  fireEvent.press(await screen.findByRole('checkbox', { name: 'Bob' }));
+  await pressCheckbox('Bob');
   await pressButton('Next');
   await enterText('Name', 'Hikers');
   await pressButton('Create');
@@ -79,7 +79,7 @@ it('adds a member who is found by username', async () => {
 
   await pressButton('Add members');
   await enterText('Search', carol.account.username);
-  fireEvent.press(await screen.findByRole('checkbox', { name: 'Carol' }));
+  await pressCheckbox('Carol');
   await pressButton('Add');
 
   expect(await findButton('Carol')).toBeOnTheScreen();

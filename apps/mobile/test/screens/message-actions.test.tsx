@@ -1,5 +1,5 @@
 import { setPinnedMessage } from '@messenger/client';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import {
@@ -8,6 +8,7 @@ import {
   expectText,
   findButton,
   pressButton,
+  pressCheckbox,
   setUpServer,
   waitUntil,
 } from '../support/app';
@@ -78,7 +79,7 @@ it('forwards a message to each selected chat with the name of its author', async
   const channelId = await createTitledChat(alice, [], { type: 'channel', title: 'News' });
 
   await chooseAction('Hi Alice', 'Forward');
-  for (const name of ['Hikers', 'News']) fireEvent.press(await screen.findByRole('checkbox', { name }));
+  for (const name of ['Hikers', 'News']) await pressCheckbox(name);
   await pressButton('Forward');
 
   await waitForChat(alice, channelId, (chat) => chat.lastMessage?.text === 'Hi Alice');
@@ -164,10 +165,8 @@ it('asks before it replaces the pinned message', async () => {
 
 it('unpins a message after confirmation', async () => {
   await openPinnedConversation();
-  const [bubbleText] = screen.getAllByText('Gate 12');
 
-  fireEvent(bubbleText, 'longPress');
-  await pressButton('Unpin');
+  await chooseAction('Gate 12', 'Unpin');
   await expectText('Unpin this message?');
   await pressButton('Unpin');
 

@@ -5,6 +5,7 @@ import {
   enterText,
   expectNoText,
   expectText,
+  findTouchableText,
   longPressButton,
   pressButton,
   setUpServer,
@@ -63,7 +64,7 @@ it('replays an effect when its message is pressed', async () => {
   await receiveEffect();
   await finishEffect();
 
-  fireEvent.press(screen.getByText('Happy new year'));
+  fireEvent.press(await findTouchableText('Happy new year'));
 
   await expectText(`effect ${FIREWORKS}`);
 });

@@ -51,13 +51,31 @@ function acceptsTouches(element) {
   return !element || (element.props.pointerEvents !== 'none' && acceptsTouches(element.parent));
 }
 
-/** A list row ignores touches until its layout is ready, so this also waits for that. */
-export function findButton(name: string | RegExp) {
+/**
+ * A list row ignores touches until its layout is ready, so this also waits for that. queryElement must not be a
+ * getBy query, which formats the whole element tree on each miss.
+ */
+function findTouchable(description: string, queryElement: () => ReturnType<typeof screen.queryByText>) {
   return waitUntil(() => {
-    const button = screen.getByRole('button', { name, disabled: false });
-    expect(acceptsTouches(button)).toBe(true);
-    return button;
+    const element = queryElement();
+    if (!element) throw new Error(`${description} is not on the screen`);
+    if (!acceptsTouches(element)) throw new Error(`${description} is inside pointerEvents="none"`);
+    return element;
   });
+}
+
+export function findButton(name: string | RegExp) {
+  return findTouchable(`enabled button "${name}"`, () =>
+    screen.queryByRole('button', { name, disabled: false }),
+  );
+}
+
+export function findTouchableText(text: string) {
+  return findTouchable(`text "${text}"`, () => screen.queryAllByText(text)[0]);
+}
+
+export async function pressCheckbox(name: string) {
+  fireEvent.press(await findTouchable(`checkbox "${name}"`, () => screen.queryByRole('checkbox', { name })));
 }
 
 export async function pressButton(name: string | RegExp) {

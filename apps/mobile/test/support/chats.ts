@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { createChat, observeChat, openDirectChat, sendText } from '@messenger/client';
 import { createSignedInDevice } from '@messenger/client/test/support/test-device';
 import { buildNewMessage } from '@messenger/server/src/features/messages/add-message';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent } from '@testing-library/react-native';
 import { filter, firstValueFrom } from 'rxjs';
-import { enterText, launchApp, pressButton } from './app';
+import { enterText, findTouchableText, launchApp, pressButton } from './app';
 
 export function waitForChat(device, chatId, isExpected = (chat) => chat.existsOnServer) {
   return firstValueFrom(observeChat(device.client, chatId).pipe(filter((chat) => chat && isExpected(chat))));
@@ -54,7 +54,7 @@ export async function createTitledChat(owner, members, fields = {}) {
 }
 
 export async function openMessageMenu(text) {
-  fireEvent(await screen.findByText(text), 'longPress');
+  fireEvent(await findTouchableText(text), 'longPress');
 }
 
 /** Stores "message 1" to "message <messageCount>" on the server, without emitting events. */
