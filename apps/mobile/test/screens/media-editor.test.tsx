@@ -129,3 +129,14 @@ it('leaves out a photo that cannot be decoded', async () => {
   expect(app.toasts).toEqual(['This file is damaged or in an unsupported format.']);
   expect(await sendAttachments(app)).toMatchObject([PHOTO_SIZE]);
 });
+
+it('does not offer to discard media that is being submitted', async () => {
+  const app = await openEditor(server);
+  jest.spyOn(app.mediaProcessor, 'renderScene').mockReturnValueOnce(new Promise(() => {}));
+  await rotatePhoto();
+  await pressButton('Send');
+
+  await pressButton('Close editor');
+
+  expect(screen.queryByText('Discard your changes?')).toBeNull();
+});

@@ -43,7 +43,6 @@ export function CropFrame({ source, crop, viewport, onChange }: CropFrameProps):
   }
 
   const gesture = Gesture.Pan()
-    .withTestId('crop')
     .minDistance(1)
     .onBegin(({ x, y }) => handle.set(findCropHandle(savedFrame, { x: x - CROP_MARGIN, y: y - CROP_MARGIN })))
     .onUpdate(({ translationX: x, translationY: y }) =>

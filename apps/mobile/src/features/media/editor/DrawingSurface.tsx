@@ -54,7 +54,6 @@ export function DrawingSurface({ viewport, brush, onAddStroke }: DrawingSurfaceP
   }
 
   const gesture = Gesture.Pan()
-    .withTestId('draw')
     .minDistance(0)
     .maxPointers(1)
     .onBegin(({ x, y }) => points.set([{ x, y }]))

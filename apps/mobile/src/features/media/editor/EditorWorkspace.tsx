@@ -11,8 +11,8 @@ import { EditorCanvas, type Tool } from './EditorCanvas';
 import { EditorHeader } from './EditorHeader';
 import { EditorToolbar } from './EditorToolbar';
 import { applyChange, type Edits, getNextRotation, type LabelContent, undoChange } from './edits';
-import { setLabelContent } from './labels';
 import { LabelInput } from './LabelInput';
+import { setLabelContent } from './labels';
 import { MediaStrip } from './MediaStrip';
 import { BrushOptions, CropOptions, THIN_BRUSH_WIDTH } from './ToolOptions';
 
@@ -43,8 +43,9 @@ export function EditorWorkspace({
   const [labelDraft, setLabelDraft] = useState<{ index: number; content: LabelContent } | null>(null);
 
   const item = items[selectedIndex];
-  if (!item)
+  if (!item) {
     throw new Error(`selectedIndex ${selectedIndex} is out of range: the session has ${items.length} items`);
+  }
   const { source, history } = item;
   const { edits } = history;
 

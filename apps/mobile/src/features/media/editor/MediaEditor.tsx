@@ -85,9 +85,14 @@ function EditorContent({
     isDestructive: true,
     onPress: () => setStatus('discarded'),
   };
-  const closeAction = hasChanges
-    ? withConfirmation(discardAction, t('mediaEditor.discardTitle'))
-    : discardAction;
+
+  function closeEditor(): void {
+    // A submission cannot be cancelled, so "Discard" would still send the media.
+    if (status === 'submitting') return;
+    if (hasChanges) withConfirmation(discardAction, t('mediaEditor.discardTitle')).onPress();
+    else setStatus('discarded');
+  }
+
   const footer = (
     <EditorFooter
       caption={caption}
@@ -103,7 +108,7 @@ function EditorContent({
       hasChanges={hasChanges}
       isEditing={status === 'editing'}
       footer={footer}
-      onClose={closeAction.onPress}
+      onClose={closeEditor}
     />
   );
 }

@@ -11,8 +11,7 @@ function SvgShape({ shape }: { shape: Shape }): ReactNode {
     case 'rectangle':
       return (
         <Rect
-          x={shape.x}
-          y={shape.y}
+          transform={`translate(${shape.x} ${shape.y})`}
           width={shape.width}
           height={shape.height}
           rx={shape.radius}
@@ -22,7 +21,7 @@ function SvgShape({ shape }: { shape: Shape }): ReactNode {
     case 'text':
       return (
         <Text
-          y={shape.baselineY}
+          transform={`translate(0 ${shape.baselineY})`}
           textAnchor="middle"
           fontSize={shape.fontSize}
           fontWeight="bold"

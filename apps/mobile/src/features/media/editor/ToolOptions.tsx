@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -5,7 +6,6 @@ import { t } from '../../../i18n/translate';
 import { Text } from '../../../ui/Text';
 import { darkTheme, MIN_TOUCH_SIZE, palette } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
-import { dequal } from 'dequal';
 import { getAspectRatioCrop } from './crop';
 import { DRAWING_COLORS } from './drawing-colors';
 import type { Brush } from './DrawingSurface';
