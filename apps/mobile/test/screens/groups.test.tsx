@@ -1,4 +1,5 @@
 import { createSignedInDevice } from '@messenger/client/test/support/test-device';
+import { screen } from '@testing-library/react-native';
 import {
   enterText,
   expectNoText,
