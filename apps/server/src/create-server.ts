@@ -22,6 +22,8 @@ import { createPresenceEventHandlers } from './features/presence/socket-handlers
 import { reportJobs } from './features/reports/jobs';
 import { registerReportRoutes } from './features/reports/routes';
 import { registerSettingsRoutes } from './features/settings/routes';
+import { storyJobs } from './features/stories/delete-stories';
+import { registerStoryRoutes } from './features/stories/routes';
 import { registerUserRoutes } from './features/users/routes';
 import type { EventHandlers } from './gateway/event-dispatch';
 import { acceptConnections, createGateway } from './gateway/gateway';
@@ -35,7 +37,14 @@ export interface Server {
   context: ServerContext;
 }
 
-export const PERIODIC_JOBS = [...callJobs, ...chatJobs, ...mediaJobs, ...presenceJobs, ...reportJobs];
+export const PERIODIC_JOBS = [
+  ...callJobs,
+  ...chatJobs,
+  ...storyJobs,
+  ...mediaJobs,
+  ...presenceJobs,
+  ...reportJobs,
+];
 
 export function createEventHandlers(context: ServerContext): EventHandlers<ClientEvents> {
   return {
@@ -77,6 +86,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   registerMemberRoutes(http, context);
   registerMessageRoutes(http, context);
   registerMediaRoutes(http, context);
+  registerStoryRoutes(http, context);
 
   acceptConnections(context, createEventHandlers(context));
   schedulePeriodicJobs(http, context, PERIODIC_JOBS);

@@ -7,6 +7,7 @@ import type { ClientDependencies } from './dependencies';
 import type { MediaState } from './features/media/media-state';
 import type { TypingTracker } from './features/messages/typing-tracker';
 import type { PresenceWatcher } from './features/presence/presence-watcher';
+import type { StorySync } from './features/stories/story-sync';
 import type { Outbox } from './outbox/outbox';
 
 /** The resources of one signed-in session. It is the first parameter of every feature function. */
@@ -33,5 +34,6 @@ export interface Client extends ClientContext {
   outbox: Outbox;
   typing: TypingTracker;
   presence: PresenceWatcher;
+  storySync: StorySync;
   stop: () => Promise<void>;
 }

@@ -36,6 +36,7 @@ export * from './features/settings/change-login';
 export * from './features/settings/download-export';
 export { changePassword, updateAccount, verifyEmail } from './features/users/account';
 export * from './features/stickers/send-sticker';
+export * from './features/stories';
 export { observeUsers, type UserById } from './features/users/user-queries';
 export {
   listActionMedia,

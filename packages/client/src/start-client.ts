@@ -11,6 +11,7 @@ import { MediaState } from './features/media/media-state';
 import { startReceiptSync } from './features/messages/receipt-sync';
 import { TypingTracker } from './features/messages/typing-tracker';
 import { PresenceWatcher } from './features/presence/presence-watcher';
+import { StorySync } from './features/stories/story-sync';
 import { startAccountSync } from './features/users/account';
 import { startUserSync } from './features/users/user-sync';
 import { Outbox } from './outbox/outbox';
@@ -64,6 +65,7 @@ export function startClient(
     outbox: new Outbox(context),
     typing: new TypingTracker(context),
     presence: new PresenceWatcher(context),
+    storySync: new StorySync(context),
     stop() {
       lifetime.unsubscribe();
       context.gateway.close();

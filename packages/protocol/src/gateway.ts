@@ -4,6 +4,7 @@ import type { ChatServerEvents } from './chats';
 import type { MessageClientEvents, MessageServerEvents } from './messages';
 import type { PresenceClientEvents, PresenceServerEvents } from './presence';
 import type { ReceiptServerEvents } from './receipts';
+import type { StoryServerEvents } from './stories';
 import type { UserServerEvents } from './users';
 
 /** The limit for one JSON request body or one socket frame. */
@@ -26,4 +27,5 @@ export type ServerEvents = CallServerEvents &
   MessageServerEvents &
   PresenceServerEvents &
   ReceiptServerEvents &
+  StoryServerEvents &
   UserServerEvents;

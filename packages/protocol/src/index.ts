@@ -21,4 +21,6 @@ export * from './receipts';
 export * from './reports';
 export * from './search-text';
 export * from './settings';
+export * from './stories';
+export * from './story-audience';
 export * from './users';

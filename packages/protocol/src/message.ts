@@ -64,6 +64,7 @@ export const messageSchema = quoteSchema
     attachments: z.array(attachmentSchema).optional(),
     stickerId: z.string().optional(),
     replyTo: quoteSchema.optional(),
+    storyId: idSchema.optional().describe('The story that this message replies to. It may have expired.'),
     forwardedFromName: z.string().optional().describe("The original author's name, or the channel's title."),
     event: systemEventSchema.optional(),
     call: callSummarySchema.optional(),

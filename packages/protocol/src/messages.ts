@@ -34,6 +34,8 @@ export const sendMessageRequestSchema = z
     text: messageTextSchema.optional(),
     effect: z.int().min(0).max(EFFECT_COUNT).optional(),
     replyToId: idSchema.optional(),
+    /** Allowed only in the direct chat with the story's author. */
+    storyId: idSchema.optional(),
     attachmentKeys: z.array(idSchema).max(MAX_ALBUM_ITEM_COUNT).optional(),
     stickerId: stickerIdSchema.optional(),
     /** The server copies the kind and content of this message. */

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { Endpoint } from './endpoint';
 import { normalizeTypedText } from './login';
 import { createNameSchema, idSchema, searchQuerySchema } from './primitives';
+import { storyAudienceSchema } from './story-audience';
 
 export const MAX_NAME_LENGTH = 64;
 export const MAX_USER_LOOKUP_COUNT = 200;
@@ -44,6 +45,7 @@ export const accountSchema = userSchema
     email: z.string().nullable(),
     isEmailVerified: z.boolean(),
     hasPassword: z.boolean(),
+    storyAudience: storyAudienceSchema.describe('The default audience of a new story.'),
     phoneVisible: visibilitySchema,
     lastSeenVisible: visibilitySchema,
   })
@@ -57,6 +59,7 @@ const accountChangesSchema = z
     displayName: displayNameSchema,
     username: usernameSchema.nullable(),
     avatarKey: idSchema.nullable(),
+    storyAudience: storyAudienceSchema,
     phoneVisible: visibilitySchema,
     lastSeenVisible: visibilitySchema,
   })

@@ -15,6 +15,8 @@ interface OverlayControls {
 
 const OverlayContext = createContext<OverlayControls | null>(null);
 
+export const IsOverlayVisibleContext = createContext(false);
+
 export function useOverlay(): OverlayControls {
   return useRequiredContext(OverlayContext, 'OverlayContext');
 }
@@ -55,7 +57,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
   return (
     <OverlayContext value={controls}>
       <View aria-hidden={content !== null} collapsable={false} style={styles.screen}>
-        {children}
+        <IsOverlayVisibleContext value={content !== null}>{children}</IsOverlayVisibleContext>
       </View>
       {content !== null && <Overlay>{content}</Overlay>}
     </OverlayContext>

@@ -65,6 +65,7 @@ export const palette = {
   black: '#000000',
   scrim: 'rgba(8, 9, 14, 0.55)',
   readTick: '#8CF5D2',
+  like: '#FF4D6D',
   blue: '#2F5BEA',
   purple: '#7A3FE0',
   teal: '#0E9384',
@@ -75,6 +76,7 @@ export const palette = {
 };
 
 export const primaryGradient: GradientColors = [palette.blue, palette.purple];
+export const storyRingGradient: GradientColors = ['#FF8A3D', '#F0427C', palette.purple];
 
 export const MIN_TOUCH_SIZE = 44;
 export const SCREEN_PADDING = 16;

@@ -10,6 +10,7 @@ import { seedDirectChats } from './direct-chats';
 import { seedGroups } from './groups';
 import { seedAvatars } from './media';
 import { MINUTES_PER_DAY, type Seeder } from './seeder';
+import { seedStories } from './stories';
 
 async function createDemoUser(context: ServerContext, name: DemoUser): Promise<string> {
   const { login, ...profile } = DEMO_ACCOUNTS[name];
@@ -41,5 +42,6 @@ export async function seedEmptyDatabase(dependencies: ServerDependencies): Promi
   await seedCalls(seeder);
   await seedGroups(seeder);
   await seedChannel(seeder);
+  await seedStories(seeder);
   await http.close();
 }

@@ -8,6 +8,7 @@ import { contactsMigration } from './migrations/003-contacts';
 import { presenceMigration } from './migrations/004-presence';
 import { mediaMigration } from './migrations/005-media';
 import { reportsMigration } from './migrations/006-reports';
+import { storiesMigration } from './migrations/007-stories';
 
 // A released migration never changes. Add a new one instead.
 const SQL_BY_MIGRATION_NAME = {
@@ -17,6 +18,7 @@ const SQL_BY_MIGRATION_NAME = {
   '004-presence': presenceMigration,
   '005-media': mediaMigration,
   '006-reports': reportsMigration,
+  '007-stories': storiesMigration,
   '009-calls': callsMigration,
 };
 

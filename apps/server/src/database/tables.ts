@@ -6,6 +6,7 @@ import type { MediaTables } from '../features/media/tables';
 import type { MessageTables } from '../features/messages/tables';
 import type { PresenceTables } from '../features/presence/tables';
 import type { ReportTables } from '../features/reports/tables';
+import type { StoryTables } from '../features/stories/tables';
 import type { UserTables } from '../features/users/tables';
 
 /** The schema after all migrations. Names are camelCase here and snake_case in SQL. */
@@ -17,4 +18,5 @@ export type Tables = AuthTables &
   MessageTables &
   PresenceTables &
   ReportTables &
+  StoryTables &
   UserTables;

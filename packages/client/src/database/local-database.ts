@@ -1,4 +1,4 @@
-import type { Message, User } from '@messenger/protocol';
+import type { Message, Story, User } from '@messenger/protocol';
 import { Database, type DatabaseAdapter, Model } from '@nozbe/watermelondb';
 import { dequal } from 'dequal';
 import { distinctUntilChanged, filter, type Observable, startWith, Subject } from 'rxjs';
@@ -6,6 +6,7 @@ import { exhaustMapWithTrailing } from 'rxjs-exhaustmap-with-trailing';
 import { chatsTable, type LocalChat } from '../features/chats/chats-table';
 import { type CacheEntry, mediaCacheTable } from '../features/media/cache-table';
 import { messagesTable } from '../features/messages/messages-table';
+import { storiesTable } from '../features/stories/stories-table';
 import { usersTable } from '../features/users/users-table';
 import { type OutboxItem, outboxTable } from '../outbox/outbox-table';
 import { type MetadataEntry, metadataTable } from './metadata-table';
@@ -32,6 +33,7 @@ export class LocalDatabase {
   readonly messages: TableStore<Message>;
   readonly metadata: TableStore<MetadataEntry>;
   readonly outbox: TableStore<OutboxItem>;
+  readonly stories: TableStore<Story>;
   readonly users: TableStore<User>;
 
   private readonly database: Database;
@@ -45,6 +47,7 @@ export class LocalDatabase {
     this.messages = this.createStore(messagesTable);
     this.metadata = this.createStore(metadataTable);
     this.outbox = this.createStore(outboxTable);
+    this.stories = this.createStore(storiesTable);
     this.users = this.createStore(usersTable);
   }
 

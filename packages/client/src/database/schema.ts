@@ -3,6 +3,7 @@ import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations/index.js
 import { chatsTable } from '../features/chats/chats-table';
 import { mediaCacheTable } from '../features/media/cache-table';
 import { messagesTable } from '../features/messages/messages-table';
+import { storiesTable } from '../features/stories/stories-table';
 import { usersTable } from '../features/users/users-table';
 import { outboxTable } from '../outbox/outbox-table';
 import { metadataTable } from './metadata-table';
@@ -14,6 +15,7 @@ export const TABLES: Table<Entity>[] = [
   messagesTable,
   metadataTable,
   outboxTable,
+  storiesTable,
   usersTable,
 ];
 

@@ -8,6 +8,12 @@ import {
   executeSetReaction,
 } from '../features/messages/message-actions';
 import { executeSendMessage } from '../features/messages/send-message';
+import {
+  executeDeleteStory,
+  executePostStory,
+  executeSetStoriesMuted,
+  executeViewStory,
+} from '../features/stories/story-actions';
 import type { OutboxAction } from './outbox-action';
 
 /** Sends action to the server and stores the result. */
@@ -29,5 +35,13 @@ export function executeAction(context: ClientContext, action: OutboxAction): Pro
       return executeUpdateChatSettings(context, action);
     case 'setContactName':
       return executeSetContactName(context, action);
+    case 'postStory':
+      return executePostStory(context, action);
+    case 'deleteStory':
+      return executeDeleteStory(context, action);
+    case 'viewStory':
+      return executeViewStory(context, action);
+    case 'setStoriesMuted':
+      return executeSetStoriesMuted(context, action);
   }
 }

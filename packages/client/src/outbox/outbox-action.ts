@@ -9,6 +9,7 @@ import {
 } from '@messenger/protocol';
 import { z } from 'zod';
 import { stagedMediaSchema } from '../features/media/local-media';
+import { storyActionSchemas } from '../features/stories/story-action-schemas';
 
 /** A change that the user made and the server has not confirmed. Every action is idempotent on the server. */
 export const outboxActionSchema = z.discriminatedUnion('type', [
@@ -26,6 +27,7 @@ export const outboxActionSchema = z.discriminatedUnion('type', [
   chatParamsSchema.extend({ type: z.literal('setPinnedMessage'), message: messageSchema.nullable() }),
   chatParamsSchema.extend({ type: z.literal('updateChatSettings'), changes: chatSettingsSchema.partial() }),
   userParamsSchema.extend({ type: z.literal('setContactName'), name: z.string().optional() }),
+  ...storyActionSchemas,
 ]);
 
 export type OutboxAction = z.infer<typeof outboxActionSchema>;

@@ -10,7 +10,8 @@ function isBlocking({ action }: OutboxItem): boolean {
   return totalBytes <= MAX_BLOCKING_UPLOAD_BYTES;
 }
 
-function findReferencedMessageId(action: OutboxAction): string | undefined {
+function findReferencedItemId(action: OutboxAction): string | undefined {
+  if (action.type === 'deleteStory') return action.storyId;
   if (action.type === 'sendMessage') return action.request.replyToId;
   return 'messageId' in action ? action.messageId : undefined;
 }
@@ -20,7 +21,7 @@ export function selectRunnableItems(items: OutboxItem[]): OutboxItem[] {
   const runnableItems: OutboxItem[] = [];
   const earlierIds = new Set<string | undefined>();
   for (const item of items) {
-    if (!earlierIds.has(findReferencedMessageId(item.action))) {
+    if (!earlierIds.has(findReferencedItemId(item.action))) {
       runnableItems.push(item);
       if (isBlocking(item)) break;
     }

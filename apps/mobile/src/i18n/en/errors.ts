@@ -28,6 +28,8 @@ export const errors = {
   storage_full: 'The server has no space left.',
   invalid_media: 'This file is damaged or in an unsupported format.',
   too_many_pixels: 'This image has too many pixels. Send it as a file instead.',
+  story_not_found: 'That story is no longer available.',
+  too_many_stories: 'You can have up to 100 stories at a time.',
   video_too_long: 'This video can be up to 60 seconds long.',
   video_editing_unavailable: 'This server can’t apply edits to a video.',
   file_missing: 'The file is no longer on this phone.',

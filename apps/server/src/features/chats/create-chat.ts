@@ -11,6 +11,7 @@ import { v5 as createNameBasedUuid } from 'uuid';
 import type { ServerContext } from '../../context';
 import { assertOwnPhoto } from '../media/attachments';
 import { addSystemMessage } from '../messages/add-message';
+import { invalidateStoriesBetween } from '../stories/story-events';
 import { assertCanAddUsers, getOrdinaryRole, insertMemberships } from './add-members';
 import { type ChatChange, runChatChange } from './chat-change';
 import { getChat } from './chat-queries';
@@ -41,6 +42,7 @@ async function createDirectChat(context: ServerContext, creatorId: string, peerI
     await assertCanAddUsers(change.transaction, creatorId, [peerId]);
     await insertMemberships(change, [creatorId, peerId], 'member');
   });
+  invalidateStoriesBetween(context.gateway, creatorId, peerId);
   return chatId;
 }
 

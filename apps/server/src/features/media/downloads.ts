@@ -7,12 +7,17 @@ import { readParts } from './parts';
 import { hasReadableReference } from './references';
 import type { Upload } from './tables';
 
-export function getReadableUpload(database: Database, viewerId: string, key: string): Promise<Upload> {
+export function getReadableUpload(
+  database: Database,
+  viewerId: string,
+  key: string,
+  now: Date,
+): Promise<Upload> {
   return database
     .selectFrom('uploads')
     .selectAll()
     .where('key', '=', key)
-    .where((builder) => builder('ownerId', '=', viewerId).or(hasReadableReference(key, viewerId)))
+    .where((builder) => builder('ownerId', '=', viewerId).or(hasReadableReference(key, viewerId, now)))
     .executeTakeFirstOrThrow(() => createMediaNotFoundError(key));
 }
 

@@ -1,11 +1,12 @@
 import { type RawBuilder, sql } from 'kysely';
 import { isVisibleToMember } from '../messages/message-json';
+import { isStoryVisibleTo } from '../stories/visibility';
 
 export interface MediaReference {
   /** Returns `from … where …` for the rows that refer to key. It must use an index. */
   buildSource: (key: string) => RawBuilder<unknown>;
   /** Returns the condition under which viewerId can read such a row. */
-  isReadableBy: (viewerId: string) => RawBuilder<boolean>;
+  isReadableBy: (viewerId: string, now: Date) => RawBuilder<boolean>;
 }
 
 /**
@@ -31,6 +32,7 @@ const MEDIA_REFERENCES: MediaReference[] = [
     isReadableBy: (viewerId) => sql`
       chats.username is not null or exists (select from memberships where chat_id = chats.id and user_id = ${viewerId})`,
   },
+  { buildSource: (key) => sql`from stories where media_key = ${key}`, isReadableBy: isStoryVisibleTo },
 ];
 
 function hasReference(
@@ -51,6 +53,6 @@ export function isReferenced(key: string): RawBuilder<boolean> {
   return hasReference(key, () => sql`true`);
 }
 
-export function hasReadableReference(key: string, viewerId: string): RawBuilder<boolean> {
-  return hasReference(key, (reference) => reference.isReadableBy(viewerId));
+export function hasReadableReference(key: string, viewerId: string, now: Date): RawBuilder<boolean> {
+  return hasReference(key, (reference) => reference.isReadableBy(viewerId, now));
 }

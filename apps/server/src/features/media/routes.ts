@@ -73,7 +73,7 @@ export function registerMediaRoutes(http: HttpServer, context: ServerContext): v
     // Fastify's generated HEAD route would read the whole file and discard it.
     exposeHeadRoute: false,
     async handler({ identity, params }, reply) {
-      const upload = await getReadableUpload(database, identity.userId, params.key);
+      const upload = await getReadableUpload(database, identity.userId, params.key, context.clock.now());
       await sendMedia(context, reply, upload, params.variant);
     },
   });

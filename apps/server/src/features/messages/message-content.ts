@@ -14,12 +14,27 @@ import { messageJson } from './message-json';
 import { createMessageNotFoundError, findMessage } from './message-queries';
 
 /** True if request refers to other rows, which must be checked and copied. */
-export function hasReferences({ replyToId, forwardedFromId, attachmentKeys }: SendMessageRequest): boolean {
-  return (replyToId ?? forwardedFromId ?? attachmentKeys?.[0]) !== undefined;
+export function hasReferences({
+  replyToId,
+  forwardedFromId,
+  attachmentKeys,
+  storyId,
+}: SendMessageRequest): boolean {
+  return (replyToId ?? storyId ?? forwardedFromId ?? attachmentKeys?.[0]) !== undefined;
 }
 
-export function getOwnContent({ kind, text, effect, stickerId }: SendMessageRequest): MessageContent {
-  return { kind, text: text ?? null, details: { effect: effect === 0 ? undefined : effect, stickerId } };
+export function getOwnContent({
+  kind,
+  text,
+  effect,
+  stickerId,
+  storyId,
+}: SendMessageRequest): MessageContent {
+  return {
+    kind,
+    text: text ?? null,
+    details: { effect: effect === 0 ? undefined : effect, stickerId, storyId },
+  };
 }
 
 /** A channel post is attributed to the channel, not to the admin who wrote it. */

@@ -4,6 +4,7 @@ import type { ServerContext, ServerDependencies } from '../../context';
 import { getChatRoom } from '../../gateway/rooms';
 import { changeChatAsMember } from '../chats/chat-change';
 import { assertCanPost } from '../chats/memberships';
+import { assertValidStoryReply } from '../stories/story-replies';
 import { addMessage, buildNewMessage } from './add-message';
 import { insertMessages, type NewMessage } from './insert-messages';
 import { getOwnContent, hasReferences, resolveContent } from './message-content';
@@ -54,6 +55,7 @@ function sendInTransaction(
     }
 
     await assertCanPost(transaction, membership);
+    await assertValidStoryReply(transaction, senderId, request, context.clock.now());
     await addMessage(change, senderId, await resolveContent(transaction, senderId, request), clientId);
     return getMessage(transaction, senderId, { chatId, messageId });
   });

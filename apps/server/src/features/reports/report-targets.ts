@@ -1,8 +1,9 @@
-import { ApiError, type ReportTargetType } from '@messenger/protocol';
+import type { ReportTargetType } from '@messenger/protocol';
 import type { ServerContext } from '../../context';
 import { lockChat, runChatChange } from '../chats/chat-change';
 import { deleteForEveryone } from '../messages/delete-message';
 import { createMessageNotFoundError, findMessage } from '../messages/message-queries';
+import { storyTarget } from '../stories/report-target';
 import { updateAccount } from '../users/accounts';
 import { getUser } from '../users/profiles';
 import type { ReportRow } from './tables';
@@ -66,6 +67,6 @@ export function getReportTarget(targetType: ReportTargetType): ReportTarget {
     case 'message':
       return messageTarget;
     case 'story':
-      throw new ApiError('validation_failed', 'targetType story has no ReportTarget');
+      return storyTarget;
   }
 }

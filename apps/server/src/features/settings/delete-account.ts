@@ -3,6 +3,7 @@ import type { ServerContext } from '../../context';
 import type { Transaction } from '../../database/connection';
 import { getChatRoom, getUserRoom, selectRooms } from '../../gateway/rooms';
 import { leaveChat } from '../chats/manage-members';
+import { deleteStoriesByAuthor } from '../stories/delete-stories';
 import { invalidateProfile } from '../users/profile-events';
 import type { UserRow } from '../users/tables';
 
@@ -18,6 +19,7 @@ const DELETED_USER_COLUMNS: Partial<UserRow> = {
   avatarKey: null,
   phoneVisible: 'nobody',
   lastSeenVisible: 'nobody',
+  storyAudience: { type: 'contacts', userIds: [] },
 };
 
 /** A table with personal data needs one line here, or a foreign key that cascades from one of these tables. */
@@ -26,6 +28,9 @@ async function deleteOwnedRows(transaction: Transaction, userId: string): Promis
   await transaction.deleteFrom('emailCodes').where('userId', '=', userId).execute();
   await transaction.deleteFrom('contacts').where('ownerId', '=', userId).execute();
   await transaction.deleteFrom('blocks').where('blockerId', '=', userId).execute();
+  await transaction.deleteFrom('stories').where('authorId', '=', userId).execute();
+  await transaction.deleteFrom('storyViews').where('viewerId', '=', userId).execute();
+  await transaction.deleteFrom('storyMutes').where('userId', '=', userId).execute();
 }
 
 /** Returns the chats that userId was in. */
@@ -54,6 +59,8 @@ async function leaveGroupsAndChannels(
 export async function deleteAccount(context: ServerContext, userId: string): Promise<void> {
   // Leaving comes first, so that after a failure the user can still sign in and repeat the request.
   const chats = await leaveGroupsAndChannels(context, userId);
+  // The audience of a story can be notified only while the contacts exist.
+  await deleteStoriesByAuthor(context, userId);
   const contacts = await context.database.transaction().execute(async (transaction) => {
     await transaction.updateTable('users').set(DELETED_USER_COLUMNS).where('id', '=', userId).execute();
     await deleteOwnedRows(transaction, userId);

@@ -7,6 +7,7 @@ import { listChats } from '../chats/chat-queries';
 import { listContacts } from '../contacts/contacts';
 import { isVisibleToMember } from '../messages/message-json';
 import { selectMemberMessages } from '../messages/message-queries';
+import { exportStoryData } from '../stories/export-stories';
 import { getUserRow, serializeAccount } from '../users/accounts';
 
 export const EXPORT_PAGE_SIZE = 500;
@@ -71,6 +72,7 @@ export async function* serializeExport(database: Database, identity: Identity): 
     blockedUsers: iterateUsers((cursor) => listBlockedUsers(database, userId, cursor)),
     chats: iterateChats(database, userId),
     messages: iterateMessages(database, userId),
+    ...(await exportStoryData(database, userId)),
   };
   yield `{"account":${JSON.stringify(serializeAccount(await getUserRow(database, userId)))}`;
   for (const [name, items] of Object.entries(itemsByName)) {

@@ -18,6 +18,7 @@ export function serializeAccount(user: UserRow): Account {
     hasPassword: user.passwordHash !== null,
     phoneVisible: user.phoneVisible,
     lastSeenVisible: user.lastSeenVisible,
+    storyAudience: user.storyAudience,
   };
 }
 

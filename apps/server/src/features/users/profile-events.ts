@@ -1,6 +1,7 @@
 import type { ServerContext } from '../../context';
 import { getChatRoom, getUserRoom, selectRooms } from '../../gateway/rooms';
 import { invalidatePresence } from '../presence/presence-queries';
+import { invalidateStoriesBetween } from '../stories/story-events';
 
 /** Tells the users who share a direct chat or group with userId, or have saved userId, to fetch the profile again. */
 export async function invalidateProfile(context: ServerContext, userId: string): Promise<void> {
@@ -34,4 +35,5 @@ export function invalidateRelationship(
   gateway.to(getUserRoom(actorId)).emit('userChanged', { userId: otherUserId });
   gateway.to(getUserRoom(otherUserId)).emit('userChanged', { userId: actorId });
   invalidatePresence(gateway, actorId);
+  invalidateStoriesBetween(gateway, actorId, otherUserId);
 }

@@ -1,4 +1,4 @@
-import type { Visibility } from '@messenger/protocol';
+import type { StoryAudience, Visibility } from '@messenger/protocol';
 import type { Generated, Selectable } from 'kysely';
 
 export interface UserTables {
@@ -13,6 +13,7 @@ export interface UserTables {
     avatarKey: string | null;
     phoneVisible: Generated<Visibility>;
     lastSeenVisible: Generated<Visibility>;
+    storyAudience: Generated<StoryAudience>;
     isDeleted: Generated<boolean>;
     isSuspended: Generated<boolean>;
     createdAt: Date;

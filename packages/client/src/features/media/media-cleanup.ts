@@ -38,7 +38,8 @@ async function releaseItemMedia(context: ClientContext, item: OutboxItem): Promi
   if (stagedItems.length === 0) return;
 
   const message = await context.database.messages.findById(item.id);
-  if (message && !message.isDeleted) {
+  const story = await context.database.stories.findById(item.id);
+  if (story !== undefined || (message && !message.isDeleted)) {
     await Promise.all(stagedItems.map((staged) => cacheSentMedia(context, staged)));
     return;
   }
