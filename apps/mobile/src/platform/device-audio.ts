@@ -42,6 +42,8 @@ export interface DeviceAudio {
 
 const SILENCE_DB = -160;
 const PROGRESS_INTERVAL_MS = 100;
+// On iOS expo-video asynchronously resets the audio session to playback when a video stops, and emits no event for it.
+const VIDEO_STOP_DELAY_MS = Platform.OS === 'ios' ? 150 : 0;
 
 const PLAYBACK_MODE: Partial<AudioMode> = {
   playsInSilentMode: true,
@@ -69,6 +71,7 @@ async function releaseRecorder(recorder: AudioRecorder): Promise<void> {
 }
 
 async function startRecording(): Promise<AudioRecording> {
+  await new Promise((resolve) => setTimeout(resolve, VIDEO_STOP_DELAY_MS));
   // useAudioRecorder releases its recorder on unmount, before the file of a draft could be finalized.
   const recorder = new AudioModule.AudioRecorder(RECORDING_OPTIONS);
   try {

@@ -1,3 +1,4 @@
+import { sendMedia } from '@messenger/client';
 import { WAVEFORM_SAMPLE_COUNT } from '@messenger/protocol';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
@@ -15,6 +16,8 @@ import {
   waitUntil,
 } from '../support/app';
 import { openConversation, sendFromComposer, waitForChat } from '../support/chats';
+import { getFixtureUri } from '../support/fake-recording';
+import { videoPlayers } from '../support/fake-video';
 
 const server = setUpServer();
 
@@ -182,4 +185,15 @@ it("deletes a draft's file", async () => {
 
   await findButton('Record a voice message');
   await waitUntil(async () => expect(await alice.files.listUnsentPaths()).toHaveLength(0));
+});
+
+it('suspends video autoplay during a recording', async () => {
+  const conversation = await openConversation(server);
+  const { bob, chatId } = conversation;
+  await sendMedia(bob.client, chatId, [{ type: 'video', uri: getFixtureUri('video.mp4') }]);
+  await waitUntil(() => expect(videoPlayers.size).toBe(1));
+
+  await holdButton(conversation, 0);
+
+  await waitUntil(() => expect(videoPlayers.size).toBe(0));
 });

@@ -1,5 +1,5 @@
 import { type Clock, type DeviceFiles, Timer } from '@messenger/client';
-import { BehaviorSubject, filter, firstValueFrom, Subject, takeUntil } from 'rxjs';
+import { BehaviorSubject, distinctUntilChanged, filter, firstValueFrom, map, Subject, takeUntil } from 'rxjs';
 import type { DeviceAudio } from '../../../platform/device-audio';
 import type { CameraControls, DeviceCamera } from '../../../platform/device-camera';
 import { type Capture, startCircleCapture, startVoiceCapture } from './capture';
@@ -51,6 +51,7 @@ function getDropResult(kind: RecordingKind, durationMs: number, reason: StopReas
 export class Recorder {
   /** null while idle. */
   readonly state = new BehaviorSubject<RecorderState | null>(null);
+  readonly isActive = this.state.pipe(map(Boolean), distinctUntilChanged());
 
   private readonly stopReason = new BehaviorSubject<StopReason | null>(null);
   private readonly stopRequested = this.stopReason.pipe(filter((reason) => reason !== null));

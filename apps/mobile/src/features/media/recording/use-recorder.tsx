@@ -1,7 +1,6 @@
 import { saveVoiceDraft, sendMedia } from '@messenger/client';
 import type { Quote } from '@messenger/protocol';
-import { useEffect, useMemo, useState } from 'react';
-import { distinctUntilChanged, map } from 'rxjs';
+import { useEffect, useState } from 'react';
 import { t } from '../../../i18n/translate';
 import { useClient, useServices } from '../../../shell/app-services';
 import { useIsScreenVisible } from '../../../shell/use-is-screen-visible';
@@ -12,6 +11,7 @@ import { useOverlay } from '../../../ui/OverlayProvider';
 import { PermissionSheet } from '../../../ui/PermissionNotice';
 import { useRunOutsideCall } from '../../calls/use-run-outside-call';
 import { useExclusivePlayback } from '../exclusive-playback';
+import { useAutoplaySuspension } from './autoplay-suspension';
 import { type RecordedMedia, Recorder, type RecordingKind, type RecordingResult } from './recorder';
 
 export interface RecordingTarget {
@@ -38,10 +38,9 @@ export function useRecorder(
   const { showOverlay } = useOverlay();
   const isVisible = useIsScreenVisible();
   const [recorder] = useState(() => new Recorder(services));
-  const isRecording =
-    useObservable(useMemo(() => recorder.state.pipe(map(Boolean), distinctUntilChanged()), [recorder])) ??
-    false;
+  const isRecording = useObservable(recorder.isActive) ?? false;
 
+  useAutoplaySuspension(isRecording);
   useExclusivePlayback(isRecording, () => recorder.stopRecording('interrupt'));
   useEffect(() => {
     if (!isVisible) return;
@@ -68,11 +67,15 @@ export function useRecorder(
       case 'draft':
         await saveVoiceDraft(client, chatId, result.media);
         return client.files.deleteSource(result.media.uri);
-      case 'denied':
-        return showOverlay(<PermissionSheet permission={result.permission} />);
+      case 'denied': {
+        showOverlay(<PermissionSheet permission={result.permission} />);
+        return;
+      }
       case 'tooShort':
-      case 'circleInterrupted':
-        return setHint(t(`recording.${result.type}`));
+      case 'circleInterrupted': {
+        setHint(t(`recording.${result.type}`));
+        return;
+      }
       case 'cancelled':
         return;
     }
