@@ -10,6 +10,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useIsScreenVisible } from '../../../shell/use-is-screen-visible';
 import { palette } from '../../../ui/theme';
 import { useIsMessageInViewport } from '../../messages/timeline/MessageVisibility';
+import { useIsAutoplaySuspended } from '../recording/autoplay-suspension';
 import { type PlayerSource, useVideoSource } from '../viewer/use-video-source';
 import { DurationBadge } from './DurationBadge';
 
@@ -91,8 +92,15 @@ export function AutoplayVideo({ attachment }: VideoProps): ReactNode {
   const isScreenVisible = useIsScreenVisible();
   const isInViewport = useIsMessageInViewport();
   const isMotionReduced = useReducedMotion();
+  const isSuspended = useIsAutoplaySuspended();
   const [completedPlayCount, setCompletedPlayCount] = useState(0);
-  if (!isScreenVisible || !isInViewport || isMotionReduced || completedPlayCount >= AUTOPLAY_COUNT) {
+  if (
+    !isScreenVisible ||
+    !isInViewport ||
+    isMotionReduced ||
+    isSuspended ||
+    completedPlayCount >= AUTOPLAY_COUNT
+  ) {
     return <PausedVideo attachment={attachment} />;
   }
   return (
