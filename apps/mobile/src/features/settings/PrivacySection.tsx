@@ -14,6 +14,7 @@ import { Section } from '../../ui/Section';
 import { SectionRow } from '../../ui/SectionRow';
 import { Sheet } from '../../ui/Sheet';
 import { palette } from '../../ui/theme';
+import { DefaultAudienceRow } from '../stories/audience/DefaultAudience';
 import { useAccount } from '../users/use-account';
 
 function VisibilitySheet({ setting }: { setting: 'phoneVisible' | 'lastSeenVisible' }): ReactNode {
@@ -59,6 +60,7 @@ export function PrivacySection(): ReactNode {
         value={t(`settings.visibility.${lastSeenVisible}`)}
         onPress={() => showOverlay(<VisibilitySheet setting="lastSeenVisible" />)}
       />
+      <DefaultAudienceRow />
       <SectionRow
         icon={Ban}
         iconColor={palette.gray}

@@ -15,6 +15,7 @@ import { ChatSettingsSection } from '../chats/info/ChatSettingsSection';
 import { useChat } from '../chats/use-chat';
 import { ContactSection } from '../contacts/ContactSection';
 import { usePresenceText } from '../presence/use-presence';
+import { ProfileStoriesSection } from '../stories/ProfileStoriesSection';
 import { PhoneRow } from './PhoneRow';
 import { formatUsername, getUserAvatar } from './user-display';
 import type { UserProps } from './UserRoute';
@@ -37,6 +38,7 @@ export function ProfileScreen({ user }: UserProps): ReactNode {
           )}
           <SectionRow icon={MessageCircle} label={t('users.message')} onPress={() => openChat(user)} />
         </Section>
+        <ProfileStoriesSection userId={user.id} />
         {chat && <ChatSettingsSection chat={chat} />}
         {!user.isDeleted && <ContactSection user={user} />}
         {!user.isDeleted && <BlockAndReportSection user={user} />}

@@ -8,6 +8,7 @@ import { memberRows } from './members';
 import { messageRows } from './messages';
 import { presenceRows } from './presence';
 import { privacyRows } from './privacy';
+import { storyRows } from './stories';
 import { userRows } from './users';
 
 /**
@@ -29,5 +30,6 @@ export const authorizationRows = [
   ...messageRows,
   ...presenceRows,
   ...privacyRows,
+  ...storyRows,
   ...userRows,
 ];

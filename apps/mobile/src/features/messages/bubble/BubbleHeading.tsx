@@ -3,6 +3,7 @@ import { t } from '../../../i18n/translate';
 import { getIdentityColors } from '../../../ui/avatar-appearance';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme';
+import { StoryQuote } from '../../stories/StoryQuote';
 import { getUserName } from '../../users/user-display';
 import { useChatControls } from '../chat-controls';
 import { summarizeMessage } from '../message-summary';
@@ -35,6 +36,7 @@ export function BubbleHeading({
             : t('messages.forwarded')}
         </Text>
       )}
+      {message.storyId && <StoryQuote storyId={message.storyId} colors={colors} />}
       {replyTo && (
         <QuoteBlock
           title={getUserName(userById[replyTo.senderId])}
