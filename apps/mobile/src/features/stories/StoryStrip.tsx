@@ -1,28 +1,41 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { observeStoryStrip, type StripEntry } from '@messenger/client';
+import { router } from 'expo-router';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
 import { t } from '../../i18n/translate';
-import { Avatar } from '../../ui/Avatar';
-import { Text } from '../../ui/Text';
-import { SCREEN_PADDING } from '../../ui/theme';
-import { useAccount } from '../users/use-account';
-import { getUserAvatar } from '../users/user-display';
+import { useClient } from '../../shell/app-services';
+import { useObservable } from '../../store/use-observable';
+import { getFirstName, getUserAvatar, getUserName } from '../users/user-display';
+import { OwnStoryCircle } from './OwnStoryCircle';
+import { StoryCircle } from './StoryCircle';
 
-export function StoryStrip(): ReactNode {
-  const account = useAccount();
+function renderEntry({ item: { author, state } }: { item: StripEntry }): ReactElement {
   return (
-    <View style={styles.circle}>
-      <Avatar subject={getUserAvatar(account)} size={56} />
-      <Text variant="caption">{t('stories.myStory')}</Text>
-    </View>
+    <StoryCircle
+      subject={getUserAvatar(author)}
+      caption={getFirstName(author)}
+      ring={state}
+      aria-label={t(`stories.circleLabel.${state}`, { name: getUserName(author) })}
+      onPress={() => router.push(`/stories/${author.id}?source=strip`)}
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  circle: {
-    width: 88,
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: SCREEN_PADDING,
-    paddingVertical: 10,
-  },
-});
+export function StoryStrip(): ReactNode {
+  const client = useClient();
+  const entries = useObservable(useMemo(() => observeStoryStrip(client), [client]));
+  return (
+    <FlatList
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      data={entries}
+      keyExtractor={({ author }) => author.id}
+      renderItem={renderEntry}
+      ListHeaderComponent={OwnStoryCircle}
+      windowSize={3}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingHorizontal: 6, paddingTop: 8, paddingBottom: 8 } });

@@ -1,0 +1,1 @@
+export { DefaultAudienceScreen as default } from '../../../features/stories/audience/DefaultAudience';

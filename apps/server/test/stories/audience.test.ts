@@ -1,0 +1,118 @@
+import { chatEndpoints, getDirectChatId, reportEndpoints } from '@messenger/protocol';
+import { beforeAll, describe, expect, it } from 'vitest';
+import { buildSendRequest, createTestUser, downloadMedia, saveContact, setUpServer } from '../support';
+import { blockUser } from '../support/account-settings';
+import {
+  buildAudience,
+  deleteStory,
+  listStoryViews,
+  listStripStories,
+  listUserStories,
+  postStory,
+  viewStory,
+} from '../support/test-stories';
+
+const server = setUpServer();
+
+const RELATIONSHIP_BY_VIEWER = {
+  stranger: {},
+  follower: { hasSavedAuthor: true },
+  contact: { isContact: true },
+  listedContact: { isContact: true, isListed: true },
+  listedStranger: { isListed: true },
+  blockedContact: { isContact: true, isBlocked: true },
+  blockedListedUser: { isListed: true, isBlocked: true },
+  blockingContact: { isContact: true, hasBlockedAuthor: true },
+  blockingListedUser: { isListed: true, hasBlockedAuthor: true },
+};
+const EXPECTED_VIEWERS_BY_AUDIENCE = {
+  everyone: ['stranger', 'follower', 'contact', 'listedContact', 'listedStranger'],
+  contacts: ['contact', 'listedContact'],
+  selected: ['listedContact', 'listedStranger'],
+  except: ['contact'],
+};
+
+let author;
+const viewerByName = {};
+
+async function createViewer(relationship) {
+  const viewer = await createTestUser(server);
+  await viewer.callEndpoint(chatEndpoints.createChat, { body: { type: 'direct', memberIds: [author.id] } });
+  if (relationship.isContact) await saveContact(author, viewer);
+  if (relationship.hasSavedAuthor) await saveContact(viewer, author);
+  if (relationship.isBlocked) await blockUser(author, viewer);
+  if (relationship.hasBlockedAuthor) await blockUser(viewer, author);
+  return { ...viewer, isListed: relationship.isListed };
+}
+
+beforeAll(async () => {
+  author = await createTestUser(server);
+  for (const [name, relationship] of Object.entries(RELATIONSHIP_BY_VIEWER)) {
+    viewerByName[name] = await createViewer(relationship);
+  }
+});
+
+async function sendStoryRequests(viewer, story) {
+  const download = async (variant) => {
+    const { status, content } = await downloadMedia(server, viewer, story.attachment.key, { variant });
+    return { status, content };
+  };
+  const chatId = getDirectChatId(viewer.id, author.id);
+  return {
+    original: await download('original'),
+    thumbnail: await download('thumbnail'),
+    view: await viewStory(viewer, story),
+    like: await viewStory(viewer, story, { isLiked: true }),
+    report: await viewer.sendRequest(reportEndpoints.createReport, {
+      body: { targetType: 'story', targetId: story.id, reason: 'spam' },
+    }),
+    reply: await viewer.emitEvent('sendMessage', buildSendRequest({ chatId, storyId: story.id })),
+  };
+}
+
+describe.each(Object.entries(EXPECTED_VIEWERS_BY_AUDIENCE))('the audience %s', (type, expectedViewers) => {
+  const socketByName = {};
+  let story;
+
+  beforeAll(async () => {
+    for (const name in viewerByName) socketByName[name] = await viewerByName[name].connectSocket();
+    const listedUsers = Object.keys(viewerByName)
+      .map((name) => viewerByName[name])
+      .filter((user) => user.isListed);
+    story = await postStory(author, buildAudience(type, listedUsers));
+  });
+
+  it.each(
+    Object.keys(RELATIONSHIP_BY_VIEWER).map((name) => ({ name, isAllowed: expectedViewers.includes(name) })),
+  )('gives access to $name: $isAllowed', async ({ name, isAllowed }) => {
+    const viewer = viewerByName[name];
+    const events = await socketByName[name].listEvents('storiesChanged');
+    const { reply, ...responses } = await sendStoryRequests(viewer, story);
+
+    const accessEntries = [
+      ['event', events.length > 0],
+      ['strip', (await listStripStories(viewer)).some(({ id }) => id === story.id)],
+      ['profile', (await listUserStories(viewer, author)).some(({ id }) => id === story.id)],
+      ['reply', reply.message?.storyId === story.id],
+      ...Object.entries(responses).map(([operation, { status }]) => [operation, status === 200]),
+    ];
+
+    expect(accessEntries).toEqual(accessEntries.map(([operation]) => [operation, isAllowed]));
+  });
+});
+
+it('gives an outsider the same responses as for a story that does not exist', async () => {
+  const stranger = await createViewer({});
+  const story = await postStory(author, buildAudience('contacts'));
+  const collectResponses = async () => [
+    await sendStoryRequests(stranger, story),
+    await listStoryViews(stranger, story),
+    await deleteStory(stranger, story),
+  ];
+  const responsesWhileLive = await collectResponses();
+
+  await deleteStory(author, story);
+  await server.runJobs();
+
+  expect(responsesWhileLive).toEqual(await collectResponses());
+});
