@@ -28,6 +28,6 @@ export function enableVideoStreaming({
   window.addEventListener('unhandledrejection', (event) => {
     const reason: unknown = event.reason;
     if (reason instanceof DOMException && reason.message.startsWith('The play() request'))
-      event.preventDefault();
+      {event.preventDefault();}
   });
 }

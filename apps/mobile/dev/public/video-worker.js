@@ -1,5 +1,3 @@
-/* global self */
-
 // A video element cannot send headers. This service worker repeats its requests with the page's access token.
 
 async function getAccessToken(clientId) {
@@ -24,5 +22,5 @@ self.addEventListener('activate', (event) => event.waitUntil(self.clients.claim(
 self.addEventListener('fetch', (event) => {
   const { destination, url } = event.request;
   if (destination === 'video' && url.startsWith(mediaUrlPrefix))
-    event.respondWith(fetchWithAccessToken(event));
+    {event.respondWith(fetchWithAccessToken(event));}
 });

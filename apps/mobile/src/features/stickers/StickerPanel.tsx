@@ -37,9 +37,9 @@ function RecentStickers({ onSelect }: StickerPanelProps): ReactNode {
   const styles = useStyles();
   const client = useClient();
   const { stickerStore } = useServices();
-  const stickerIds = useObservable(useMemo(() => observeRecentStickerIds(client), [client])) ?? [];
-  const stickers = stickerIds.flatMap((stickerId) => stickerStore.findSticker(stickerId) ?? []);
-  if (stickers.length === 0) return null;
+  const stickerIds = useObservable(useMemo(() => observeRecentStickerIds(client), [client]));
+  const stickers = stickerIds?.flatMap((stickerId) => stickerStore.findSticker(stickerId) ?? []);
+  if (!stickers?.length) return null;
   return (
     <>
       <View style={styles.heading}>

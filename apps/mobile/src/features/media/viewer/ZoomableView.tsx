@@ -86,7 +86,7 @@ export function ZoomableView({
     .onUpdate(({ translationY }) => closeOffset.set(Math.max(0, translationY)))
     .onEnd(({ translationY, velocityY }, isCompleted) => {
       if (isCompleted && (translationY > CLOSE_DISTANCE || velocityY > CLOSE_VELOCITY))
-        scheduleOnRN(navigateBack);
+        {scheduleOnRN(navigateBack);}
       else closeOffset.set(withTiming(0));
     });
 

@@ -1,0 +1,43 @@
+import { createSecondDevice } from '@messenger/client/test/support/test-device';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { expectText, findButton, launchApp, pressButton, setUpServer } from '../support/app';
+import { insertMessages } from '../support/chats';
+import { createMediaConversation } from '../support/received-media';
+
+const server = setUpServer();
+
+async function openSharedMedia(device, tabName = 'Media') {
+  await launchApp(device);
+  await pressButton(/Alice|Bob/);
+  await findButton('Stickers');
+  await pressButton(/Alice|Bob/);
+  await pressButton('Shared media');
+  fireEvent.press(await screen.findByRole('tab', { name: tabName }));
+}
+
+it('opens a photo that is older than the cached history', async () => {
+  const { bob, chatId } = await createMediaConversation(server, ['photo']);
+  await insertMessages(server, bob, chatId, 200);
+  await openSharedMedia(await createSecondDevice(server, bob));
+
+  await pressButton('Photo');
+
+  await expectText('1 of 1');
+});
+
+it('lists cached files offline', async () => {
+  const { alice } = await createMediaConversation(server, ['file']);
+  alice.disableNetwork();
+
+  await openSharedMedia(alice, 'Files');
+
+  await expectText('Смета 50% #2.png');
+});
+
+it('explains an empty tab', async () => {
+  const { alice } = await createMediaConversation(server, ['photo']);
+
+  await openSharedMedia(alice, 'Voice');
+
+  await expectText('Voice and video messages from this chat will appear here');
+});
