@@ -8,6 +8,7 @@ import { migrateDatabase } from '../src/database/migrate';
 import { createLogger } from '../src/logger';
 import { exitWithError, listenUntilSignal } from '../src/process-lifecycle';
 import { ensureDatabaseExists, getDevelopmentDatabaseUrl } from './development-database';
+import { loggingPushSender } from './logging-push-sender';
 import { startMailbox } from './mailbox';
 import { allowPreviewOrigin } from './preview-origin';
 import { seedEmptyDatabase } from './seed/seed';
@@ -34,6 +35,7 @@ async function main(): Promise<void> {
     databasePool,
     clock: { now: () => new Date() },
     fileStore: createLocalFileStore(config.MEDIA_DIRECTORY),
+    pushSender: loggingPushSender,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     logger,
   };

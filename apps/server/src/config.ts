@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { turnVariables, turnVariablesCheck } from './features/calls/turn-config';
+import { pushVariables, pushVariablesChecks } from './features/notifications/push-config';
 
 export const portSchema = z.coerce.number().int().min(0).max(65_535);
 export const databaseUrlSchema = z.url({ protocol: /^postgres(ql)?$/, error: 'expected a postgres:// URL' });
@@ -14,6 +15,7 @@ const environmentSchema = z.object({
   MEDIA_DIRECTORY: z.string().default('.data/media'),
   FFMPEG_PATH: z.string().default('ffmpeg'),
   ...turnVariables,
+  ...pushVariables,
   TRUSTED_PROXIES: z.string().optional(),
   RATE_LIMIT_MULTIPLIER: z.coerce.number().positive().default(1),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
@@ -28,7 +30,9 @@ export class ConfigError extends Error {}
 export function parseConfig(environment: NodeJS.ProcessEnv): Config {
   // An empty variable counts as unset. Otherwise PORT= would be coerced to 0, which selects a random port.
   const variables = Object.entries(environment).filter(([, value]) => value !== '');
-  const result = environmentSchema.check(turnVariablesCheck).safeParse(Object.fromEntries(variables));
+  const result = environmentSchema
+    .check(...pushVariablesChecks, turnVariablesCheck)
+    .safeParse(Object.fromEntries(variables));
   if (!result.success) {
     throw new ConfigError(`Invalid environment variables:\n${z.prettifyError(result.error)}`);
   }

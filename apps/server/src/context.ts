@@ -1,6 +1,7 @@
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { FileStore } from './adapters/file-store';
+import type { PushSender } from './adapters/push-sender';
 import type { Mailer } from './adapters/smtp-mailer';
 import type { Config } from './config';
 import type { Database } from './database/connection';
@@ -21,6 +22,7 @@ export interface ServerDependencies {
   databasePool: Pool;
   clock: Clock;
   mailer: Mailer;
+  pushSender: PushSender;
   fileStore: FileStore;
   logger: Logger;
 }

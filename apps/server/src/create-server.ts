@@ -16,6 +16,8 @@ import { createReactionBatcher } from './features/messages/reactions';
 import { registerMessageRoutes } from './features/messages/routes';
 import { createMessageBatcher } from './features/messages/send-message';
 import { createMessageEventHandlers } from './features/messages/socket-handlers';
+import { notificationJobs } from './features/notifications/jobs';
+import { registerNotificationRoutes } from './features/notifications/routes';
 import { presenceJobs } from './features/presence/jobs';
 import { PresenceTracker } from './features/presence/presence-tracker';
 import { createPresenceEventHandlers } from './features/presence/socket-handlers';
@@ -43,6 +45,7 @@ export const PERIODIC_JOBS = [
   ...storyJobs,
   ...mediaJobs,
   ...presenceJobs,
+  ...notificationJobs,
   ...reportJobs,
 ];
 
@@ -86,6 +89,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   registerMemberRoutes(http, context);
   registerMessageRoutes(http, context);
   registerMediaRoutes(http, context);
+  registerNotificationRoutes(http, context);
   registerStoryRoutes(http, context);
 
   acceptConnections(context, createEventHandlers(context));

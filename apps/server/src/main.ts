@@ -1,4 +1,5 @@
 import { createLocalFileStore } from './adapters/local-file-store';
+import { createConfiguredPushSender } from './adapters/configured-push-sender';
 import { createSmtpMailer } from './adapters/smtp-mailer';
 import { parseConfig } from './config';
 import { createServer } from './create-server';
@@ -13,7 +14,9 @@ async function main(): Promise<void> {
   const databasePool = await connectToDatabase(config.DATABASE_URL, logger);
   await migrateDatabase(databasePool);
 
+  const pushSender = createConfiguredPushSender(config);
   const server = await createServer({
+    pushSender,
     config,
     databasePool,
     clock: { now: () => new Date() },
@@ -21,6 +24,7 @@ async function main(): Promise<void> {
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     logger,
   });
+  server.http.addHook('onClose', pushSender.close);
   await listenUntilSignal(server);
 }
 

@@ -13,6 +13,7 @@ export * from './media';
 export * from './members';
 export * from './message';
 export * from './messages';
+export * from './notifications';
 export * from './permissions';
 export * from './presence';
 export * from './primitives';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Endpoint } from './endpoint';
 import { normalizeTypedText } from './login';
+import { notificationSettingsSchema } from './notifications';
 import { createNameSchema, idSchema, searchQuerySchema } from './primitives';
 import { storyAudienceSchema } from './story-audience';
 
@@ -45,6 +46,7 @@ export const accountSchema = userSchema
     email: z.string().nullable(),
     isEmailVerified: z.boolean(),
     hasPassword: z.boolean(),
+    ...notificationSettingsSchema.shape,
     storyAudience: storyAudienceSchema.describe('The default audience of a new story.'),
     phoneVisible: visibilitySchema,
     lastSeenVisible: visibilitySchema,
@@ -59,6 +61,7 @@ const accountChangesSchema = z
     displayName: displayNameSchema,
     username: usernameSchema.nullable(),
     avatarKey: idSchema.nullable(),
+    ...notificationSettingsSchema.shape,
     storyAudience: storyAudienceSchema,
     phoneVisible: visibilitySchema,
     lastSeenVisible: visibilitySchema,

@@ -2,6 +2,7 @@ import { type Migration, Migrator, sql } from 'kysely';
 import type { Pool } from 'pg';
 import { createDatabase } from './connection';
 import { callsMigration } from './migrations/009-calls';
+import { notificationsMigration } from './migrations/010-notifications';
 import { accountsMigration } from './migrations/001-accounts';
 import { chatsMigration } from './migrations/002-chats';
 import { contactsMigration } from './migrations/003-contacts';
@@ -20,6 +21,7 @@ const SQL_BY_MIGRATION_NAME = {
   '006-reports': reportsMigration,
   '007-stories': storiesMigration,
   '009-calls': callsMigration,
+  '010-notifications': notificationsMigration,
 };
 
 function createMigration(statements: string): Migration {

@@ -4,6 +4,7 @@ import type { ChatTables } from '../features/chats/tables';
 import type { ContactTables } from '../features/contacts/tables';
 import type { MediaTables } from '../features/media/tables';
 import type { MessageTables } from '../features/messages/tables';
+import type { NotificationTables } from '../features/notifications/tables';
 import type { PresenceTables } from '../features/presence/tables';
 import type { ReportTables } from '../features/reports/tables';
 import type { StoryTables } from '../features/stories/tables';
@@ -16,6 +17,7 @@ export type Tables = AuthTables &
   ContactTables &
   MediaTables &
   MessageTables &
+  NotificationTables &
   PresenceTables &
   ReportTables &
   StoryTables &

@@ -11,6 +11,7 @@ import { createServer, PERIODIC_JOBS } from '../../src/create-server';
 import { connectToDatabase } from '../../src/database/connection';
 import { migrateDatabase } from '../../src/database/migrate';
 import { createLogger } from '../../src/logger';
+import { FakePushSender } from './fake-push-sender';
 
 export type TestServer = Awaited<ReturnType<typeof createTestServer>>;
 
@@ -34,12 +35,14 @@ export async function createTestServer(environment: Record<string, string> = {})
   const databasePool = await connectToDatabase(config.DATABASE_URL, logger);
   await migrateDatabase(databasePool);
 
+  const pushSender = new FakePushSender();
   let clockOffsetMs = 0;
   const { http, context } = await createServer({
     config,
     databasePool,
     clock: { now: () => new Date(Date.now() + clockOffsetMs) },
     fileStore: createLocalFileStore(config.MEDIA_DIRECTORY),
+    pushSender,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     logger,
   });
@@ -51,6 +54,7 @@ export async function createTestServer(environment: Record<string, string> = {})
     http,
     context,
     mails,
+    pushSender,
     logLines,
     advanceClock(durationMs: number) {
       clockOffsetMs += durationMs;

@@ -6,6 +6,7 @@ import { changeChatAsMember, type ChatChange } from '../chats/chat-change';
 import { createChat } from '../chats/create-chat';
 import { assertCanPost } from '../chats/memberships';
 import { addMessage } from '../messages/add-message';
+import { enqueueCallPush } from '../notifications/enqueue-push';
 import { findOpenCall } from './call-queries';
 import { closeCall, isRingingFor, summarizeCall } from './call-rules';
 import { broadcastCall } from './serialize-call';
@@ -95,6 +96,7 @@ export async function startCall(
       clientId,
     );
     await transaction.insertInto('calls').values(call).execute();
+    await enqueueCallPush(change, call);
     broadcastCall(context, change, call);
     return call;
   });

@@ -1,6 +1,7 @@
 import type { ServerServices } from '../../context';
 import { type ChatChange, lockChat, runChatChange } from '../chats/chat-change';
 import { mergeDetails, updateMessage } from '../messages/update-message';
+import { enqueueCallPush } from '../notifications/enqueue-push';
 import type { CallLocation } from './call-queries';
 import { applyBlock, applyTimeouts, summarizeCall } from './call-rules';
 import { broadcastCall } from './serialize-call';
@@ -44,6 +45,7 @@ export function updateCall(
     await transaction.updateTable('calls').set(call).where('id', '=', id).execute();
     if (isVisibleChange) broadcastCall(services, change, call);
     if (hasNewState && !isMessageDeleted) {
+      await enqueueCallPush(change, call);
       await updateMessage(change, id, { details: mergeDetails({ call: summarizeCall(call) }) });
     }
     return call;

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { getMessageId, type Message, type SystemEvent } from '@messenger/protocol';
 import { sql } from 'kysely';
 import type { ChatChange } from '../chats/chat-change';
+import { enqueueMessagePush } from '../notifications/enqueue-push';
 import { broadcastMessage } from './broadcast-message';
 import type { NewMessage } from './insert-messages';
 import { messageJson } from './message-json';
@@ -44,6 +45,7 @@ export async function addMessage(
     .values({ ...buildNewMessage(chatId, senderId, clientId, content), ...counters, createdAt: now })
     .returning(messageJson.as('message'))
     .executeTakeFirstOrThrow();
+  await enqueueMessagePush(change, message);
   await broadcastMessage(change, 'messageAdded', message);
   return message;
 }

@@ -48,6 +48,11 @@ const INSERT_MESSAGES_SQL = `
     window by_chat as (partition by chat_id order by position)
     returning *
   ),
+  queued_pushes as (
+    insert into unpushed_chats (chat_id, first_seq)
+    select chat_id, min(seq) from inserted group by chat_id
+    on conflict do nothing
+  ),
   updated_chats as (
     update chats set last_seq = counters.seq, version = counters.version
     from (select chat_id, max(seq) as seq, max(version) as version from inserted group by chat_id) counters

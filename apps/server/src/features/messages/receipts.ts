@@ -2,6 +2,7 @@ import type { ReadHorizonEvent, Receipt } from '@messenger/protocol';
 import { type RawBuilder, sql } from 'kysely';
 import type { ServerContext } from '../../context';
 import { getChatRoom, getUserRoom } from '../../gateway/rooms';
+import { buildChatReadInsert } from '../notifications/enqueue-push';
 
 // Ticks show the highest receipt among the other members. Once two members have reached a seq, every
 // member has seen it, so later receipts are not broadcast and a message costs no event per pair of members.
@@ -20,6 +21,7 @@ export async function updateReceipts(
   userId: string,
   receipts: Receipt[],
 ): Promise<void> {
+  const readChatIds = sql`select id from locked where is_newly_read`;
   const { rows } = await sql<ReadHorizonEvent & { joinedSeq: number; changesTicks: boolean }>`
     with capped as (
       select chats.id, chats.type,
@@ -32,10 +34,12 @@ export async function updateReceipts(
     ),
     -- Locking in chat_id order prevents a deadlock between two devices of one user.
     locked as (
-      select capped.* from capped join memberships on chat_id = capped.id and user_id = ${userId}
+      select capped.*, last_read_seq < capped.read_seq as is_newly_read
+      from capped join memberships on chat_id = capped.id and user_id = ${userId}
       where last_delivered_seq < capped.delivered_seq or last_read_seq < capped.read_seq
       order by chat_id for no key update of memberships
-    )
+    ),
+    queued_pushes as (${buildChatReadInsert(userId, readChatIds, context.clock.now())})
     update memberships set
       last_delivered_seq = greatest(last_delivered_seq, locked.delivered_seq),
       last_read_seq = greatest(last_read_seq, locked.read_seq)

@@ -18,6 +18,11 @@ export function serializeAccount(user: UserRow): Account {
     hasPassword: user.passwordHash !== null,
     phoneVisible: user.phoneVisible,
     lastSeenVisible: user.lastSeenVisible,
+    notifiesDirectChats: user.notifiesDirectChats,
+    notifiesGroups: user.notifiesGroups,
+    notifiesChannels: user.notifiesChannels,
+    notifiesGames: user.notifiesGames,
+    showsPreviews: user.showsPreviews,
     storyAudience: user.storyAudience,
   };
 }

@@ -14,6 +14,11 @@ export interface UserTables {
     phoneVisible: Generated<Visibility>;
     lastSeenVisible: Generated<Visibility>;
     storyAudience: Generated<StoryAudience>;
+    notifiesDirectChats: Generated<boolean>;
+    notifiesGroups: Generated<boolean>;
+    notifiesChannels: Generated<boolean>;
+    notifiesGames: Generated<boolean>;
+    showsPreviews: Generated<boolean>;
     isDeleted: Generated<boolean>;
     isSuspended: Generated<boolean>;
     createdAt: Date;

@@ -6,6 +6,7 @@ import { healthRows } from './health';
 import { mediaRows } from './media';
 import { memberRows } from './members';
 import { messageRows } from './messages';
+import { notificationRows } from './notifications';
 import { presenceRows } from './presence';
 import { privacyRows } from './privacy';
 import { storyRows } from './stories';
@@ -28,6 +29,7 @@ export const authorizationRows = [
   ...mediaRows,
   ...memberRows,
   ...messageRows,
+  ...notificationRows,
   ...presenceRows,
   ...privacyRows,
   ...storyRows,
