@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
+const CAMERA_PERMISSION = 'Messaging Stories uses the camera for photos, video messages and stories.';
+const MICROPHONE_PERMISSION = 'Messaging Stories uses the microphone for calls, voice messages and videos.';
 const FACE_ID_PERMISSION = 'Messaging Stories can use Face ID instead of your PIN.';
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.messagingstories';
 
@@ -37,14 +39,14 @@ const config: ExpoConfig = {
     [
       'expo-audio',
       {
-        microphonePermission: 'Messaging Stories uses the microphone for calls, voice messages and videos.',
+        microphonePermission: MICROPHONE_PERMISSION,
         enableBackgroundPlayback: false,
       },
     ],
     [
       'expo-camera',
       {
-        cameraPermission: 'Messaging Stories uses the camera for photos, video messages and stories.',
+        cameraPermission: CAMERA_PERMISSION,
         barcodeScannerEnabled: false,
       },
     ],
@@ -52,8 +54,8 @@ const config: ExpoConfig = {
       'expo-image-picker',
       {
         photosPermission: 'Messaging Stories reads the photos and videos that you choose to send.',
-        cameraPermission: 'Messaging Stories uses the camera for photos, video messages and stories.',
-        microphonePermission: 'Messaging Stories uses the microphone for calls, voice messages and videos.',
+        cameraPermission: CAMERA_PERMISSION,
+        microphonePermission: MICROPHONE_PERMISSION,
       },
     ],
     [
