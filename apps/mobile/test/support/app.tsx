@@ -1,6 +1,6 @@
 import { closeTestDevices, type TestDevice } from '@messenger/client/test/support/test-device';
 import { createTestServer, type TestServer } from '@messenger/server/test/support/test-server';
-import { cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { cleanup, cleanupAsync, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { getMockContext } from 'expo-router/testing-library';
 import { App } from '../../src/shell/App';
 import { createAppServices } from '../../src/shell/app-services';
@@ -22,7 +22,7 @@ export function setUpServer() {
 
 /** Cold-starts the app on device, with whatever the device has stored. A running app or client is killed first. */
 export async function launchApp(device: TestDevice, fakes = createFakeDependencies()) {
-  cleanup();
+  await cleanupAsync();
   await device.killClient();
   const services = createAppServices({
     ...device.createDependencies(),
