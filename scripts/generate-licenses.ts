@@ -36,10 +36,18 @@ function isWorkspace({ location }: InstalledPackage): boolean {
   return !location.includes('node_modules');
 }
 
+/** Joins hard-wrapped lines, which would wrap a second time on a phone. */
+function readUnwrappedText(path: string): string {
+  return readFileSync(path, 'utf8')
+    .replaceAll('\r', '')
+    .replace(/(?<=.{56})\n *(?=\S)/g, ' ')
+    .trim();
+}
+
 function readLicenseText({ location, license }: InstalledPackage): string {
   const texts = readdirSync(location, { withFileTypes: true })
     .filter((entry) => entry.isFile() && /^(licen[cs]e|copying|notice)/i.test(entry.name))
-    .map((entry) => readFileSync(join(location, entry.name), 'utf8').replaceAll('\r', '').trim());
+    .map((entry) => readUnwrappedText(join(location, entry.name)));
   if (texts.length > 0) return texts.join('\n\n');
   return license ?? 'This package includes no license text.';
 }
@@ -48,7 +56,8 @@ const textByName = new Map(
   listAppDependencies().map((dependency) => [dependency.name, readLicenseText(dependency)]),
 );
 const entries = [...textByName].sort(([first], [second]) => first.localeCompare(second, 'en'));
-entries.unshift(['Fluent Emoji (stickers)', readFileSync(STICKER_LICENSE_PATH, 'utf8')]);
+const stickerLicense = readUnwrappedText(STICKER_LICENSE_PATH);
+entries.unshift(['Fluent Emoji (stickers)', stickerLicense.slice(stickerLicense.indexOf('MIT License'))]);
 const texts = [...new Set(entries.map(([, text]) => text))];
 const packages = entries.map(([name, text]) => ({ name, textIndex: texts.indexOf(text) }));
 writeFileSync(OUTPUT_PATH, `${JSON.stringify({ packages, texts }, null, 1)}\n`);

@@ -1,9 +1,9 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
-import { useSelectedTheme } from '../features/settings/appearance/use-selected-theme';
 import { useDeferredInvite } from '../features/auth/use-deferred-invite';
 import { CallHost } from '../features/calls/CallHost';
+import { useSelectedTheme } from '../features/settings/appearance/use-selected-theme';
 import { t } from '../i18n/translate';
 import { useSubjectValue } from '../store/use-observable';
 import { ThemeContext } from '../ui/theme';

@@ -1,23 +1,25 @@
 import { changePhone, updateAccount } from '@messenger/client';
 import { TEST_PASSWORD } from '@messenger/client/test/support/test-device';
-import { act, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { expectNoText, expectText, pressButton, setUpServer } from '../support/app';
-import { openConversation } from '../support/chats';
+import { expectNoText, expectText, launchApp, pressButton, setUpServer } from '../support/app';
+import { createConversation } from '../support/chats';
+import { openPath } from '../support/privacy';
 
 const server = setUpServer();
 
 async function openProfileWithPhone(phone) {
-  const { bob } = await openConversation(server);
+  const { alice, bob } = await createConversation(server);
   await changePhone(bob.client, { phone, password: TEST_PASSWORD });
   await updateAccount(bob.client, { phoneVisible: 'everyone' });
-  act(() => router.push(`/users/${bob.account.id}`));
+  await launchApp(alice);
+  await openPath(`/users/${bob.account.id}`);
   return bob;
 }
 
 it('offers an ordinary call to a visible number', async () => {
   await openProfileWithPhone('+12025550112');
+  jest.mocked(Linking.openURL).mockResolvedValueOnce(true);
 
   await pressButton(/\+1 202 555 0112/);
   await pressButton('Phone call');

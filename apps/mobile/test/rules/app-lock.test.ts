@@ -61,6 +61,12 @@ it('locks exactly when one stay in the background reaches the timeout', async ()
   );
 });
 
+it('is locked synchronously at launch, before the first render', async () => {
+  const { launchLock } = await createDeviceWithPin();
+
+  expect(launchLock().state.value.isAppLocked).toBe(true);
+});
+
 it('never locks the app without a PIN', () => {
   const device = createDevice();
   const appLock = device.launchLock();

@@ -1,7 +1,6 @@
 import { updateChatSettings } from '@messenger/client';
 import { createSignedInDevice, TEST_PASSWORD } from '@messenger/client/test/support/test-device';
 import { act, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
 import {
   enterText,
   expectText,
@@ -16,6 +15,7 @@ import {
   enterPin,
   launchWithHiddenChat,
   openMenuItem,
+  openPath,
   simulateBackground,
   TEST_PIN,
 } from '../support/privacy';
@@ -50,7 +50,7 @@ it('requires the account password on a device without a PIN', async () => {
 it('requires the account password to set the first PIN on a device with hidden chats', async () => {
   await launchWithHiddenChat(server);
   await expectText('No chats yet — start one');
-  act(() => router.push('/settings/pin'));
+  await openPath('/settings/pin');
 
   await submitPassword(TEST_PASSWORD);
 
@@ -60,7 +60,7 @@ it('requires the account password to set the first PIN on a device with hidden c
 it('renders nothing of a hidden chat that a link opens', async () => {
   const { chatId } = await launchWithHiddenChat(server);
 
-  act(() => router.push(`/chats/${chatId}`));
+  await openPath(`/chats/${chatId}`);
 
   await screen.findByLabelText('Password');
   expect(screen.queryByText(/Bob|Hi Alice/, { includeHiddenElements: true })).toBeNull();
@@ -115,7 +115,7 @@ it('returns an unhidden chat to the chat list', async () => {
 it('closes the screens of a chat that is hidden from the profile', async () => {
   const { services, bob } = await openConversation(server);
   await services.appLock.setPin(TEST_PIN);
-  act(() => router.push(`/users/${bob.account.id}`));
+  await openPath(`/users/${bob.account.id}`);
 
   await pressButton('Hide chat');
 
@@ -125,7 +125,7 @@ it('closes the screens of a chat that is hidden from the profile', async () => {
 it('shows no chat settings on the profile of a hidden chat partner', async () => {
   const { alice, bob, chatId } = await launchWithHiddenChat(server);
 
-  act(() => router.push(`/users/${bob.account.id}`));
+  await openPath(`/users/${bob.account.id}`);
 
   await findButton('Send a message');
   await act(() => waitForChat(alice, chatId));
@@ -138,7 +138,7 @@ it('offers Join for a link to a hidden channel', async () => {
   await updateChatSettings(device.client, chatId, { isHidden: true });
   await launchApp(device);
 
-  act(() => router.push('/join/@hidden_channel'));
+  await openPath('/join/@hidden_channel');
 
   await expectText('Hikers');
   await act(() => waitForChat(device, chatId));

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import { getMediaCacheSize, sendMedia } from '@messenger/client';
 import {
   createSecondDevice,
   createSignedInDevice,
@@ -9,6 +10,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { WALLPAPERS } from '../../src/features/settings/appearance/appearance';
 import { enterText, expectText, launchApp, pressButton, setUpServer, waitUntil } from '../support/app';
 import { createConversation } from '../support/chats';
+import { createPickedPhoto } from '../support/media-editor';
 import { openMenuItem } from '../support/privacy';
 
 const server = setUpServer();
@@ -84,6 +86,17 @@ it('draws a chat on the chosen dark wallpaper after a restart', async () => {
 
   await screen.findByLabelText('Message');
   expect(screen.UNSAFE_queryAllByProps({ colors: WALLPAPERS.forest }).length).toBeGreaterThan(0);
+});
+
+it('clears the media cache', async () => {
+  const { alice, chatId } = await createConversation(server);
+  await sendMedia(alice.client, chatId, [await createPickedPhoto(alice)], {});
+  await waitUntil(async () => expect(await getMediaCacheSize(alice.client)).toBeGreaterThan(0));
+  await openSetting('Storage', alice);
+
+  await pressButton('Clear cache');
+
+  await expectText('0 B');
 });
 
 it('passes the export to the share sheet after the password is entered', async () => {

@@ -1,5 +1,6 @@
 import { updateChatSettings } from '@messenger/client';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { launchApp, pressButton, waitUntil } from './app';
 import { createConversation } from './chats';
 
@@ -24,6 +25,12 @@ export function simulateBackground({ services, security }, durationMs) {
   act(() => services.isForeground.next(false));
   security.timeSinceBootMs += durationMs;
   act(() => services.isForeground.next(true));
+}
+
+/** Navigates as a link or a notification does, once the navigator has mounted. */
+export async function openPath(path) {
+  await screen.findByText('Chats', { includeHiddenElements: true });
+  act(() => router.push(path));
 }
 
 export async function openMenuItem(label) {

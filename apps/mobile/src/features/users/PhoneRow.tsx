@@ -1,7 +1,6 @@
 import { formatPhoneNumber, type User } from '@messenger/protocol';
-import Phone from 'lucide-react-native/icons/phone';
-import { useStartCall } from '../calls/use-start-call';
 import Copy from 'lucide-react-native/icons/copy';
+import Phone from 'lucide-react-native/icons/phone';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
@@ -11,6 +10,7 @@ import { useRunAction } from '../../shell/use-run-action';
 import { ActionSheet } from '../../ui/ActionSheet';
 import { useOverlay } from '../../ui/OverlayProvider';
 import { ValueRow } from '../../ui/SectionRow';
+import { useStartCall } from '../calls/use-start-call';
 
 export function PhoneRow({ user, phone }: { user: User; phone: string }): ReactNode {
   const startCall = useStartCall();

@@ -32,8 +32,9 @@ async function* iterateUsers(
 async function* iterateChats(database: Database, userId: string): AsyncGenerator<{ id: string }> {
   for await (const page of iteratePages((cursor) =>
     listChats(database, userId, { cursor, limit: CHAT_PAGE_SIZE }),
-  ))
+  )) {
     yield* page.chats;
+  }
 }
 
 async function* iterateMessages(database: Database, userId: string): AsyncGenerator<Message> {

@@ -25,7 +25,7 @@ export function DeleteAccountScreen(): ReactNode {
   return (
     <FormScreen title={t('settings.deleteAccount')} description={t('settings.deleteDescription')}>
       <PasswordField form={form} name="password" />
-      <SubmitButton form={form} label={t('settings.deleteSubmit')} />
+      <SubmitButton form={form} label={t('settings.deleteSubmit')} isDestructive />
     </FormScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, use } from 'react';
+import { type ReactNode, use, useEffect } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useServices } from '../../../shell/app-services';
 import { useSubjectValue } from '../../../store/use-observable';

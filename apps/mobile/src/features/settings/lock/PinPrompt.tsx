@@ -21,11 +21,13 @@ export function PinPrompt({ title, extraKey, onVerified }: PinPromptProps): Reac
   async function submitPin(pin: string): Promise<void> {
     switch (await appLock.verifyPin(pin)) {
       case 'correct':
-        return onVerified();
+        onVerified();
+        break;
       case 'incorrect':
-        return playHapticImpact();
+        playHapticImpact();
+        break;
       case 'signedOut':
-        return showToast(t('lock.signedOut'), 'error');
+        showToast(t('lock.signedOut'), 'error');
     }
   }
 

@@ -32,10 +32,11 @@ function NewPinEntry(): ReactNode {
     else navigateBack();
   }
 
-  if (newPin)
+  if (newPin) {
     return (
       <PinEntry key="repeat" title={t('lock.repeatPin')} maxLength={newPin.length} onSubmit={confirmPin} />
     );
+  }
   return (
     <PinEntry
       title={t('lock.choosePin')}
