@@ -4,7 +4,7 @@ import manifest from '../package.json';
 // Workspace packages are TypeScript source, so they are bundled. Registry packages load from node_modules.
 await build({
   entryPoints: ['src/main.ts', 'src/moderate.ts'],
-  outdir: 'dist',
+  outdir: process.argv[2] ?? 'dist',
   bundle: true,
   platform: 'node',
   target: 'node20',

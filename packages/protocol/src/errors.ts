@@ -42,6 +42,7 @@ export const STATUS_BY_ERROR_CODE = {
   rate_limited: 429,
   internal_error: 500,
   mail_unavailable: 503,
+  database_unavailable: 503,
 } as const;
 
 export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
