@@ -9,6 +9,8 @@ import { chatJobs } from './features/chats/jobs';
 import { registerMemberRoutes } from './features/chats/member-routes';
 import { registerChatRoutes } from './features/chats/routes';
 import { registerContactRoutes } from './features/contacts/routes';
+import { gameJobs } from './features/games/jobs';
+import { registerGameRoutes } from './features/games/routes';
 import { mediaJobs } from './features/media/cleanup';
 import { UploadProcessor } from './features/media/processing/upload-processor';
 import { registerMediaRoutes } from './features/media/routes';
@@ -42,6 +44,7 @@ export interface Server {
 export const PERIODIC_JOBS = [
   ...callJobs,
   ...chatJobs,
+  ...gameJobs,
   ...storyJobs,
   ...mediaJobs,
   ...presenceJobs,
@@ -91,6 +94,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   registerMediaRoutes(http, context);
   registerNotificationRoutes(http, context);
   registerStoryRoutes(http, context);
+  registerGameRoutes(http, context);
 
   acceptConnections(context, createEventHandlers(context));
   schedulePeriodicJobs(http, context, PERIODIC_JOBS);

@@ -20,6 +20,7 @@ export * from './features/contacts/contact-suggestions';
 export { setContactName } from './features/contacts/edit-contacts';
 export * from './features/contacts/local-search';
 export * from './features/contacts/remote-search';
+export * from './features/games/games';
 export * from './features/media';
 export * from './features/media/shared-media';
 export * from './features/messages/forward-message';

@@ -6,6 +6,7 @@ import type { Client, ClientContext } from './client';
 import { LocalDatabase } from './database/local-database';
 import type { ClientDependencies } from './dependencies';
 import { startContactSync } from './features/contacts/contact-sync';
+import { startGameSync } from './features/games/game-sync';
 import { startMediaCleanup } from './features/media/media-cleanup';
 import { MediaState } from './features/media/media-state';
 import { startReceiptSync } from './features/messages/receipt-sync';
@@ -55,6 +56,7 @@ export function startClient(
   startAccountSync(context);
   startUserSync(context);
   startContactSync(context);
+  startGameSync(context);
   startReceiptSync(context);
   startMediaCleanup(context);
   keepConnected(context);

@@ -54,6 +54,7 @@ export const chatSchema = z
     role: roleSchema,
     createdAt: timestampSchema,
     version: counterSchema.describe('Incremented by every change of a message.'),
+    gameVersion: counterSchema.nullish().describe("The version of the chat's latest game, if it has one."),
     lastSeq: counterSchema,
     lastMessage: messageSchema.nullable().describe('The newest message that is not deleted.'),
     unreadCount: counterSchema,

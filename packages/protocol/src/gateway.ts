@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { CallClientEvents, CallServerEvents } from './calls';
 import type { ChatServerEvents } from './chats';
+import type { GameServerEvents } from './games';
 import type { MessageClientEvents, MessageServerEvents } from './messages';
 import type { PresenceClientEvents, PresenceServerEvents } from './presence';
 import type { ReceiptServerEvents } from './receipts';
@@ -24,6 +25,7 @@ export type ClientEvents = CallClientEvents & MessageClientEvents & PresenceClie
 
 export type ServerEvents = CallServerEvents &
   ChatServerEvents &
+  GameServerEvents &
   MessageServerEvents &
   PresenceServerEvents &
   ReceiptServerEvents &

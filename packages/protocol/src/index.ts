@@ -7,6 +7,8 @@ export * from './chats';
 export * from './contacts';
 export * from './endpoint';
 export * from './errors';
+export * from './game';
+export * from './games';
 export * from './gateway';
 export * from './login';
 export * from './media';

@@ -2,6 +2,7 @@ import { v5 as createNameBasedUuid } from 'uuid';
 import { z } from 'zod';
 import { attachmentSchema } from './attachment';
 import { callSummarySchema } from './calls';
+import { gameSummarySchema } from './game';
 import { counterSchema, idSchema, timestampSchema, truncateText } from './primitives';
 import { reactionCountSchema } from './reactions';
 
@@ -68,6 +69,7 @@ export const messageSchema = quoteSchema
     forwardedFromName: z.string().optional().describe("The original author's name, or the channel's title."),
     event: systemEventSchema.optional(),
     call: callSummarySchema.optional(),
+    game: gameSummarySchema.optional(),
     reactions: z.array(reactionCountSchema).optional(),
     ownReaction: z.string().optional(),
   })

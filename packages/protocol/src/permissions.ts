@@ -21,6 +21,10 @@ export function canPinMessages({ type, role }: ChatAccess): boolean {
   return type === 'direct' || isAdminRole(role);
 }
 
+export function canManageGames({ type, role }: ChatAccess): boolean {
+  return type === 'group' && isAdminRole(role);
+}
+
 export function canListMembers({ type, role }: ChatAccess): boolean {
   return type !== 'channel' || isAdminRole(role);
 }

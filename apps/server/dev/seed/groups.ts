@@ -1,5 +1,6 @@
 import { createChat } from '../../src/features/chats/create-chat';
 import { setPinnedMessage } from '../../src/features/chats/update-chat';
+import { seedGame } from './games';
 import { seedFile, seedVideo } from './media';
 import { MINUTES_PER_DAY, seedConversation, type Seeder, seedReactions, seedText } from './seeder';
 
@@ -44,6 +45,8 @@ async function seedTripGroup(seeder: Seeder): Promise<void> {
   await seedVideo(seeder, chatId, 'leo', 'video');
   await seedVideo(seeder, chatId, 'maya', 'circle');
   await seedFile(seeder, chatId, 'sam');
+  await seedGame(seeder, chatId);
+  await seedText(seeder, chatId, 'leo', 'Your turn, captain ⚓');
   await seedText(seeder, chatId, 'maya', 'Got train tickets for all four of us! 🎉', { effect: 1 });
 }
 

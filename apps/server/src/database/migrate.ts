@@ -10,6 +10,7 @@ import { presenceMigration } from './migrations/004-presence';
 import { mediaMigration } from './migrations/005-media';
 import { reportsMigration } from './migrations/006-reports';
 import { storiesMigration } from './migrations/007-stories';
+import { gamesMigration } from './migrations/011-games';
 
 // A released migration never changes. Add a new one instead.
 const SQL_BY_MIGRATION_NAME = {
@@ -22,6 +23,7 @@ const SQL_BY_MIGRATION_NAME = {
   '007-stories': storiesMigration,
   '009-calls': callsMigration,
   '010-notifications': notificationsMigration,
+  '011-games': gamesMigration,
 };
 
 function createMigration(statements: string): Migration {

@@ -2,6 +2,7 @@ import type { AuthTables } from '../features/auth/tables';
 import type { CallTables } from '../features/calls/tables';
 import type { ChatTables } from '../features/chats/tables';
 import type { ContactTables } from '../features/contacts/tables';
+import type { GameTables } from '../features/games/tables';
 import type { MediaTables } from '../features/media/tables';
 import type { MessageTables } from '../features/messages/tables';
 import type { NotificationTables } from '../features/notifications/tables';
@@ -15,6 +16,7 @@ export type Tables = AuthTables &
   CallTables &
   ChatTables &
   ContactTables &
+  GameTables &
   MediaTables &
   MessageTables &
   NotificationTables &

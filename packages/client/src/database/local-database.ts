@@ -4,6 +4,7 @@ import { dequal } from 'dequal';
 import { distinctUntilChanged, filter, type Observable, startWith, Subject } from 'rxjs';
 import { exhaustMapWithTrailing } from 'rxjs-exhaustmap-with-trailing';
 import { chatsTable, type LocalChat } from '../features/chats/chats-table';
+import { gamesTable, type LocalGame } from '../features/games/games-table';
 import { type CacheEntry, mediaCacheTable } from '../features/media/cache-table';
 import { messagesTable } from '../features/messages/messages-table';
 import { storiesTable } from '../features/stories/stories-table';
@@ -29,6 +30,7 @@ function createModelClass({ name }: Table<Entity>): typeof Model {
 /** The device's copy of one account's data. */
 export class LocalDatabase {
   readonly chats: TableStore<LocalChat>;
+  readonly games: TableStore<LocalGame>;
   readonly mediaCache: TableStore<CacheEntry>;
   readonly messages: TableStore<Message>;
   readonly metadata: TableStore<MetadataEntry>;
@@ -43,6 +45,7 @@ export class LocalDatabase {
   constructor(adapter: DatabaseAdapter) {
     this.database = new Database({ adapter, modelClasses: TABLES.map(createModelClass) });
     this.chats = this.createStore(chatsTable);
+    this.games = this.createStore(gamesTable);
     this.mediaCache = this.createStore(mediaCacheTable);
     this.messages = this.createStore(messagesTable);
     this.metadata = this.createStore(metadataTable);

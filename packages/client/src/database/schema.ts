@@ -1,6 +1,7 @@
 import { appSchema, type TableSchema, tableSchema } from '@nozbe/watermelondb';
 import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations/index.js';
 import { chatsTable } from '../features/chats/chats-table';
+import { gamesTable } from '../features/games/games-table';
 import { mediaCacheTable } from '../features/media/cache-table';
 import { messagesTable } from '../features/messages/messages-table';
 import { storiesTable } from '../features/stories/stories-table';
@@ -11,6 +12,7 @@ import type { Entity, Table } from './table';
 
 export const TABLES: Table<Entity>[] = [
   chatsTable,
+  gamesTable,
   mediaCacheTable,
   messagesTable,
   metadataTable,

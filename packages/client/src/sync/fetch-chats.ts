@@ -9,6 +9,7 @@ import { hasErrorCode } from '../api/errors';
 import type { ClientContext } from '../client';
 import type { LocalChat } from '../features/chats/chats-table';
 import { updateLocalChat } from '../features/chats/local-chats';
+import { fetchStaleGames } from '../features/games/game-sync';
 import { storeChangeRanges } from './store-messages';
 import { deleteLocalChat, storeSnapshots } from './store-snapshots';
 
@@ -75,6 +76,7 @@ export async function fetchChat(context: ClientContext, chatId: string): Promise
   try {
     const { chat } = await context.api.sendRequest(chatEndpoints.getChat, { params: { chatId } });
     await catchUpWithSnapshots(context, [chat], previousChats);
+    await fetchStaleGames(context, [chat]);
   } catch (error) {
     if (!hasErrorCode(error, 'not_a_member')) throw error;
     if (previousChats.some((chat) => chat.existsOnServer)) await deleteLocalChat(context, chatId);
@@ -92,6 +94,7 @@ export async function fetchAllChats(context: ClientContext): Promise<void> {
       querystring: { cursor },
     });
     await catchUpWithSnapshots(context, chats, previousChats);
+    await fetchStaleGames(context, chats);
     chats.forEach((chat) => listedChatIds.add(chat.id));
     cursor = nextCursor ?? undefined;
   } while (cursor);

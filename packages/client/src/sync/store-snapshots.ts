@@ -99,6 +99,7 @@ export function deleteLocalChat(context: ClientContext, chatId: string): Promise
     for (const item of await queryOutboxItems(database, chatId)) {
       transaction.deleteValue(database.outbox, item.id);
     }
+    transaction.deleteValue(database.games, chatId);
     transaction.deleteValue(database.chats, chatId);
   });
 }

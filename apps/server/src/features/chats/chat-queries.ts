@@ -36,6 +36,8 @@ export const unreadCount = sql<number>`(
 
 export const memberCount = sql<number>`(select member_count from member_counts where chat_id = chats.id)`;
 
+const gameVersion = sql<number | null>`(select max(games.version) from games where games.chat_id = chats.id)`;
+
 const settings = sql<ChatSettings>`json_build_object(
   'isMuted', is_muted, 'isPinned', is_pinned, 'isHidden', is_hidden, 'clearedSeq', cleared_seq
 )`;
@@ -82,6 +84,7 @@ function selectChats(
       buildPeerJson(viewerId).as('peer'),
       settings.as('settings'),
       memberCount.as('memberCount'),
+      gameVersion.as('gameVersion'),
       pinnedMessage.as('pinnedMessage'),
       lastMessage.as('lastMessage'),
       unreadCount.as('unreadCount'),

@@ -2,6 +2,7 @@ import { ApiError, canManageMember, isAdminRole, type Role } from '@messenger/pr
 import { sql } from 'kysely';
 import type { ServerContext } from '../../context';
 import { getChatRoom, getUserRoom } from '../../gateway/rooms';
+import { resignOpenGame } from '../games/update-game';
 import { adjustMemberCount, announceMembershipChange, getOrdinaryRole } from './add-members';
 import { changeChatAsMember, type ChatChange, invalidateChat } from './chat-change';
 import { markChatDeleted } from './delete-chat';
@@ -26,6 +27,7 @@ async function deleteMembership(change: ChatChange, userId: string): Promise<voi
   await adjustMemberCount(change, -1);
   change.afterCommit((gateway) => gateway.to(getUserRoom(userId)).socketsLeave(getChatRoom(chatId)));
   invalidateChat(change, [userId]);
+  await resignOpenGame(change, userId);
 }
 
 /** The longest-serving admin, else member, becomes the owner. A chat without members is deleted. */
