@@ -16,6 +16,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       NSLocalNetworkUsageDescription: 'Messaging Stories connects to your server when it is on this network.',
@@ -23,6 +24,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // The storage key stays in the device's Keystore, so a restored backup could not be decrypted.
     allowBackup: false,
     blockedPermissions: ['android.permission.WRITE_CONTACTS'],
@@ -84,7 +86,16 @@ const config: ExpoConfig = {
     ],
     'expo-background-task',
     './plugins/with-upload-service',
-    'expo-notifications',
+    [
+      'expo-notifications',
+      {
+        icon: './assets/icon-foreground.png',
+        color: '#2F5BEA',
+        defaultChannel: 'messages',
+        enableBackgroundRemoteNotifications: true,
+      },
+    ],
+    '@bacons/apple-targets',
     [
       'expo-contacts',
       {

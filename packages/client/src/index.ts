@@ -32,6 +32,8 @@ export { type SendOptions, sendText } from './features/messages/send-message';
 export * from './features/messages/timeline';
 export * from './features/messages/timeline-window';
 export type { Typist } from './features/messages/typing-tracker';
+export * from './features/notifications/push-token-sync';
+export * from './features/notifications/read-chats';
 export type { PresenceByUserId } from './features/presence/presence-watcher';
 export * from './features/settings/change-login';
 export * from './features/settings/download-export';

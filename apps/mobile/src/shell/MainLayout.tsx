@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { PendingShareRedirect } from '../features/media/share/PendingShareRedirect';
+import { NotificationNavigator } from '../features/notifications/NotificationNavigator';
 import { PinGate } from '../features/settings/lock/PinGate';
 import { ProfileSetupScreen } from '../features/users/ProfileSetupScreen';
 import { useAccount } from '../features/users/use-account';
@@ -28,6 +29,7 @@ function MainStack(): ReactNode {
     <>
       <Stack screenOptions={getStackOptions(theme)} />
       <PendingShareRedirect />
+      <NotificationNavigator />
     </>
   );
 }

@@ -5,7 +5,7 @@ import { BehaviorSubject } from 'rxjs';
 import type { AttachRequest } from '../features/media/picker/attach-request';
 import { startBackgroundSending } from '../features/media/background-sending';
 import { type Calls, startCalls } from '../features/calls/start-calls';
-import { startBadgeSync } from '../features/notifications/badge-sync';
+import { startNotifications } from '../features/notifications/start-notifications';
 import { type Appearance, loadAppearance } from '../features/settings/appearance/appearance';
 import { AppLock } from '../features/settings/lock/app-lock';
 import type { AppDependencies } from '../platform/app-dependencies';
@@ -24,7 +24,7 @@ export interface AppServices extends AppDependencies {
 
 export function createAppServices(dependencies: AppDependencies): AppServices {
   const sessionManager = new SessionManager(dependencies);
-  startBadgeSync(sessionManager, dependencies);
+  startNotifications(sessionManager, dependencies);
   startBackgroundSending(sessionManager, dependencies);
   return {
     ...dependencies,

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { afterAll, beforeAll } from 'vitest';
 import { APP_DIRECTORY, runExpo } from './expo-cli';
 
-const CONFIGURATION_PATHS = ['app.config.ts', 'package.json', 'assets', 'plugins'];
+const CONFIGURATION_PATHS = ['app.config.ts', 'package.json', 'assets', 'plugins', 'targets'];
 
 /** Runs the config plugins on a copy of the app, so that a developer's own ios/ and android/ stay untouched. */
 export function setUpNativeProject() {

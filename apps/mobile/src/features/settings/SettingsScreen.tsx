@@ -19,6 +19,7 @@ import { Section, SectionScrollView } from '../../ui/Section';
 import { SectionRow } from '../../ui/SectionRow';
 import { palette } from '../../ui/theme';
 import { useConfirmSignOut } from '../auth/use-confirm-sign-out';
+import { NotificationsRow } from '../notifications/NotificationsRow';
 import { useAccount } from '../users/use-account';
 import { formatUsername, getUserAvatar } from '../users/user-display';
 import { PrivacySection } from './PrivacySection';
@@ -69,6 +70,7 @@ export function SettingsScreen(): ReactNode {
             value={t(`settings.themeModes.${themeMode}`)}
             onPress={() => router.push('/settings/appearance')}
           />
+          <NotificationsRow />
           <StorageRow />
         </Section>
         <Section>

@@ -10,6 +10,7 @@ import { lock } from './lock';
 import { mediaEditor } from './media-editor';
 import { mediaPicker } from './media-picker';
 import { messages } from './messages';
+import { notifications } from './notifications';
 import { permissions } from './permissions';
 import { presence } from './presence';
 import { recording } from './recording';
@@ -34,6 +35,7 @@ export const english = {
   mediaEditor,
   mediaPicker,
   messages,
+  notifications,
   permissions,
   presence,
   recording,
