@@ -1,0 +1,42 @@
+import { type Client, fetchIsChatRead, isTransientError } from '@messenger/client';
+import type { DeviceNotifications, PresentedNotification } from '../../platform/device-notifications';
+
+async function dismissEach(
+  notifications: DeviceNotifications,
+  presented: PresentedNotification[],
+): Promise<void> {
+  await Promise.all(presented.map(({ id }) => notifications.dismissNotification(id)));
+}
+
+function filterByChat(presented: PresentedNotification[], chatId?: string): PresentedNotification[] {
+  return presented.filter((notification) => chatId === undefined || notification.chatId === chatId);
+}
+
+/** Dismisses the notifications of chatId, or of all chats. */
+export async function dismissNotifications(
+  notifications: DeviceNotifications,
+  chatId?: string,
+): Promise<void> {
+  await dismissEach(notifications, filterByChat(await notifications.listPresented(), chatId));
+}
+
+/** Dismisses the message notifications of chatId, or of each chat, if the server has no unread message in it. */
+export async function dismissReadNotifications(
+  client: Client,
+  notifications: DeviceNotifications,
+  chatId?: string,
+): Promise<void> {
+  const presented = filterByChat(await notifications.listPresented(), chatId).filter(
+    ({ topic }) => topic === 'messages',
+  );
+  try {
+    for (const notifiedChatId of new Set(presented.map((notification) => notification.chatId))) {
+      if (await fetchIsChatRead(client, notifiedChatId)) {
+        await dismissEach(notifications, filterByChat(presented, notifiedChatId));
+      }
+    }
+  } catch (error) {
+    // The next connection repeats the check.
+    if (!isTransientError(error)) throw error;
+  }
+}
