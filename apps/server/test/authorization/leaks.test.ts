@@ -95,7 +95,7 @@ it('detects a phone number that is visible', async () => {
 });
 
 for (const row of authorizationRows) {
-  describe(getOperationName(row) + (row.variant ? ` (${row.variant})` : ''), () => {
+  describe.concurrent(getOperationName(row) + (row.variant ? ` (${row.variant})` : ''), () => {
     let trace;
     beforeAll(async () => {
       trace = await traceOperation(row);
