@@ -43,7 +43,8 @@ export async function connectCall(createUser, overrides: RTCConfiguration = {}):
   await startChat(alice, bob, 'Can I call you?');
   await pressButton(alice.page, 'Call');
   await pressButton(bob.page, 'Answer');
-  for (const page of pages)
+  for (const page of pages) {
     await page.waitForFunction(() => window.peerConnection.connectionState === 'connected');
+  }
   return pages;
 }

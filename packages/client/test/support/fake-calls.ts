@@ -64,8 +64,9 @@ export class FakeCallConnection implements CallConnection {
 
   /** Reports the change on both sides. */
   setConnected(isConnected) {
-    for (const { listener } of [this, connectionBySdp.get(this.peerSdp)])
+    for (const { listener } of [this, connectionBySdp.get(this.peerSdp)]) {
       listener.onConnectionChange(isConnected);
+    }
   }
 
   private canReach(peer) {
@@ -118,8 +119,9 @@ export class FakeSystemCallUi implements SystemCallUi {
 
   async showIncomingCall(callId, peer) {
     if (this.isDoNotDisturbOn) return false;
-    if (!this.calls.some((call) => call.callId === callId))
+    if (!this.calls.some((call) => call.callId === callId)) {
       this.calls.push({ callId, peer, state: 'ringing' });
+    }
     return true;
   }
 

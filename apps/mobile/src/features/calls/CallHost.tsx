@@ -1,7 +1,7 @@
 import type { CallSession } from '@messenger/client';
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useServices } from '../../shell/app-services';
+import { SignedInClientContext, useServices } from '../../shell/app-services';
 import { useSubjectValue } from '../../store/use-observable';
 import { IsCoveredContext } from '../../ui/covered-context';
 import { CallBar } from './CallBar';
@@ -31,7 +31,9 @@ function CurrentCall({ session, isScreenOpen, onScreenOpenChange }: CurrentCallP
 
 /** Shows the current call over children, or as a bar above them. children include the PIN lock. */
 export function CallHost({ children }: { children: ReactNode }): ReactNode {
-  const session = useSubjectValue(useServices().calls.currentCall);
+  const { calls, sessionManager } = useServices();
+  const client = useSubjectValue(sessionManager.client);
+  const session = useSubjectValue(calls.currentCall);
   const [minimizedSession, setMinimizedSession] = useState<CallSession | null>(null);
   const isScreenOpen = session !== null && session !== minimizedSession;
   return (
@@ -39,13 +41,15 @@ export function CallHost({ children }: { children: ReactNode }): ReactNode {
       <View aria-hidden={isScreenOpen} collapsable={false} style={styles.screens}>
         <IsCoveredContext value={isScreenOpen}>{children}</IsCoveredContext>
       </View>
-      {session && (
-        <CurrentCall
-          key={session.id}
-          session={session}
-          isScreenOpen={isScreenOpen}
-          onScreenOpenChange={(isOpen) => setMinimizedSession(isOpen ? null : session)}
-        />
+      {session && client && (
+        <SignedInClientContext value={client}>
+          <CurrentCall
+            key={session.id}
+            session={session}
+            isScreenOpen={isScreenOpen}
+            onScreenOpenChange={(isOpen) => setMinimizedSession(isOpen ? null : session)}
+          />
+        </SignedInClientContext>
       )}
     </View>
   );

@@ -1,17 +1,19 @@
-import type { MessageView } from '@messenger/client';
+import { type MessageView, observeUsers } from '@messenger/client';
 import { type CallSummary, isCallMissed } from '@messenger/protocol';
 import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
 import PhoneMissed from 'lucide-react-native/icons/phone-missed';
 import PhoneOutgoing from 'lucide-react-native/icons/phone-outgoing';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { filter, firstValueFrom, map } from 'rxjs';
 import { formatDuration } from '../../i18n/format-media';
 import { t } from '../../i18n/translate';
+import { useClient } from '../../shell/app-services';
+import { useRunAction } from '../../shell/use-run-action';
 import { Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE, useTheme } from '../../ui/theme';
 import { BubbleButton } from '../messages/bubble/BubbleButton';
 import { isOutgoing, useBubbleColors } from '../messages/bubble/use-bubble-colors';
-import { useUser } from '../users/use-user';
 import { describeCall } from './call-summary';
 import { useStartCall } from './use-start-call';
 
@@ -33,12 +35,23 @@ function CallIcon({ message, call }: CallMessageProps): ReactNode {
 
 export function CallMessage({ message, call }: CallMessageProps): ReactNode {
   const colors = useBubbleColors(message);
-  const peer = useUser(isOutgoing(message) ? call.calleeId : message.senderId);
+  const client = useClient();
+  const runAction = useRunAction();
   const startCall = useStartCall();
+
+  async function callPeer(): Promise<void> {
+    const peerId = isOutgoing(message) ? call.calleeId : message.senderId;
+    const peer = observeUsers(client, [peerId]).pipe(
+      map((userById) => userById[peerId]),
+      filter(Boolean),
+    );
+    startCall(await firstValueFrom(peer));
+  }
+
   return (
     <BubbleButton
       accessibilityHint={t('calls.callBack')}
-      onPress={peer && (() => startCall(peer))}
+      onPress={() => runAction(callPeer())}
       style={styles.call}
     >
       <View style={[styles.icon, { backgroundColor: colors.accentTint }]}>

@@ -27,8 +27,9 @@ export function startCalls(sessionManager: SessionManager, dependencies: AppDepe
   currentCall.pipe(filter(Boolean)).subscribe(interruptPlayback);
   // After a sign-out without a network, the server still sends pushes to this device.
   systemCallUi.events.subscribe((event) => {
-    if (!manager && event.type === 'reported')
+    if (!manager && event.type === 'reported') {
       systemCallUi.reportEnded(event.callId, 'failed').catch(reportError);
+    }
   });
 
   return { currentCall, startCall: (peer) => manager?.startCall(peer) ?? false };

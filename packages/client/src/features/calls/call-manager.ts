@@ -97,9 +97,9 @@ export class CallManager {
     }
     const isIncoming = call.state === 'ringing' && call.calleeId === this.context.userId;
     if (!isIncoming || this.endedCallIds.has(call.id)) return;
-    if (this.context.clock.now() < this.declineUntil)
+    if (this.context.clock.now() < this.declineUntil) {
       this.endWithoutSession({ callId: call.id, hasFailed: false });
-    else this.createSession(call.id).applyServerCall(call);
+    } else this.createSession(call.id).applyServerCall(call);
   }
 
   private endWithoutSession(request: EndCallRequest): void {
@@ -112,7 +112,8 @@ export class CallManager {
     const session = 'callId' in event && event.callId !== this.liveCall?.id ? null : this.liveCall;
     switch (event.type) {
       case 'reported':
-        return session ? undefined : this.handlePushedCall(event.callId);
+        if (!session) this.handlePushedCall(event.callId);
+        return;
       case 'answered':
         return session?.answerCall();
       case 'hungUp':

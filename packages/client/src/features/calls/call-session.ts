@@ -109,8 +109,9 @@ export class CallSession {
   /** A failure before the answer leaves the call ringing on the user's other devices. */
   failCall(error?: unknown): void {
     if (this.isEnded) return;
-    if (error && !(error instanceof ApiError || error instanceof NetworkError))
+    if (error && !(error instanceof ApiError || error instanceof NetworkError)) {
       this.context.reportError(error);
+    }
     const endRequest = this.view.value.isAccepted ? this.buildEndRequest(true) : undefined;
     this.endCall('failed', endRequest, error instanceof ApiError ? error.code : undefined);
   }
@@ -171,8 +172,9 @@ export class CallSession {
     this.enqueueSystemUiStep(async () => {
       const peer = await findVisiblePeer(this.context, call.callerId);
       this.updateView({ peer });
-      if (!this.isEnded && !(await this.context.systemCallUi.showIncomingCall(this.id, peer)))
+      if (!this.isEnded && !(await this.context.systemCallUi.showIncomingCall(this.id, peer))) {
         this.failCall();
+      }
     });
   }
 
@@ -192,8 +194,9 @@ export class CallSession {
   }
 
   private createOfferAsCaller(): void {
-    if (this.serverCall?.callerId === this.context.userId)
+    if (this.serverCall?.callerId === this.context.userId) {
       this.negotiation.createOffer(this.serverCall.iceServers);
+    }
   }
 
   private applyPeerSignal(): void {
