@@ -109,7 +109,8 @@ function startPlayback(uri: string, options: PlaybackOptions): AudioPlayback {
   }
 
   async function playFromPosition(): Promise<void> {
-    await Promise.all([setAudioModeAsync(PLAYBACK_MODE), seekExactly(options.positionMs)]);
+    await setAudioModeAsync(PLAYBACK_MODE);
+    if (phase !== 'released' && options.positionMs > 0) await seekExactly(options.positionMs);
     if (phase !== 'released') player.play();
   }
 
