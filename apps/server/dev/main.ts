@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import { createLocalFileStore } from '../src/adapters/local-file-store';
 import { createSmtpMailer } from '../src/adapters/smtp-mailer';
+import { singleNodeCluster } from '../src/cluster/single-node-cluster';
 import { parseConfig } from '../src/config';
 import { createServer } from '../src/create-server';
 import { connectToDatabase } from '../src/database/connection';
@@ -34,6 +35,7 @@ async function main(): Promise<void> {
     config,
     databasePool,
     clock: { now: () => new Date() },
+    cluster: singleNodeCluster,
     fileStore: createLocalFileStore(config.MEDIA_DIRECTORY),
     pushSender: loggingPushSender,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),

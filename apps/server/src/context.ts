@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import type { FileStore } from './adapters/file-store';
 import type { PushSender } from './adapters/push-sender';
 import type { Mailer } from './adapters/smtp-mailer';
+import type { Cluster } from './cluster/cluster';
 import type { Config } from './config';
 import type { Database } from './database/connection';
 import type { UploadProcessor } from './features/media/processing/upload-processor';
@@ -10,6 +11,7 @@ import type { ReactionBatcher } from './features/messages/reactions';
 import type { MessageBatcher } from './features/messages/send-message';
 import type { PresenceTracker } from './features/presence/presence-tracker';
 import type { Gateway } from './gateway/gateway-types';
+import type { Metrics } from './metrics';
 import type { RateLimiter } from './rate-limiter';
 
 export interface Clock {
@@ -23,6 +25,7 @@ export interface ServerDependencies {
   clock: Clock;
   mailer: Mailer;
   pushSender: PushSender;
+  cluster: Cluster;
   fileStore: FileStore;
   logger: Logger;
 }
@@ -34,6 +37,7 @@ export interface ServerServices extends ServerDependencies {
 
 /** The first parameter of every feature function. */
 export interface ServerContext extends ServerServices {
+  metrics: Metrics;
   rateLimiter: RateLimiter;
   messageBatcher: MessageBatcher;
   reactionBatcher: ReactionBatcher;

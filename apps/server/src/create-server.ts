@@ -33,6 +33,7 @@ import type { EventHandlers } from './gateway/event-dispatch';
 import { acceptConnections, createGateway } from './gateway/gateway';
 import { registerAuthentication } from './http/authentication';
 import { createHttpServer, type HttpServer } from './http/http-server';
+import { createMetrics } from './metrics';
 import { schedulePeriodicJobs } from './periodic-jobs';
 import { RateLimiter } from './rate-limiter';
 
@@ -64,11 +65,12 @@ function createContext(dependencies: ServerDependencies, http: HttpServer): Serv
   const services = {
     ...dependencies,
     database: createDatabase(dependencies.databasePool),
-    gateway: createGateway(http),
+    gateway: createGateway(http, dependencies.cluster),
   };
   return {
     ...services,
-    rateLimiter: new RateLimiter(dependencies.config.RATE_LIMIT_MULTIPLIER),
+    metrics: createMetrics(services),
+    rateLimiter: new RateLimiter(dependencies.config.RATE_LIMIT_MULTIPLIER, dependencies.cluster),
     messageBatcher: createMessageBatcher(services),
     reactionBatcher: createReactionBatcher(services),
     presenceTracker: new PresenceTracker(services),

@@ -1,10 +1,13 @@
-import { createLocalFileStore } from './adapters/local-file-store';
+import { createConfiguredFileStore } from './adapters/configured-file-store';
 import { createConfiguredPushSender } from './adapters/configured-push-sender';
 import { createSmtpMailer } from './adapters/smtp-mailer';
+import { connectToRedis } from './cluster/redis-cluster';
+import { singleNodeCluster } from './cluster/single-node-cluster';
 import { parseConfig } from './config';
 import { createServer } from './create-server';
 import { connectToDatabase } from './database/connection';
 import { migrateDatabase } from './database/migrate';
+import { startMetricsListener } from './http/metrics-listener';
 import { createLogger } from './logger';
 import { exitWithError, listenUntilSignal } from './process-lifecycle';
 
@@ -20,11 +23,13 @@ async function main(): Promise<void> {
     config,
     databasePool,
     clock: { now: () => new Date() },
-    fileStore: createLocalFileStore(config.MEDIA_DIRECTORY),
+    cluster: config.REDIS_URL ? await connectToRedis(config.REDIS_URL, logger) : singleNodeCluster,
+    fileStore: await createConfiguredFileStore(config),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     logger,
   });
   server.http.addHook('onClose', pushSender.close);
+  await startMetricsListener(server);
   await listenUntilSignal(server);
 }
 

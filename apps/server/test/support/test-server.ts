@@ -6,6 +6,7 @@ import { type ReceivedMail, startMailbox } from '../../dev/mailbox';
 import { allowPreviewOrigin } from '../../dev/preview-origin';
 import { createLocalFileStore } from '../../src/adapters/local-file-store';
 import { createSmtpMailer } from '../../src/adapters/smtp-mailer';
+import { singleNodeCluster } from '../../src/cluster/single-node-cluster';
 import { parseConfig } from '../../src/config';
 import { createServer, PERIODIC_JOBS } from '../../src/create-server';
 import { connectToDatabase } from '../../src/database/connection';
@@ -41,6 +42,7 @@ export async function createTestServer(environment: Record<string, string> = {})
     config,
     databasePool,
     clock: { now: () => new Date(Date.now() + clockOffsetMs) },
+    cluster: singleNodeCluster,
     fileStore: createLocalFileStore(config.MEDIA_DIRECTORY),
     pushSender,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),

@@ -5,11 +5,17 @@ import type { Gateway } from '../../gateway/gateway-types';
 import { getPresenceRoom } from '../../gateway/rooms';
 import { hasBlocked, isVisibleTo } from '../users/visibility';
 
+/** The event and the leave are one synchronous step. A subscription made between them would end without an event. */
+export function invalidateLocalPresence(gateway: Gateway, userId: string): void {
+  const room = getPresenceRoom(userId);
+  gateway.local.to(room).emit('presenceChanged', { userId });
+  gateway.local.to(room).socketsLeave(room);
+}
+
 /** Ends every subscription to userId's presence. Each watcher asks again, so privacy is checked for each change. */
 export function invalidatePresence(gateway: Gateway, userId: string): void {
-  const room = getPresenceRoom(userId);
-  gateway.to(room).emit('presenceChanged', { userId });
-  gateway.to(room).socketsLeave(room);
+  invalidateLocalPresence(gateway, userId);
+  gateway.serverSideEmit('presenceInvalidated', userId);
 }
 
 function hasSharedChat(viewerId: string): RawBuilder<boolean> {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { ServerServices } from '../../context';
 import type { GatewaySocket } from '../../gateway/gateway-types';
+import { invalidateLocalPresence } from './presence-queries';
 import { updatePresences } from './update-presences';
 
 const MAX_BATCH_SIZE = 500;
@@ -13,6 +14,7 @@ export class PresenceTracker {
   private pendingFlush = Promise.resolve();
 
   constructor(private readonly services: ServerServices) {
+    services.gateway.on('presenceInvalidated', (userId) => invalidateLocalPresence(services.gateway, userId));
     services.gateway.on('connection', (socket) => {
       this.trackForegroundSocket(socket);
       socket.on('disconnect', () => this.trackForegroundSocket(socket));

@@ -1,3 +1,6 @@
 import { EVERYONE } from '../policies';
 
-export const healthRows = [{ endpoint: { method: 'GET', url: '/health' }, policy: EVERYONE }];
+export const healthRows = [
+  { endpoint: { method: 'GET', url: '/health' }, policy: EVERYONE },
+  { endpoint: { method: 'GET', url: '/ready' }, policy: EVERYONE },
+];
