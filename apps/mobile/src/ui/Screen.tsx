@@ -8,10 +8,11 @@ interface ScreenProps {
   children?: ReactNode;
   /** Uses the background that Section cards stand on. */
   isGrouped?: boolean;
+  backgroundColor?: string;
 }
 
 /** Keeps its children clear of the system bars and above the keyboard. */
-export function Screen({ children, isGrouped = false }: ScreenProps): ReactNode {
+export function Screen({ children, isGrouped = false, backgroundColor }: ScreenProps): ReactNode {
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
@@ -19,7 +20,11 @@ export function Screen({ children, isGrouped = false }: ScreenProps): ReactNode 
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-bottom}
-      style={[styles.screen, isGrouped && styles.grouped]}
+      style={[
+        styles.screen,
+        isGrouped && styles.grouped,
+        backgroundColor !== undefined && { backgroundColor },
+      ]}
     >
       <View
         style={[

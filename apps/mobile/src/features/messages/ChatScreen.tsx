@@ -9,6 +9,8 @@ import { Gradient } from '../../ui/Gradient';
 import { Screen } from '../../ui/Screen';
 import { useTheme } from '../../ui/theme';
 import type { ChatProps } from '../chats/ChatRoute';
+import { FloatingGameButton, useGameButtonInset } from '../games/chat/FloatingGameButton';
+import { GameCapsule } from '../games/chat/GameCapsule';
 import { type ChatControls, ChatControlsContext, type ComposerMode } from './chat-controls';
 import { ChatHeader } from './ChatHeader';
 import { ChatFooter } from './composer/ChatFooter';
@@ -25,6 +27,7 @@ export function ChatScreen({ chat }: ChatProps): ReactNode {
   const effectLayerRef = useRef<EffectLayerHandle>(null);
   const [composerMode, setComposerMode] = useState<ComposerMode | null>(null);
   const [capsulesHeight, setCapsulesHeight] = useState(0);
+  const gameButtonInset = useGameButtonInset(chat.id);
   const controls = useMemo(
     (): ChatControls => ({
       setComposerMode,
@@ -54,13 +57,16 @@ export function ChatScreen({ chat }: ChatProps): ReactNode {
             chat={chat}
             initialSeq={Math.trunc(Number(seq)) || undefined}
             topInset={capsulesHeight}
+            bottomInset={gameButtonInset}
           />
           <View
             onLayout={(event) => setCapsulesHeight(event.nativeEvent.layout.height)}
             style={styles.capsules}
           >
             <PinnedCapsule chat={chat} />
+            {chat.type === 'group' && <GameCapsule chatId={chat.id} />}
           </View>
+          {chat.type === 'group' && <FloatingGameButton chatId={chat.id} />}
           <EffectLayer ref={effectLayerRef} />
         </Gradient>
         <ChatFooter chat={chat} mode={composerMode} onSent={handleSent} />

@@ -1,5 +1,8 @@
+import { gameErrors } from './games';
+
 /** The keys are API error codes and outbox failure codes. A code without a key shows `unknown`. */
 export const errors = {
+  ...gameErrors,
   unknown: 'Something went wrong. Please try again.',
   network: 'Can’t reach the server. Check your connection.',
   retry_timeout: 'The server did not respond.',

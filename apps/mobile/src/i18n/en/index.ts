@@ -5,6 +5,7 @@ import { chats } from './chats';
 import { contacts } from './contacts';
 import { effects } from './effects';
 import { errors } from './errors';
+import { games } from './games';
 import { general } from './general';
 import { lock } from './lock';
 import { mediaEditor } from './media-editor';
@@ -30,6 +31,7 @@ export const english = {
   contacts,
   effects,
   errors,
+  games,
   general,
   lock,
   mediaEditor,

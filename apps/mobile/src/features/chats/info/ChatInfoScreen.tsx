@@ -11,6 +11,7 @@ import { Screen } from '../../../ui/Screen';
 import { Section, SectionScrollView } from '../../../ui/Section';
 import { SectionRow, ValueRow } from '../../../ui/SectionRow';
 import { palette } from '../../../ui/theme';
+import { GameSection } from '../../games/chat/GameSection';
 import { formatUsername } from '../../users/user-display';
 import { formatMemberCount, getChatAvatar } from '../chat-display';
 import type { ChatProps } from '../ChatRoute';
@@ -48,6 +49,7 @@ export function ChatInfoScreen({ chat }: ChatProps): ReactNode {
           )}
         </Section>
         <ChatSettingsSection chat={chat} />
+        <GameSection chat={chat} />
         {isAdmin && (
           <Section>
             <SectionRow

@@ -1,6 +1,7 @@
 import type { MessageView } from '@messenger/client';
 import type { ReactNode } from 'react';
 import { CallMessage } from '../../calls/CallMessage';
+import { GameMessage } from '../../games/chat/GameMessage';
 import { FileMessage } from '../../media/bubbles/FileMessage';
 import { MediaMosaic } from '../../media/bubbles/MediaMosaic';
 import { CircleMessage } from '../../media/circle/CircleMessage';
@@ -20,6 +21,8 @@ export function MessageContent({ message }: { message: MessageView }): ReactNode
       return <CircleMessage message={message} />;
     case 'call':
       return message.call && <CallMessage message={message} call={message.call} />;
+    case 'game':
+      return message.game && <GameMessage message={message} summary={message.game} />;
     case 'file':
       return <FileMessage message={message} />;
     case 'sticker':

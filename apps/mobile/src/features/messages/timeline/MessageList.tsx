@@ -43,9 +43,11 @@ interface MessageListProps {
   initialSeq?: number;
   /** The height of the controls that cover the top of the list. */
   topInset: number;
+  /** The height of the controls that cover the bottom of the list. */
+  bottomInset: number;
 }
 
-export function MessageList({ ref, chat, initialSeq, topInset }: MessageListProps): ReactNode {
+export function MessageList({ ref, chat, initialSeq, topInset, bottomInset }: MessageListProps): ReactNode {
   const listRef = useRef<LegendListRef>(null);
   const [unreadRange] = useState({
     afterSeq: chat.unreadCount > 0 ? chat.lastReadSeq : chat.lastSeq,
@@ -90,6 +92,7 @@ export function MessageList({ ref, chat, initialSeq, topInset }: MessageListProp
   const scrollButton = (lastSeenSeq !== null || timeline.hasNewer) && (
     <ScrollToBottomButton
       newMessageCount={countIncomingMessages(rows, lastSeenSeq ?? chat.lastSeq)}
+      bottomInset={bottomInset}
       onPress={scrollToEnd}
     />
   );
@@ -128,7 +131,7 @@ export function MessageList({ ref, chat, initialSeq, topInset }: MessageListProp
         onEndReached={loadNewer}
         onScroll={(event) => handleScroll(event.nativeEvent)}
         ListHeaderComponent={timeline.hasOlder ? LoadingState : null}
-        contentContainerStyle={{ paddingTop: topInset, paddingBottom: 8 }}
+        contentContainerStyle={{ paddingTop: topInset, paddingBottom: 8 + bottomInset }}
       />
       {scrollButton}
     </>

@@ -8,14 +8,16 @@ import { createThemedStyles, FLOATING_SHADOW } from '../../../ui/theme';
 
 export function ScrollToBottomButton({
   newMessageCount,
+  bottomInset,
   onPress,
 }: {
   newMessageCount: number;
+  bottomInset: number;
   onPress: () => void;
 }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { marginBottom: bottomInset }]}>
       <IconButton
         icon={ChevronDown}
         label={t('messages.scrollToBottom')}
