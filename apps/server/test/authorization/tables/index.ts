@@ -2,6 +2,7 @@ import { authRows } from './auth';
 import { callRows } from './calls';
 import { chatRows } from './chats';
 import { contactRows } from './contacts';
+import { gameRows } from './games';
 import { healthRows } from './health';
 import { mediaRows } from './media';
 import { memberRows } from './members';
@@ -25,6 +26,7 @@ export const authorizationRows = [
   ...callRows,
   ...chatRows,
   ...contactRows,
+  ...gameRows,
   ...healthRows,
   ...mediaRows,
   ...memberRows,
