@@ -41,6 +41,10 @@ describe('parseConfig', () => {
     ['SMTP_URL', 'localhost'],
     ['RATE_LIMIT_MULTIPLIER', '0'],
     ['LOG_LEVEL', 'verbose'],
+    ['REDIS_URL', 'localhost:6379'],
+    ['S3_BUCKET', 'bucket-without-credentials'],
+    ['TRUSTED_PROXIES', 'true'],
+    ['METRICS_PORT', 'yes'],
   ])('names %s when it is %j', (name, value) => {
     expect(() => parseConfig({ ...requiredVariables, [name]: value })).toThrow(name);
   });

@@ -10,6 +10,8 @@ import { createLocalChat, mergeReceipts, mergeSnapshot } from './chat-state';
 
 /** A chat that is further behind than this drops its cached messages instead of fetching every change. */
 export const MAX_VERSION_GAP = 1000;
+/** Half of what deploy/after-restore.sql adds. A restored server reuses seq values, so old receipts are invalid. */
+const RESTORED_VERSION_GAP = 500_000;
 const PREFETCH_PERIOD_MS = 14 * 24 * 3600_000;
 
 async function stageCacheDeletion(
@@ -50,7 +52,9 @@ async function stageSnapshot(
   if (cachedChat) await stageCacheDeletion(context, transaction, snapshot.id);
   if (snapshot.lastMessage) transaction.saveValue(context.database.messages, snapshot.lastMessage);
   const chat = createLocalChat(snapshot, getStartVersion(snapshot, context.clock.now()), cachedChat);
-  return cachedChat?.existsOnServer ? { ...chat, ...mergeReceipts(cachedChat, snapshot) } : chat;
+  if (!cachedChat?.existsOnServer || snapshot.version - cachedChat.version > RESTORED_VERSION_GAP)
+    return chat;
+  return { ...chat, ...mergeReceipts(cachedChat, snapshot) };
 }
 
 /** Stores snapshots in one batch, and returns a cursor for each chat whose messages are behind its snapshot. */

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { HISTORY_PAGE_SIZE } from '@messenger/protocol';
 import { firstValueFrom } from 'rxjs';
 import { describe, expect, it } from 'vitest';
@@ -66,6 +67,31 @@ describe('a server that was restored from a backup', () => {
     await expectChat(recipient, chatId, { hasPendingReceipt: false });
     return { sender, recipient, chatId };
   }
+
+  /** The server stores a new message under the seq of a lost one before the device syncs. */
+  async function reuseLostSeq() {
+    const { sender, recipient, chatId } = await createReadChat();
+    const script = await readFile(new URL('../../../../deploy/after-restore.sql', import.meta.url), 'utf8');
+    await restoreChat(chatId, 0);
+    await server.context.databasePool.query(script);
+    return { recipient, chatId, texts: await insertMessages(server, sender, chatId, 1) };
+  }
+
+  it('replaces a lost message whose seq was reused', async () => {
+    const { recipient, chatId, texts } = await reuseLostSeq();
+
+    await runPeriodicSync(recipient);
+
+    await expectTexts(recipient, chatId, texts);
+  });
+
+  it('counts a new message with a reused seq as unread', async () => {
+    const { recipient, chatId } = await reuseLostSeq();
+
+    await runPeriodicSync(recipient);
+
+    await expectChat(recipient, chatId, { lastSeq: 1, lastReadSeq: 0, unreadCount: 1 });
+  });
 
   it('removes the lost messages from the device', async () => {
     const { recipient, chatId } = await createReadChat();

@@ -42,7 +42,8 @@ export async function refreshSession(context: ServerContext, refreshToken: strin
     .updateTable('sessions')
     .set({ refreshGeneration: nextGeneration, refreshedAt: context.clock.now() })
     .where('id', '=', claims.sessionId)
-    .where('refreshGeneration', 'in', [claims.generation, nextGeneration])
+    // The stored generation is below the token's only in a database that was restored from a backup.
+    .where('refreshGeneration', '<=', nextGeneration)
     .executeTakeFirstOrThrow();
   if (numUpdatedRows === 0n) {
     throw new ApiError('invalid_refresh_token', 'refreshToken is revoked or superseded');
