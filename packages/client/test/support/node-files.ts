@@ -13,6 +13,7 @@ import {
 } from 'node:fs';
 import { request as createRequest } from 'node:http';
 import { basename, dirname, join } from 'node:path';
+import { Readable } from 'node:stream';
 import { text as readText } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { fileURLToPath, pathToFileURL } from 'node:url';
@@ -63,7 +64,7 @@ export function createNodeFiles(rootDirectory: string): DeviceFiles {
       const body =
         sizeBytes > 0
           ? createReadStream(resolvePath(path), { start: offset, end: offset + sizeBytes - 1 })
-          : [];
+          : Readable.from([]);
       const [[response]] = await Promise.all([
         once(request, 'response'),
         pipeline(body, createProgressCounter(onProgress, sizeBytes), request),
@@ -73,7 +74,7 @@ export function createNodeFiles(rootDirectory: string): DeviceFiles {
     async downloadFile(path, { url, headers, signal, onProgress }) {
       const response = await fetch(url, { headers, signal });
       await pipeline(
-        response.body ?? [],
+        response.body ?? Readable.from([]),
         createProgressCounter(onProgress, Number(response.headers.get('content-length'))),
         // Opened synchronously, so that the file cannot appear after a failed download has been cleaned up.
         createWriteStream('', { fd: openSync(prepareDestination(path), 'w') }),

@@ -133,6 +133,9 @@ export async function createSignedInDevice(server: { url: string }, displayName 
 /** Returns a running device that is signed in to the same account as existingDevice. */
 export async function createSecondDevice(server: { url: string }, existingDevice: TestDevice) {
   const device = await createTestDevice(server);
-  await signIn(device.launchClient(), { login: existingDevice.account.email, password: TEST_PASSWORD });
+  await signIn(device.launchClient(), {
+    login: String(existingDevice.account.email),
+    password: TEST_PASSWORD,
+  });
   return device;
 }
