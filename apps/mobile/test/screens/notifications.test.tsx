@@ -1,7 +1,7 @@
+import { randomBytes } from 'node:crypto';
+import { openDirectChat } from '@messenger/client';
 import { createSignedInDevice } from '@messenger/client/test/support/test-device';
-import { updateReceipts } from '@messenger/server/src/features/messages/receipts';
-import { getUserRow } from '@messenger/server/src/features/users/accounts';
-import { buildPushToken } from '@messenger/server/test/support/test-pushes';
+import { receiptEndpoints, userEndpoints } from '@messenger/protocol';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   expectNoText,
@@ -15,9 +15,12 @@ import {
 import { createConversation, createTitledChat, sendFromDevice } from '../support/chats';
 import { createFakeDependencies } from '../support/fake-dependencies';
 import { choosePin, enterPin, openMenuItem, simulateBackground } from '../support/privacy';
-import { openDirectChat } from '@messenger/client';
 
 const server = setUpServer();
+
+function buildPushToken() {
+  return { type: 'apns', token: randomBytes(32).toString('hex') };
+}
 
 function expectTokens(device, expectedTokens) {
   const query = server.context.database
@@ -138,7 +141,9 @@ describe('presented notifications', () => {
     notifications.presentNotification(chatId);
     notifications.presentNotification(chatId, 'game');
 
-    await updateReceipts(server.context, alice.account.id, [{ chatId, lastDeliveredSeq: 1, lastReadSeq: 1 }]);
+    await alice.client.api.sendRequest(receiptEndpoints.updateReceipts, {
+      body: { receipts: [{ chatId, lastDeliveredSeq: 1, lastReadSeq: 1 }] },
+    });
 
     await expectPresented(notifications, [{ topic: 'game' }]);
   });
@@ -173,7 +178,9 @@ describe('the Notifications screen', () => {
     fireEvent(await screen.findByLabelText('Groups'), 'valueChange', false);
 
     await waitUntil(async () =>
-      expect((await getUserRow(server.context.database, device.account.id)).notifiesGroups).toBe(false),
+      expect((await device.client.api.sendRequest(userEndpoints.getAccount, {})).user.notifiesGroups).toBe(
+        false,
+      ),
     );
   });
 

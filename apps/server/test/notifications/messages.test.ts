@@ -152,7 +152,7 @@ describe('the recipients of a push', () => {
     expect(await flushPushes(server, token)).toEqual([]);
   });
 
-  it('are nobody for a system message', async () => {
+  it('are empty for a system message', async () => {
     const { chatId, token } = await createNotifiedGroup();
 
     await (await suspendPushes(chatId)).releaseLock();
@@ -163,7 +163,7 @@ describe('the recipients of a push', () => {
   it.each([
     ['deleted', ({ sender }, message) => deleteMessage(sender, message)],
     ['read', ({ recipient, chatId }, { seq }) => updateReceipts(recipient, { chatId, lastReadSeq: seq })],
-  ])('are nobody for a message that is already %s', async (_state, changeMessage) => {
+  ])('are empty for a message that is already %s', async (_state, changeMessage) => {
     const fixture = await createNotifiedChat(server);
     const { releaseLock } = await suspendPushes(fixture.chatId);
 

@@ -16,6 +16,15 @@ const OTHER_CHATS = [
   ['channel', { isMuted: false }],
 ] as const;
 
+function listForegroundConnections(userId) {
+  return server.context.database
+    .selectFrom('connections')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('leftAt', 'is', null)
+    .execute();
+}
+
 it('pushes the badge count that the client computes', async () => {
   const { sender, recipient, chatId: directChatId } = await createDirectChat(server);
   for (const [type, settings] of OTHER_CHATS) {
@@ -29,6 +38,8 @@ it('pushes the badge count that the client computes', async () => {
     await updateChatSettings(recipient.client, chatId, settings);
   }
   await expect.poll(() => queryOutboxItems(recipient.client.database)).toEqual([]);
+  recipient.client.isForeground.next(false);
+  await expect.poll(() => listForegroundConnections(recipient.account.id)).toEqual([]);
   const body = buildPushToken();
   await recipient.client.api.sendRequest(notificationEndpoints.registerPushToken, { body });
 

@@ -1,5 +1,5 @@
 import { type Client, observeBadgeCount, type SessionManager } from '@messenger/client';
-import { combineLatest, filter, first, from, merge, type Observable, of, switchMap } from 'rxjs';
+import { combineLatest, filter, first, from, map, merge, type Observable, of, switchMap } from 'rxjs';
 import type { AppDependencies } from '../../platform/app-dependencies';
 
 /**
@@ -10,7 +10,8 @@ function observeCurrentBadgeCount(client: Client): Observable<number> {
   return merge(client.isForeground, client.hasSyncedChats).pipe(
     filter(Boolean),
     first(),
-    switchMap(() => combineLatest([observeBadgeCount(client), client.isForeground], (count) => count)),
+    switchMap(() => combineLatest([observeBadgeCount(client), client.isForeground])),
+    map(([count]) => count),
   );
 }
 

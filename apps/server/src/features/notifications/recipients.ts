@@ -19,6 +19,7 @@ export interface Recipient extends Pick<
   chatTitle: string | null;
   isHidden: boolean;
   showsPreviews: boolean;
+  /** 0 for a channel: no badge shows its count, which is costly to compute for every subscriber. */
   unreadCount: number;
   badgeCount: number;
   message: Message | null;
@@ -83,7 +84,8 @@ export async function listRecipients(
     select jobs.type, jobs.chat_id, jobs.first_seq, jobs.last_seq, jobs.attempt_count,
       memberships.user_id, memberships.is_hidden, memberships.session_id, memberships.push_token,
       chats.type as chat_type, chats.title as chat_title, users.shows_previews, newest.message,
-      ${senderName} as sender_name, ${unreadCount} as unread_count, ${badgeCount} as badge_count
+      ${senderName} as sender_name, ${badgeCount} as badge_count,
+      case when chats.type = 'channel' then 0 else ${unreadCount} end as unread_count
     from unnest(${jobs.map((job) => job.id)}::uuid[], ${jobs.map((job) => job.pageEndUserId)}::uuid[])
       as pages (job_id, end_user_id)
     join push_jobs jobs on jobs.id = pages.job_id
