@@ -1,8 +1,22 @@
 import { ConfigError } from './config';
 import type { Server } from './create-server';
 
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
+
+async function stopServer({ http, context }: Server): Promise<void> {
+  context.logger.info('shutting down');
+  setTimeout(() => exitWithError(`shutdown exceeded ${SHUTDOWN_TIMEOUT_MS} ms`), SHUTDOWN_TIMEOUT_MS).unref();
+  // close() ends only the keep-alive connections that are idle at that moment.
+  setInterval(() => http.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS).unref();
+  await http.close();
+  await context.databasePool.end();
+  context.cluster.close();
+}
+
 /** Starts listening, and shuts down on SIGINT or SIGTERM after the requests in progress finish. */
-export async function listenUntilSignal({ http, context }: Server): Promise<void> {
+export async function listenUntilSignal(server: Server): Promise<void> {
+  const { http, context } = server;
   const { HOST, PORT } = context.config;
   await http.ready();
   try {
@@ -11,12 +25,8 @@ export async function listenUntilSignal({ http, context }: Server): Promise<void
     throw new ConfigError(`Cannot listen on HOST=${HOST} PORT=${PORT}: ${String(error)}`, { cause: error });
   }
 
-  async function stopServer(): Promise<void> {
-    await http.close();
-    await context.databasePool.end();
-  }
   const signalReceived = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
-  signalReceived.then(stopServer).catch(exitWithError);
+  signalReceived.then(() => stopServer(server)).catch(exitWithError);
 }
 
 export function exitWithError(error: unknown): never {

@@ -1,7 +1,9 @@
 import { ApiError } from '@messenger/protocol';
-import { RateLimiterMemory, RateLimiterRes } from 'rate-limiter-flexible';
+import ipaddr from 'ipaddr.js';
+import { type RateLimiterAbstract, RateLimiterMemory, RateLimiterRes } from 'rate-limiter-flexible';
+import type { Cluster } from './cluster/cluster';
 
-/** Each limit allows `points` operations per key in `duration` seconds. */
+/** Each limit allows `points` operations per key in `duration` seconds. A PerAddress key is an IP address. */
 export const RATE_LIMITS = {
   signUpPerAddress: { points: 20, duration: 3600 },
   signUpPerLogin: { points: 10, duration: 3600 },
@@ -23,26 +25,42 @@ export const RATE_LIMITS = {
 
 export type RateLimitName = keyof typeof RATE_LIMITS;
 
-export class RateLimiter {
-  private readonly limiterByName = new Map<RateLimitName, RateLimiterMemory>();
+/** One subscriber controls a whole IPv6 /64 network, so all of its addresses share one key. */
+export function getAddressKey(address: string): string {
+  if (!ipaddr.isValid(address)) return 'invalid';
+  const parsedAddress = ipaddr.process(address);
+  if (parsedAddress instanceof ipaddr.IPv4) return parsedAddress.toString();
+  return new ipaddr.IPv6([...parsedAddress.parts.slice(0, 4), 0, 0, 0, 0]).toString();
+}
 
-  constructor(private readonly multiplier: number) {}
+export class RateLimiter {
+  private readonly limiterByName = new Map<RateLimitName, RateLimiterAbstract>();
+
+  constructor(
+    private readonly multiplier: number,
+    private readonly cluster: Cluster,
+  ) {}
 
   /** Counts an operation, and throws rate_limited when key is over the limit. */
   async consumePoint(name: RateLimitName, key: string, pointCount = 1): Promise<void> {
     try {
-      await this.getLimiter(name).consume(key, pointCount);
+      await this.getLimiter(name).consume(name.endsWith('PerAddress') ? getAddressKey(key) : key, pointCount);
     } catch (error) {
       if (!(error instanceof RateLimiterRes)) throw error;
       throw new ApiError('rate_limited', `rate limit ${name} exceeded: retry in ${error.msBeforeNext} ms`);
     }
   }
 
-  private getLimiter(name: RateLimitName): RateLimiterMemory {
+  private getLimiter(name: RateLimitName): RateLimiterAbstract {
     let limiter = this.limiterByName.get(name);
     if (!limiter) {
       const { points, duration } = RATE_LIMITS[name];
-      limiter = new RateLimiterMemory({ points: Math.ceil(points * this.multiplier), duration });
+      const options = { keyPrefix: name, points: Math.ceil(points * this.multiplier), duration };
+      // A socket stays on one node, and a shared counter would add a round trip to every message.
+      limiter =
+        name === 'socketEventPerSession'
+          ? new RateLimiterMemory(options)
+          : this.cluster.createLimiter(options);
       this.limiterByName.set(name, limiter);
     }
     return limiter;

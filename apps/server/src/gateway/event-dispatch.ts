@@ -34,13 +34,18 @@ export async function dispatchEvent(
   eventName: string,
   eventArguments: unknown[],
 ): Promise<void> {
+  const isKnownEvent = hasHandler(handlers, eventName);
   let response: object;
+  let result = 'ok';
   try {
     await context.rateLimiter.consumePoint('socketEventPerSession', socket.data.sessionId);
-    if (!hasHandler(handlers, eventName)) throw new ApiError('route_not_found', `unknown event ${eventName}`);
+    if (!isKnownEvent) throw new ApiError('route_not_found', `unknown event ${eventName}`);
     response = await handlers[eventName](socket, eventArguments[0]);
   } catch (error) {
-    response = toApiError(error, context.logger).toResponse();
+    const apiError = toApiError(error, context.logger);
+    response = apiError.toResponse();
+    result = apiError.code;
   }
+  context.metrics.socketEvents.inc({ event: isKnownEvent ? eventName : 'unknown', result });
   eventArguments.find(isAcknowledgement)?.(response);
 }

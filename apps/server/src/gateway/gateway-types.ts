@@ -1,5 +1,5 @@
 import type { ClientEvents, DeviceKind, ServerEvents } from '@messenger/protocol';
-import type { DefaultEventsMap, Server, Socket } from 'socket.io';
+import type { Server, Socket } from 'socket.io';
 import type { Identity } from '../features/auth/tokens';
 
 export interface SocketData extends Identity {
@@ -7,5 +7,12 @@ export interface SocketData extends Identity {
   isForeground: boolean;
 }
 
-export type Gateway = Server<ClientEvents, ServerEvents, DefaultEventsMap, SocketData>;
-export type GatewaySocket = Socket<ClientEvents, ServerEvents, DefaultEventsMap, SocketData>;
+/** The events that a node sends to all other nodes with serverSideEmit. */
+interface NodeEvents {
+  presenceInvalidated: (userId: string) => void;
+  /** Some of the sender's earlier events did not reach Redis. */
+  eventsLost: () => void;
+}
+
+export type Gateway = Server<ClientEvents, ServerEvents, NodeEvents, SocketData>;
+export type GatewaySocket = Socket<ClientEvents, ServerEvents, NodeEvents, SocketData>;

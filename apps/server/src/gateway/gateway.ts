@@ -1,10 +1,12 @@
 import { ApiError, type ClientEvents, handshakeSchema, MAX_PAYLOAD_BYTES } from '@messenger/protocol';
 import { Server } from 'socket.io';
+import type { Cluster } from '../cluster/cluster';
 import type { ServerContext } from '../context';
 import { listSessionChatIds } from '../features/auth/sessions';
 import { verifyAccessToken } from '../features/auth/tokens';
 import { toApiError } from '../http/error-handler';
 import type { HttpServer } from '../http/http-server';
+import { enforceConnectionLimits } from './connection-limits';
 import { dispatchEvent, type EventHandlers } from './event-dispatch';
 import type { Gateway, GatewaySocket } from './gateway-types';
 import { getChatRoom, getSessionRoom, getUserRoom, isChatRoom } from './rooms';
@@ -13,7 +15,7 @@ import { getChatRoom, getSessionRoom, getUserRoom, isChatRoom } from './rooms';
 const PING_INTERVAL_MS = 15_000;
 const PING_TIMEOUT_MS = 10_000;
 
-export function createGateway(http: HttpServer): Gateway {
+export function createGateway(http: HttpServer, cluster: Cluster): Gateway {
   const gateway: Gateway = new Server(http.server, {
     transports: ['websocket'],
     serveClient: false,
@@ -21,6 +23,7 @@ export function createGateway(http: HttpServer): Gateway {
     pingInterval: PING_INTERVAL_MS,
     pingTimeout: PING_TIMEOUT_MS,
   });
+  cluster.attachGateway(gateway);
   // Closing the transports makes clients reconnect. disconnectSockets() would tell them not to.
   http.addHook('preClose', (done) => {
     gateway.engine.close();
@@ -62,6 +65,10 @@ async function reconcileRooms(context: ServerContext, socket: GatewaySocket): Pr
 }
 
 export function acceptConnections(context: ServerContext, handlers: EventHandlers<ClientEvents>): void {
+  context.gateway.engine.on('connection', (connection: GatewaySocket['conn']) =>
+    enforceConnectionLimits(context, connection),
+  );
+
   context.gateway.use((socket, next) => {
     authenticateSocket(context, socket).then(
       () => next(),

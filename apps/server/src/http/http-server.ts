@@ -33,7 +33,11 @@ function logResponse(request: FastifyRequest, reply: FastifyReply, done: () => v
   done();
 }
 
-export async function createHttpServer({ config, logger }: ServerDependencies): Promise<HttpServer> {
+export async function createHttpServer({
+  config,
+  databasePool,
+  logger,
+}: ServerDependencies): Promise<HttpServer> {
   const loggerInstance: FastifyBaseLogger = logger;
   const http = fastify({
     loggerInstance,
@@ -60,6 +64,20 @@ export async function createHttpServer({ config, logger }: ServerDependencies): 
       schema: { summary: 'Check that the process is running', response: { 200: emptyResponseSchema } },
     },
     () => ({}),
+  );
+  http.get(
+    '/ready',
+    {
+      config: { isPublic: true },
+      schema: { summary: 'Check that the node can serve requests', response: { 200: emptyResponseSchema } },
+    },
+    // Redis is not checked: a node still works without it, and an outage would make every node unready.
+    async () => {
+      await databasePool.query('select 1').catch((error: unknown) => {
+        throw new ApiError('database_unavailable', 'PostgreSQL is unreachable', { cause: error });
+      });
+      return {};
+    },
   );
   return http;
 }
