@@ -5,7 +5,7 @@ import { STORY_LIFETIME_MS, storyEndpoints } from '@messenger/protocol';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { findButton, launchApp, pressButton, setUpServer, waitUntil } from '../support/app';
 import { createConversation } from '../support/chats';
-import { openAudienceSelector } from '../support/stories';
+import { openAudienceSelector, waitForOwnStories } from '../support/stories';
 
 const server = setUpServer();
 
@@ -16,7 +16,7 @@ async function postToContacts() {
   await openAudienceSelector(alice);
   fireEvent.press(await screen.findByRole('radio', { name: 'Contacts' }));
   await pressButton('Post story');
-  await findButton('My story');
+  await waitForOwnStories();
   await waitForStories(bob, alice);
   return { alice, bob };
 }

@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 import { enterText, expectText, findButton, launchApp, pressButton, setUpServer } from '../support/app';
 import { waitForChat } from '../support/chats';
-import { createReceivedStories } from '../support/stories';
+import { createReceivedStories, waitForOwnStories } from '../support/stories';
 
 const server = setUpServer();
 
@@ -13,6 +13,7 @@ it("shows a viewer with a like in the author's viewer list", async () => {
   await findButton('Remove like');
 
   await launchApp(bob);
+  await waitForOwnStories();
   await pressButton('My story');
   await pressButton('1 view · 1 like');
 

@@ -1,8 +1,14 @@
-import { deleteStory, markStoryViewed, postStories, replyToStory, updateAccount } from '@messenger/client';
+import {
+  deleteStory,
+  DeviceMediaError,
+  markStoryViewed,
+  postStories,
+  replyToStory,
+  updateAccount,
+} from '@messenger/client';
 import { createPhoto } from '@messenger/client/test/support/media-files';
 import { createSignedInDevice } from '@messenger/client/test/support/test-device';
 import { EVERYONE, publishStory, waitForStories } from '@messenger/client/test/support/test-stories';
-import { ApiError } from '@messenger/protocol';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { PHOTO_DURATION_MS } from '../../src/features/stories/viewer/StoryPage';
@@ -13,6 +19,7 @@ import {
   launchApp,
   longPressButton,
   pressButton,
+  pressCheckbox,
   setUpServer,
   waitUntil,
 } from '../support/app';
@@ -25,6 +32,7 @@ import {
   openAudienceSelector,
   openStoryCamera,
   performGesture,
+  waitForOwnStories,
 } from '../support/stories';
 
 const server = setUpServer();
@@ -134,6 +142,7 @@ describe('the story viewer', () => {
   it('closes when the author deletes the only story', async () => {
     const { bob } = await createReceivedStories(server);
     await launchApp(bob);
+    await waitForOwnStories();
 
     for (const name of ['My story', 'Story options', 'Delete story', 'Delete story']) await pressButton(name);
 
@@ -141,7 +150,7 @@ describe('the story viewer', () => {
     expect(await findButton('Add story')).toBeOnTheScreen();
   });
 
-  it("opens a stranger's public story from the profile", async () => {
+  it("opens a non-contact's public story from the profile", async () => {
     const [alice, carol] = await Promise.all([createSignedInDevice(server), createSignedInDevice(server)]);
     await publishStory(carol);
     await launchApp(alice);
@@ -164,7 +173,7 @@ describe('posting a story', () => {
     await pressButton('Next');
     await pressButton('Post story');
 
-    await findButton('My story');
+    await waitForOwnStories();
     expect(await waitForStories(alice, alice, ([story]) => story?.status === 'live')).toMatchObject([
       { attachment: { type: 'video' } },
     ]);
@@ -193,7 +202,7 @@ describe('posting a story', () => {
     await launchApp(alice);
     jest
       .spyOn(alice.files, 'uploadRange')
-      .mockRejectedValueOnce(new ApiError('storage_full', 'no free space'));
+      .mockRejectedValueOnce(new DeviceMediaError('device_storage_full', 'no free space'));
     await postStories(alice.client, [createPhoto(alice)], EVERYONE);
 
     await pressButton('Not sent');
@@ -210,10 +219,7 @@ it('saves the default story audience with its list', async () => {
 
   fireEvent.press(await screen.findByRole('radio', { name: 'Except' }));
   await pressButton('Hide from');
-  await waitUntil(() => {
-    fireEvent.press(screen.getByRole('checkbox', { name: /Bob/ }));
-    expect(screen.getByRole('checkbox', { name: /Bob/ })).toBeChecked();
-  });
+  await pressCheckbox('Bob');
   await pressButton('Done');
   await pressButton('Save');
 

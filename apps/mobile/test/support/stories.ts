@@ -14,6 +14,11 @@ export async function openStoryCamera(device) {
   return app;
 }
 
+/** The circle has this label only once the own stories have loaded. */
+export function waitForOwnStories() {
+  return screen.findByLabelText('My story');
+}
+
 export async function openAudienceSelector(device) {
   await openStoryCamera(device);
   await pressButton('Take photo');

@@ -15,20 +15,20 @@ import {
 const server = setUpServer();
 
 const RELATIONSHIP_BY_VIEWER = {
-  stranger: {},
+  nonContact: {},
   follower: { hasSavedAuthor: true },
   contact: { isContact: true },
   listedContact: { isContact: true, isListed: true },
-  listedStranger: { isListed: true },
+  listedNonContact: { isListed: true },
   blockedContact: { isContact: true, isBlocked: true },
   blockedListedUser: { isListed: true, isBlocked: true },
   blockingContact: { isContact: true, hasBlockedAuthor: true },
   blockingListedUser: { isListed: true, hasBlockedAuthor: true },
 };
 const EXPECTED_VIEWERS_BY_AUDIENCE = {
-  everyone: ['stranger', 'follower', 'contact', 'listedContact', 'listedStranger'],
+  everyone: ['nonContact', 'follower', 'contact', 'listedContact', 'listedNonContact'],
   contacts: ['contact', 'listedContact'],
-  selected: ['listedContact', 'listedStranger'],
+  selected: ['listedContact', 'listedNonContact'],
   except: ['contact'],
 };
 
@@ -53,14 +53,14 @@ beforeAll(async () => {
 });
 
 async function sendStoryRequests(viewer, story) {
-  const download = async (variant) => {
+  const downloadVariant = async (variant) => {
     const { status, content } = await downloadMedia(server, viewer, story.attachment.key, { variant });
     return { status, content };
   };
   const chatId = getDirectChatId(viewer.id, author.id);
   return {
-    original: await download('original'),
-    thumbnail: await download('thumbnail'),
+    original: await downloadVariant('original'),
+    thumbnail: await downloadVariant('thumbnail'),
     view: await viewStory(viewer, story),
     like: await viewStory(viewer, story, { isLiked: true }),
     report: await viewer.sendRequest(reportEndpoints.createReport, {
@@ -102,12 +102,12 @@ describe.each(Object.entries(EXPECTED_VIEWERS_BY_AUDIENCE))('the audience %s', (
 });
 
 it('gives an outsider the same responses as for a story that does not exist', async () => {
-  const stranger = await createViewer({});
+  const nonContact = await createViewer({});
   const story = await postStory(author, buildAudience('contacts'));
   const collectResponses = async () => [
-    await sendStoryRequests(stranger, story),
-    await listStoryViews(stranger, story),
-    await deleteStory(stranger, story),
+    await sendStoryRequests(nonContact, story),
+    await listStoryViews(nonContact, story),
+    await deleteStory(nonContact, story),
   ];
   const responsesWhileLive = await collectResponses();
 

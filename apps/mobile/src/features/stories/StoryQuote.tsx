@@ -14,8 +14,9 @@ export function StoryQuote({ storyId, colors }: { storyId: string; colors: Bubbl
   const client = useClient();
   const story = useObservable(useMemo(() => observeStory(client, storyId), [client, storyId]));
   const title = t('stories.story');
-  if (!story)
+  if (!story) {
     return <QuoteBlock title={title} text={story === null ? t('stories.expired') : ''} colors={colors} />;
+  }
   return (
     <QuoteBlock
       title={title}

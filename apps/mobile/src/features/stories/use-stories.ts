@@ -5,5 +5,6 @@ import { useObservable } from '../../store/use-observable';
 
 export function useStories(authorId: string): StoryItem[] {
   const client = useClient();
-  return useObservable(useMemo(() => observeStories(client, [authorId]), [client, authorId])) ?? [];
+  const stories = useMemo(() => observeStories(client, [authorId]), [client, authorId]);
+  return useObservable(stories) ?? [];
 }

@@ -14,7 +14,7 @@ export function markExpired(story: Story): Story {
   return { ...story, expiresAt: 0 };
 }
 
-/** Returns the remaining lifetime in ms of each story that has not expired. */
+/** Returns the remaining lifetime in ms of each story that is still cached. */
 async function deleteExpiredStories(context: ClientContext): Promise<number[]> {
   const { database } = context;
   const stories = await database.stories.queryValues();
@@ -30,10 +30,15 @@ async function deleteExpiredStories(context: ClientContext): Promise<number[]> {
     context,
     expiredStories.map((story) => story.attachment.key),
   );
-  await database.runTransaction((transaction) => {
-    for (const { id } of expiredStories) transaction.deleteValue(database.stories, id);
+  await database.runTransaction(async (transaction) => {
+    // A response can have restored a story, or corrected the time, during the eviction.
+    const serverTime = await estimateServerTime(context);
+    for (const story of await database.stories.findByIds(expiredStories.map(({ id }) => id))) {
+      if (story.expiresAt <= serverTime) transaction.deleteValue(database.stories, story.id);
+    }
   });
-  return stories.map((story) => story.expiresAt - now).filter((remainingMs) => remainingMs > 0);
+  const endTime = await estimateServerTime(context);
+  return (await database.stories.queryValues()).map((story) => Math.max(0, story.expiresAt - endTime));
 }
 
 /** Deletes each story and its cached media at expiry. It needs no network. */

@@ -56,12 +56,13 @@ export function NewStoryScreen(): ReactNode {
     return Promise.resolve();
   }
 
-  if (sourceMedia.length === 0)
+  if (sourceMedia.length === 0) {
     return (
       <StoryScreen>
         <StoryCamera onCapture={setSourceMedia} />
       </StoryScreen>
     );
+  }
   return (
     <View style={styles.container}>
       <View aria-hidden={editedMedia !== null} collapsable={false} style={styles.container}>

@@ -42,9 +42,9 @@ export function useStoryCapture(onCapture: (media: LocalMedia[]) => void): Story
   }
 
   async function requestVideo(): Promise<void> {
-    if (!(await audio.requestMicrophonePermission()))
+    if (!(await audio.requestMicrophonePermission())) {
       showOverlay(<PermissionSheet permission="microphone" />);
-    else if (isVideoRequestedRef.current) changeMode('startingVideo');
+    } else if (isVideoRequestedRef.current) changeMode('startingVideo');
   }
 
   async function recordVideo(controls: CameraControls): Promise<void> {

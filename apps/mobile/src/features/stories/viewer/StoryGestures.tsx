@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
+import { type AccessibilityActionEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { type SharedValue, withTiming } from 'react-native-reanimated';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { t } from '../../../i18n/translate';
 import { navigateBack } from '../../../ui/Header';
@@ -29,7 +28,7 @@ export function StoryGestures({
   onHeldChange,
   onStep,
 }: StoryGesturesProps): ReactNode {
-  const { width } = useSafeAreaFrame();
+  const { width } = useWindowDimensions();
 
   const tap = Gesture.Tap()
     .withTestId('story-tap')

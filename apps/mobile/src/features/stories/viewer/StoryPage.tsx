@@ -10,7 +10,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../../i18n/translate';
 import { useClient } from '../../../shell/app-services';
 import { useIsScreenVisible } from '../../../shell/use-is-screen-visible';
-import { useRunAction } from '../../../shell/use-run-action';
 import { useWithConfirmation } from '../../../ui/ActionSheet';
 import { IsOverlayVisibleContext } from '../../../ui/OverlayProvider';
 import { palette } from '../../../ui/theme';
@@ -36,7 +35,6 @@ interface StoryPageProps {
 export function StoryPage({ story, index, storyCount, onStep }: StoryPageProps): ReactNode {
   const client = useClient();
   const navigation = useNavigation();
-  const runAction = useRunAction();
   const withConfirmation = useWithConfirmation();
   const { bottom } = useSafeAreaInsets();
   const author = useUser(story.authorId);
@@ -56,8 +54,8 @@ export function StoryPage({ story, index, storyCount, onStep }: StoryPageProps):
 
   const isFirstView = isLoaded && isScreenVisible && !isOwn && !story.isViewed;
   useEffect(() => {
-    if (isFirstView) runAction(markStoryViewed(client, id));
-  }, [isFirstView, client, id, runAction]);
+    if (isFirstView) markStoryViewed(client, id).catch(client.reportError);
+  }, [isFirstView, client, id]);
 
   function confirmDiscard(onPress: () => void): void {
     const action = { icon: Trash, label: t('stories.discardReply'), isDestructive: true, onPress };
