@@ -1,0 +1,73 @@
+import { gameEndpoints } from '@messenger/protocol';
+import { FIRST_EMPTY_CELL } from '@messenger/sea-battle/test/support/sample-fleet';
+import { expect, it } from 'vitest';
+import { REMINDER_DELAY_MS } from '../../src/features/games/update-game';
+import { PUSH_TEXT } from '../../src/features/notifications/push-text';
+import { createTestSession, setUpServer } from '../support';
+import { createGroupWithGame, fireShots } from '../support/test-games';
+import { flushPushes, registerToken } from '../support/test-pushes';
+
+const server = setUpServer();
+
+/** players[1], who owns token, has just received the turn. */
+async function createNotifiedTurn() {
+  const { params, players } = await createGroupWithGame(server);
+  const token = await registerToken(players[1]);
+  await fireShots(players[0], params, players[1], [FIRST_EMPTY_CELL]);
+  await flushPushes(server, token);
+  return { params, players, token };
+}
+
+async function countPushes(token, body) {
+  return (await flushPushes(server, token)).filter((push) => push.body === body).length;
+}
+
+async function runJobsAfter(durationMs) {
+  server.advanceClock(durationMs);
+  await server.runJobs();
+}
+
+it('sends one push for a turn with several shots', async () => {
+  const { params, players, token } = await createNotifiedTurn();
+
+  await fireShots(players[1], params, players[0], [0, 1]);
+
+  expect(await countPushes(token, PUSH_TEXT.gameTurn)).toBe(1);
+});
+
+it('sends no reminder before 24 hours', async () => {
+  const { token } = await createNotifiedTurn();
+
+  await runJobsAfter(REMINDER_DELAY_MS - 60_000);
+
+  expect(await countPushes(token, PUSH_TEXT.gameReminder)).toBe(0);
+});
+
+it('sends one reminder per turn', async () => {
+  const { token } = await createNotifiedTurn();
+
+  await runJobsAfter(REMINDER_DELAY_MS);
+  await runJobsAfter(REMINDER_DELAY_MS);
+
+  expect(await countPushes(token, PUSH_TEXT.gameReminder)).toBe(1);
+});
+
+it('sends a new reminder for the next turn', async () => {
+  const { params, players } = await createNotifiedTurn();
+  const token = await registerToken(players[0]);
+  await runJobsAfter(REMINDER_DELAY_MS);
+
+  await fireShots(await createTestSession(server, players[1]), params, players[0], [FIRST_EMPTY_CELL]);
+  await runJobsAfter(REMINDER_DELAY_MS);
+
+  expect(await countPushes(token, PUSH_TEXT.gameReminder)).toBe(1);
+});
+
+it('sends no reminder for a cancelled game', async () => {
+  const { params, players, token } = await createNotifiedTurn();
+  await players[0].callEndpoint(gameEndpoints.cancelGame, { params });
+
+  await runJobsAfter(REMINDER_DELAY_MS);
+
+  expect(await countPushes(token, PUSH_TEXT.gameReminder)).toBe(0);
+});
