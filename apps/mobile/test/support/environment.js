@@ -7,6 +7,7 @@ const NODE_MODULE_NAMES = [
   '@messenger/protocol',
   '@messenger/server/src/features/messages/add-message',
   '@messenger/server/test/support/mailed-codes',
+  '@messenger/server/test/support/test-games',
   '@messenger/server/test/support/test-server',
   'rxjs',
   'sharp',
