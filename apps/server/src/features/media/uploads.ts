@@ -72,6 +72,8 @@ export async function startUpload(
   return database.transaction().execute(async (transaction) => {
     // The lock keeps concurrent requests of one user from exceeding the quota together.
     await sql`select pg_advisory_xact_lock(hashtext('uploads'), hashtext(${ownerId}))`.execute(transaction);
+    // Without this lock, two users who start the same key would both insert it.
+    await sql`select pg_advisory_xact_lock(hashtext('upload keys'), hashtext(${key}))`.execute(transaction);
     const dueAt = new Date(clock.now().getTime() + UPLOAD_LIFETIME_MS);
     await transaction.deleteFrom('referenceChecks').where('key', '=', key).execute();
     await transaction.insertInto('referenceChecks').values({ key, dueAt }).execute();
