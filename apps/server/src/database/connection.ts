@@ -9,10 +9,16 @@ export type Database = Kysely<Tables>;
 export type Transaction = KyselyTransaction<Tables>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+// Cost estimates grow with the tables, and then enable JIT and workers, which take longer to start than a query runs.
+const PLANNER_OPTIONS = '-c jit=off -c max_parallel_workers_per_gather=0';
 
 /** Returns a pool that has connected once. Throws a ConfigError if PostgreSQL is unreachable or refuses the login. */
 export async function connectToDatabase(databaseUrl: string, logger: Logger): Promise<Pool> {
-  const pool = new Pool({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+  const pool = new Pool({
+    connectionString: databaseUrl,
+    options: PLANNER_OPTIONS,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
   // An 'error' event without a listener ends the process. The pool emits it only for idle connections.
   pool.on('error', (error) => logger.debug({ err: error }, 'idle database connection removed from the pool'));
   pool.on('connect', (client) =>
