@@ -113,6 +113,7 @@ describe('a node', () => {
   /** Returns the context of a node whose jobs run only when the test runs them. */
   function createSecondNode() {
     const services = { ...server.context, gateway: new Server() };
+    services.cluster.attachGateway(services.gateway);
     return { ...services, presenceTracker: new PresenceTracker(services) };
   }
 
