@@ -5,7 +5,7 @@ export const contactsMigration = `
     name text not null,
     primary key (owner_id, user_id)
   );
-  create index on contacts (user_id);
+  create index on contacts (user_id, owner_id);
 
   create table blocks (
     blocker_id uuid not null references users,

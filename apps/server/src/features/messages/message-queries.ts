@@ -97,6 +97,8 @@ export async function listChanges(
     from json_to_recordset(${JSON.stringify(cursors)}) as cursors ("chatId" uuid, "afterVersion" integer)
     join memberships on memberships.chat_id = cursors."chatId" and memberships.user_id = ${viewerId}
     join chats on chats.id = memberships.chat_id
+    -- Without this condition, the planner assumes 100 cursors and can scan chats.
+    where chats.id = any(${cursors.map((cursor) => cursor.chatId)})
   `.execute(database);
 
   return rows.map(({ chatId, chatVersion, messages }) => {

@@ -30,6 +30,8 @@ export async function updateReceipts(
       from json_to_recordset(${JSON.stringify(receipts)})
         as receipts ("chatId" uuid, "lastDeliveredSeq" integer, "lastReadSeq" integer)
       join chats on chats.id = receipts."chatId"
+      -- Without this condition, the planner assumes 100 receipts and scans chats.
+      where chats.id = any(${receipts.map((receipt) => receipt.chatId)})
       group by chats.id
     ),
     -- Locking in chat_id order prevents a deadlock between two devices of one user.
