@@ -1,8 +1,8 @@
 import { fireShot, placeFleet, sendGameCommand } from '@messenger/client';
 import { FLEET } from '@messenger/sea-battle/test/support/sample-fleet';
 import { createGame } from '@messenger/server/test/support/test-games';
-import { screen } from '@testing-library/react-native';
-import { expectText, findButton, pressButton, setUpServer } from '../support/app';
+import { screen, within } from '@testing-library/react-native';
+import { expectText, findButton, pressButton, setUpServer, waitUntil } from '../support/app';
 import {
   createGameGroup,
   fireFromDevice,
@@ -12,7 +12,13 @@ import {
 } from '../support/games';
 
 const NAMES = ['Alice', 'Bob', 'Carol', 'Dave'];
+const BANNER_TEXT = 'Sea battle with Bob and Carol';
 const server = setUpServer();
+
+async function expectBannerTitle(title) {
+  const banner = await findButton(BANNER_TEXT);
+  await waitUntil(() => expect(within(banner).queryByText(title)).toBeOnTheScreen());
+}
 
 it('moves the banner from the first of three players to the next after a miss', async () => {
   const { devices, chatId } = await createGameGroup(server, NAMES);
@@ -31,14 +37,15 @@ it('moves the banner from the first of three players to the next after a miss', 
     await placeFleet(device.client, game, FLEET);
   }
   await pressButton('Back');
+  await findButton('Add members');
   await pressButton('Back');
-  await waitForGame(alice, chatId, ({ phase }) => phase === 'playing');
+  await expectBannerTitle('Your turn');
 
-  await pressButton(/Your turn.*Sea battle with Bob and Carol/);
+  await pressButton(BANNER_TEXT);
   await fireFromScreen('J10');
   await pressButton('Back');
 
-  expect(await findButton(/Bob’s turn.*Sea battle with Bob and Carol/)).toBeOnTheScreen();
+  await expectBannerTitle('Bob’s turn');
 });
 
 it('lets the fourth member spectate but not fire', async () => {

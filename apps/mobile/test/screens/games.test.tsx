@@ -68,9 +68,7 @@ it('keeps the aimed cell after a shot fails offline', async () => {
   const { alice, toasts } = await openGameScreen(server, 'playing');
   alice.disableNetwork();
   await fireFromScreen('A1');
-  await waitUntil(() =>
-    expect(toasts).toEqual([expect.stringMatching(/reach the server/)]),
-  );
+  await waitUntil(() => expect(toasts).toEqual([expect.stringMatching(/reach the server/)]));
 
   alice.enableNetwork();
   await waitUntil(() => expect(screen.getByText('Fire at A1')).toBeEnabled());

@@ -27,6 +27,7 @@ export async function openGameScreen(server, phase) {
   const { devices, chatId } = await createGameGroup(server);
   const [alice, bob] = devices;
   await createGame(server, chatId, [alice.account.id, bob.account.id], phase);
+  await waitForGame(alice, chatId, (game) => game.phase === phase);
   const app = await launchGroupChat(alice);
   await pressButton('Open sea battle');
   return { ...app, alice, bob, chatId };

@@ -26,8 +26,9 @@ import { useGame, useGameRequest } from './use-game';
 function NewGamePrompt({ chat, title }: ChatProps & { title: string }): ReactNode {
   const client = useClient();
   const { isPending, runRequest } = useGameRequest();
-  if (!canManageGames(chat))
+  if (!canManageGames(chat)) {
     return <EmptyState icon={ShipIcon} title={title} description={t('games.adminStartsNext')} />;
+  }
   const action = {
     label: t('games.create'),
     isDisabled: isPending,

@@ -46,7 +46,11 @@ export function formatMove(game: GameView, move: Move, format: 'move' | 'moveDes
 
 export function describeShip(ship: Ship, hasConflict: boolean): string {
   const cells = listShipCells(ship);
-  const text = t('games.placement.ship', { count: ship.length, firstCell: formatCell(Math.min(...cells)), lastCell: formatCell(Math.max(...cells)) });
+  const text = t('games.placement.ship', {
+    count: ship.length,
+    firstCell: formatCell(Math.min(...cells)),
+    lastCell: formatCell(Math.max(...cells)),
+  });
   return hasConflict ? t('games.placement.conflictingShip', { ship: text }) : text;
 }
 

@@ -2,9 +2,9 @@ import { ApiError, canManageGames, type Game, getMessageId, type OpenGameRequest
 import {
   buildGameView,
   createLobby,
+  type GameRecord,
   isGameOpen,
   summarizeGame,
-  type GameRecord,
 } from '@messenger/sea-battle';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
@@ -20,8 +20,9 @@ async function assertMessageIdUnused(database: Database, id: string): Promise<vo
     .select('clientId')
     .where('id', '=', id)
     .executeTakeFirst();
-  if (message)
+  if (message) {
     throw new ApiError('client_id_reused', `clientId ${message.clientId} belongs to message ${id}`);
+  }
 }
 
 async function insertGame(

@@ -3,10 +3,10 @@ import {
   applyResignation,
   buildGameView,
   findPlayer,
+  type GameRecord,
   type GameState,
   isGameOpen,
   summarizeGame,
-  type GameRecord,
 } from '@messenger/sea-battle';
 import type { ServerContext } from '../../context';
 import { changeChatAsMember, type ChatChange } from '../chats/chat-change';

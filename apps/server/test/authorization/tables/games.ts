@@ -7,8 +7,9 @@ import { ADMINS, MEMBERS, MEMBERS_EXCEPT_SUBSCRIBERS } from '../policies';
 
 /** The actor is a player, so only the membership can refuse the request. A channel cannot have a game. */
 async function createGameRequest({ server, chatId, owner, actor, otherMember }, phase, body?) {
-  if ((await getChat(owner, chatId)).type === 'channel')
+  if ((await getChat(owner, chatId)).type === 'channel') {
     return { params: { chatId, gameId: randomUUID() }, body };
+  }
   const opponent = actor.id ? actor : otherMember;
   const params = await createGame(server, chatId, [owner.id, opponent.id], phase);
   if (phase === 'playing') await fireShots(owner, params, opponent, [FIRST_EMPTY_CELL]);

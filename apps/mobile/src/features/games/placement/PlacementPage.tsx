@@ -49,11 +49,13 @@ export function PlacementPage({ game }: { game: GameView }): ReactNode {
   const hasConflict = conflictingIndexes.length > 0;
 
   function updateShip(shipIndex: number, changedShip: Ship): void {
-    const nextShips = ships.map((ship, index) => (index === shipIndex ? changedShip : ship));
-    setShips(nextShips);
+    const replaceShip = (fleet: Ship[]): Ship[] =>
+      fleet.map((ship, index) => (index === shipIndex ? changedShip : ship));
+    // A gesture can call the handler of an earlier render, whose ships are stale.
+    setShips(replaceShip);
     playSelectionHaptic();
     AccessibilityInfo.announceForAccessibility(
-      describeShip(changedShip, listConflictingIndexes(nextShips).includes(shipIndex)),
+      describeShip(changedShip, listConflictingIndexes(replaceShip(ships)).includes(shipIndex)),
     );
   }
 
