@@ -9,6 +9,7 @@ import {
 } from '../../src/features/messages/search-messages';
 import { buildSearchVector } from '../../src/features/messages/search-words';
 import { createTestUser, createTitledChat, deleteMessage, setUpServer } from '../support';
+import { countReadRows } from '../support/read-counts';
 
 const server = setUpServer();
 
@@ -92,14 +93,8 @@ it('reads fewer rows than the word has matches', async () => {
   const user = await createTestUser(server);
   const matchCount = 5 * FREQUENT_MATCH_COUNT;
   await createHistory(user, { messageCount: matchCount });
-  const countQuery = sql`
-    select (seq_tup_read + idx_tup_fetch)::integer as count from pg_stat_xact_user_tables where relname = 'messages'`;
 
-  const readRowCount = await server.context.database.transaction().execute(async (transaction) => {
-    const initialCount = (await countQuery.execute(transaction)).rows[0].count;
-    await searchMessages(transaction, user.id, { query: 'hello' });
-    return (await countQuery.execute(transaction)).rows[0].count - initialCount;
-  });
+  const readRowCount = await countReadRows(server, 'messages', (database) => searchMessages(database, user.id, { query: 'hello' }));
 
   expect(readRowCount).toBeLessThan(matchCount);
 });
