@@ -110,6 +110,9 @@ export const authEndpoints = {
       summary: 'Change the password and revoke the other sessions',
       body: z.object({
         currentPassword: passwordSchema.optional().describe('Required when the account has a password.'),
+        code: codeSchema
+          .optional()
+          .describe('A resetPassword code. Required when the account has no password.'),
         newPassword: newPasswordSchema,
       }),
       response: { 200: accountResponseSchema },

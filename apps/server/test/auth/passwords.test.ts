@@ -8,6 +8,7 @@ import {
   createTestSession,
   createTestUser,
   createUniqueEmail,
+  issueCode,
   sendSignInRequest,
   TEST_PASSWORD,
   setUpServer,
@@ -132,10 +133,20 @@ describe('password change', () => {
     },
   );
 
-  it('needs no currentPassword for an account without a password', async () => {
+  it('sets the first password with a mailed code', async () => {
     const user = await createTestUser(server, { passwordHash: null });
+    const code = await issueCode(server, user.email, 'resetPassword');
 
-    expect((await changePassword(user, { currentPassword: undefined })).body.user.hasPassword).toBe(true);
+    const response = await changePassword(user, { currentPassword: undefined, code });
+
+    expect(response.body.user.hasPassword).toBe(true);
+  });
+
+  it('returns invalid_code for a first password without the mailed code', async () => {
+    const user = await createTestUser(server, { passwordHash: null });
+    await issueCode(server, user.email, 'resetPassword');
+
+    expect((await changePassword(user, { currentPassword: undefined })).errorCode).toBe('invalid_code');
   });
 
   it('retains the calling session', async () => {

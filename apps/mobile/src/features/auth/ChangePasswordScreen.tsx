@@ -1,5 +1,5 @@
 import { changePassword } from '@messenger/client';
-import { newPasswordSchema } from '@messenger/protocol';
+import { newPasswordSchema, passwordSchema } from '@messenger/protocol';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { t } from '../../i18n/translate';
@@ -9,7 +9,7 @@ import { SubmitButton } from '../../ui/form/SubmitButton';
 import { TextField } from '../../ui/form/TextField';
 import { useAppForm } from '../../ui/form/use-app-form';
 import { navigateBack } from '../../ui/Header';
-import { usePasswordFieldSchema } from '../settings/account/PasswordField';
+import { FirstPasswordScreen } from '../settings/account/FirstPasswordScreen';
 import { useAccount } from '../users/use-account';
 
 export function ChangePasswordScreen(): ReactNode {
@@ -18,7 +18,7 @@ export function ChangePasswordScreen(): ReactNode {
   const { hasPassword } = useAccount();
   const form = useAppForm({
     schema: z.object({
-      currentPassword: usePasswordFieldSchema(),
+      currentPassword: passwordSchema,
       newPassword: newPasswordSchema,
     }),
     defaultValues: { currentPassword: '', newPassword: '' },
@@ -30,20 +30,16 @@ export function ChangePasswordScreen(): ReactNode {
     },
   });
 
+  if (!hasPassword) return <FirstPasswordScreen onSaved={navigateBack} />;
   return (
-    <FormScreen
-      title={t(hasPassword ? 'auth.changePassword' : 'auth.setPassword')}
-      description={t('auth.changePasswordDescription')}
-    >
-      {hasPassword && (
-        <TextField
-          form={form}
-          name="currentPassword"
-          kind="password"
-          label={t('auth.currentPassword')}
-          invalidText={t('auth.missingPassword')}
-        />
-      )}
+    <FormScreen title={t('auth.changePassword')} description={t('auth.changePasswordDescription')}>
+      <TextField
+        form={form}
+        name="currentPassword"
+        kind="password"
+        label={t('auth.currentPassword')}
+        invalidText={t('auth.missingPassword')}
+      />
       <TextField
         form={form}
         name="newPassword"

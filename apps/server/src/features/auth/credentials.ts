@@ -38,24 +38,15 @@ export async function replaceCredentials(
   return user;
 }
 
-/** An account without a password never matches. */
-export async function assertPasswordMatches(
+/** Re-authenticates a signed-in user. An account without a password never passes. */
+export async function assertCurrentPassword(
   context: ServerContext,
-  user: UserRow,
+  userId: string,
   password: string,
 ): Promise<void> {
+  const user = await getUserRow(context.database, userId);
   await context.rateLimiter.consumePoint('passwordPerAccount', user.id);
   if (!(await verifyPassword(user.passwordHash, password))) {
     throw new ApiError('wrong_password', `password does not match the password of user ${user.id}`);
   }
-}
-
-/** Re-authenticates a signed-in user. An account without a password passes. */
-export async function assertCurrentPassword(
-  context: ServerContext,
-  userId: string,
-  password = '',
-): Promise<void> {
-  const user = await getUserRow(context.database, userId);
-  if (user.passwordHash !== null) await assertPasswordMatches(context, user, password);
 }

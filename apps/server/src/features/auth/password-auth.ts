@@ -1,6 +1,7 @@
 import { type Account, ApiError, isEmailLogin, type Session } from '@messenger/protocol';
 import type { ServerContext } from '../../context';
-import { findUserByLogin, serializeAccount } from '../users/accounts';
+import { findUserByLogin, getUserRow, serializeAccount } from '../users/accounts';
+import { consumeUserCode } from './codes';
 import { assertCurrentPassword, replaceCredentials } from './credentials';
 import { hashPassword, verifyPassword } from './passwords';
 import { createSession } from './sessions';
@@ -10,6 +11,12 @@ interface PasswordCredentials {
   login: string;
   password: string;
   deviceName?: string;
+}
+
+interface PasswordChange {
+  currentPassword?: string;
+  code?: string;
+  newPassword: string;
 }
 
 export async function signUp(
@@ -43,9 +50,14 @@ export async function signInWithPassword(
 export async function changePassword(
   context: ServerContext,
   { userId, sessionId }: Identity,
-  { currentPassword, newPassword }: { currentPassword?: string; newPassword: string },
+  { currentPassword = '', code = '', newPassword }: PasswordChange,
 ): Promise<Account> {
-  await assertCurrentPassword(context, userId, currentPassword);
+  const user = await getUserRow(context.database, userId);
+  if (user.passwordHash === null && user.email !== null) {
+    await consumeUserCode(context, { userId, email: user.email, purpose: 'resetPassword' }, code);
+  } else {
+    await assertCurrentPassword(context, userId, currentPassword);
+  }
   const passwordHash = await hashPassword(newPassword);
   return serializeAccount(await replaceCredentials(context, userId, { passwordHash }, sessionId));
 }

@@ -30,7 +30,7 @@ export async function verifyEmail(context: ClientContext, code: string): Promise
 
 export async function changePassword(
   context: ClientContext,
-  passwords: { currentPassword?: string; newPassword: string },
+  passwords: { currentPassword?: string; code?: string; newPassword: string },
 ): Promise<void> {
   storeAccount(context, await context.api.sendRequest(authEndpoints.changePassword, { body: passwords }));
 }
