@@ -1,4 +1,4 @@
-import { v5 as createNameBasedUuid } from 'uuid';
+import { NIL as NIL_UUID, v5 as createNameBasedUuid } from 'uuid';
 import { z } from 'zod';
 import { type Attachment, attachmentSchema } from './attachment';
 import { emptyResponseSchema, type Endpoint } from './endpoint';
@@ -11,6 +11,8 @@ import { userParamsSchema, userSchema } from './users';
 export const STORY_LIFETIME_MS = 24 * 3600_000;
 export const MAX_LIVE_STORY_COUNT = 100;
 export const STORY_VIEW_PAGE_SIZE = 100;
+/** The storyId of a reply whose sender could not see the story when it reached the server. No story has it. */
+export const UNAVAILABLE_STORY_ID = NIL_UUID;
 /** A camera that stops at the limit writes a slightly longer file. */
 const DURATION_TOLERANCE_MS = 1000;
 

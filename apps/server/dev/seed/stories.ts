@@ -1,7 +1,9 @@
-import { getStoryId } from '@messenger/protocol';
+import { ApiError, getStoryId } from '@messenger/protocol';
+import type { ServerDependencies } from '../../src/context';
+import { createServer } from '../../src/create-server';
 import { postStory } from '../../src/features/stories/post-story';
 import { viewStory } from '../../src/features/stories/story-views';
-import type { DemoUser } from './demo-accounts';
+import { DEMO_ACCOUNTS, type DemoUser } from './demo-accounts';
 import { drawLandscape, type LandscapeName } from './landscapes';
 import { seedUpload } from './media';
 import type { Seeder } from './seeder';
@@ -23,6 +25,40 @@ export async function seedStories(seeder: Seeder): Promise<void> {
     const mediaKey = await seedUpload(seeder, author, await drawLandscape(landscapeName, 900, 1600));
     await postStory(context, userIds[author], { mediaKey, audience: { type: 'contacts', userIds: [] } });
     const storyId = getStoryId(userIds[author], mediaKey);
-    for (const viewer of likedBy) await viewStory(context, userIds[viewer], storyId, true);
+    for (const viewer of likedBy) {
+      await viewStory(context, userIds[viewer], storyId, true).catch((error: unknown) => {
+        // In a used database, the author can have blocked viewer or removed that contact.
+        if (!(error instanceof ApiError && error.code === 'story_not_found')) throw error;
+      });
+    }
   }
+}
+
+async function findDemoUserIds({ databasePool }: ServerDependencies): Promise<Seeder['userIds'] | undefined> {
+  const { rows } = await databasePool.query<{ id: string; email: string }>(
+    'select id, email from users where email = any ($1)',
+    [Object.values(DEMO_ACCOUNTS).map(({ login }) => login)],
+  );
+  const names: DemoUser[] = ['alex', 'maya', 'leo', 'irina', 'sam'];
+  const [alex, maya, leo, irina, sam] = names.map(
+    (name) => rows.find(({ email }) => email === DEMO_ACCOUNTS[name].login)?.id,
+  );
+  return alex && maya && leo && irina && sam ? { alex, maya, leo, irina, sam } : undefined;
+}
+
+/** Posts the demo stories again if none of their authors has a live story. Requires all demo accounts. */
+export async function reseedExpiredStories(dependencies: ServerDependencies): Promise<void> {
+  const userIds = await findDemoUserIds(dependencies);
+  if (!userIds) return;
+  const { rowCount } = await dependencies.databasePool.query(
+    'select from stories where author_id = any ($1) and expires_at > $2 limit 1',
+    [STORIES.map(({ author }) => userIds[author]), dependencies.clock.now()],
+  );
+  if (rowCount === 1) return;
+
+  const time = { minutesAgo: 0 };
+  const clock = { now: () => new Date(dependencies.clock.now().getTime() - time.minutesAgo * 60_000) };
+  const { http, context } = await createServer({ ...dependencies, clock });
+  await seedStories({ context, time, userIds });
+  await http.close();
 }

@@ -1,6 +1,37 @@
-import { ApiError, getDirectChatId, type SendMessageRequest } from '@messenger/protocol';
+import {
+  ApiError,
+  getDirectChatId,
+  type SendMessageRequest,
+  UNAVAILABLE_STORY_ID,
+} from '@messenger/protocol';
 import type { Database } from '../../database/connection';
-import { getVisibleStory } from './visibility';
+import type { Membership } from '../chats/memberships';
+import { getVisibleStory, isStoryVisibleTo } from './visibility';
+
+/**
+ * Returns the storyId to store in a reply. A reply can outlast its story in the outbox, so it is not refused.
+ * An expired, deleted, invisible and unknown story all give UNAVAILABLE_STORY_ID, which reveals nothing.
+ */
+export async function resolveReplyStoryId(
+  database: Database,
+  { chatId, userId, type }: Membership,
+  storyId: string,
+  now: Date,
+): Promise<string> {
+  const story = await database
+    .selectFrom('stories')
+    .select('authorId')
+    .where('id', '=', storyId)
+    .where(isStoryVisibleTo(userId, now))
+    .executeTakeFirst();
+  if (type !== 'direct' || (story && chatId !== getDirectChatId(userId, story.authorId))) {
+    throw new ApiError(
+      'validation_failed',
+      `chat ${chatId} is not the direct chat with the author of story ${storyId}`,
+    );
+  }
+  return story ? storyId : UNAVAILABLE_STORY_ID;
+}
 
 /** Throws if request refers to a story that senderId cannot see, or goes to any chat but the author's. */
 export async function assertValidStoryReply(
