@@ -13,6 +13,7 @@ import { loggingPushSender } from './logging-push-sender';
 import { startMailbox } from './mailbox';
 import { allowPreviewOrigin } from './preview-origin';
 import { seedEmptyDatabase } from './seed/seed';
+import { reseedExpiredStories } from './seed/stories';
 
 async function main(): Promise<void> {
   const mailbox = await startMailbox(({ to, subject }) => console.log(`Mail to ${to}: ${subject}`));
@@ -42,6 +43,7 @@ async function main(): Promise<void> {
     logger,
   };
   await seedEmptyDatabase(dependencies);
+  await reseedExpiredStories(dependencies);
 
   const server = await createServer(dependencies);
   await allowPreviewOrigin(server.http);

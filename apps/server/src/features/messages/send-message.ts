@@ -4,7 +4,7 @@ import type { ServerContext, ServerDependencies } from '../../context';
 import { getChatRoom } from '../../gateway/rooms';
 import { changeChatAsMember } from '../chats/chat-change';
 import { assertCanPost } from '../chats/memberships';
-import { assertValidStoryReply } from '../stories/story-replies';
+import { resolveReplyStoryId } from '../stories/story-replies';
 import { addMessage, buildNewMessage } from './add-message';
 import { insertMessages, type NewMessage } from './insert-messages';
 import { getOwnContent, hasReferences, resolveContent } from './message-content';
@@ -55,8 +55,11 @@ function sendInTransaction(
     }
 
     await assertCanPost(transaction, membership);
-    await assertValidStoryReply(transaction, senderId, request, context.clock.now());
-    await addMessage(change, senderId, await resolveContent(transaction, senderId, request), clientId);
+    const storyId =
+      request.storyId &&
+      (await resolveReplyStoryId(transaction, membership, request.storyId, context.clock.now()));
+    const content = await resolveContent(transaction, senderId, { ...request, storyId });
+    await addMessage(change, senderId, content, clientId);
     return getMessage(transaction, senderId, { chatId, messageId });
   });
 }
