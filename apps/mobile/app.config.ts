@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 const CAMERA_PERMISSION = 'Messaging Stories uses the camera for photos, video messages and stories.';
 const MICROPHONE_PERMISSION = 'Messaging Stories uses the microphone for calls, voice messages and videos.';
+const PHOTOS_PERMISSION = 'Messaging Stories reads the photos and videos that you choose to send.';
 const FACE_ID_PERMISSION = 'Messaging Stories can use Face ID instead of your PIN.';
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.messagingstories';
 
@@ -55,7 +56,7 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        photosPermission: 'Messaging Stories reads the photos and videos that you choose to send.',
+        photosPermission: PHOTOS_PERMISSION,
         cameraPermission: CAMERA_PERMISSION,
         microphonePermission: MICROPHONE_PERMISSION,
       },
@@ -79,6 +80,7 @@ const config: ExpoConfig = {
     [
       'expo-media-library',
       {
+        photosPermission: PHOTOS_PERMISSION,
         savePhotosPermission: 'Messaging Stories saves the photos and videos you choose to your library.',
         // The app only adds to the gallery, which needs none of Android's READ_MEDIA permissions.
         granularPermissions: [],

@@ -30,13 +30,31 @@ export async function issueTokens(context: ServerContext, claims: RefreshClaims)
   return { accessToken, refreshToken };
 }
 
+/** Only routes with config.acceptsUploadToken accept the result, and only while its session exists. */
+export function issueUploadToken(
+  context: ServerContext,
+  identity: Identity,
+  lifetimeMs: number,
+): Promise<string> {
+  return new SignJWT(identity)
+    .setProtectedHeader({ alg: 'HS256' })
+    .setAudience('upload')
+    .setExpirationTime(new Date(context.clock.now().getTime() + lifetimeMs))
+    .sign(getSigningKey(context));
+}
+
 async function verifyToken(
   context: ServerContext,
   token: string,
   audience: 'access' | 'refresh',
+  otherAudiences: string[] = [],
 ): Promise<unknown> {
   try {
-    const options = { audience, algorithms: ['HS256'], currentDate: context.clock.now() };
+    const options = {
+      audience: [audience, ...otherAudiences],
+      algorithms: ['HS256'],
+      currentDate: context.clock.now(),
+    };
     return (await jwtVerify(token, getSigningKey(context), options)).payload;
   } catch (error) {
     throw new ApiError(`invalid_${audience}_token`, `${audience}Token is missing, malformed or expired`, {
@@ -48,6 +66,10 @@ async function verifyToken(
 /** Checks the signature and the expiry, but not whether the session still exists. */
 export async function verifyAccessToken(context: ServerContext, accessToken: string): Promise<Identity> {
   return identitySchema.parse(await verifyToken(context, accessToken, 'access'));
+}
+
+export async function verifyAccessOrUploadToken(context: ServerContext, token: string): Promise<Identity> {
+  return identitySchema.parse(await verifyToken(context, token, 'access', ['upload']));
 }
 
 export async function verifyRefreshToken(
