@@ -1,4 +1,4 @@
-import { updateAccount, updateChatSettings } from '@messenger/client';
+import { sendMedia, updateAccount, updateChatSettings } from '@messenger/client';
 import { enableCalls } from '@messenger/client/test/support/test-calls';
 import { createSignedInDevice, createTestDevice } from '@messenger/client/test/support/test-device';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -13,6 +13,8 @@ import {
   waitUntil,
 } from '../support/app';
 import { createConversation, openConversation, sendFromDevice, waitForChat } from '../support/chats';
+import { getFixtureUri } from '../support/fake-recording';
+import { videoPlayers } from '../support/fake-video';
 import { simulateBackground } from '../support/privacy';
 
 const server = setUpServer();
@@ -99,6 +101,32 @@ it('does not read a chat that the call screen covers', async () => {
   expect((await waitForChat(conversation.alice, conversation.chatId)).unreadCount).toBe(1);
 });
 
+it('pauses a voice message for an incoming call', async () => {
+  const conversation = await openConversation(server);
+  const { audio, bob, chatId } = conversation;
+  await sendMedia(bob.client, chatId, [
+    { type: 'voice', uri: getFixtureUri('voice.m4a'), waveform: [0, 255] },
+  ]);
+  await pressButton('Play voice message');
+  await waitUntil(() => expect(audio.players).toHaveLength(1));
+
+  callAlice(conversation);
+  await findButton('Answer');
+
+  await waitUntil(() => expect(audio.players).toHaveLength(0));
+});
+
+it('creates no video player in the viewer during a minimised call', async () => {
+  const { bob, chatId } = await startActiveCall();
+  await pressButton('Minimise call');
+  await sendMedia(bob.client, chatId, [{ type: 'video', uri: getFixtureUri('video.mp4') }]);
+
+  await pressButton(/^Video/);
+
+  await expectText('Finish your call first.');
+  expect(videoPlayers.size).toBe(0);
+});
+
 it('answers a call above the PIN lock, which stays locked', async () => {
   const app = await openConversation(server);
   await app.services.appLock.setPin('1234');
@@ -120,6 +148,20 @@ it('does not name a caller whose chat is hidden', async () => {
   callAlice(conversation);
 
   await pressButton('Answer');
+  await expectText('00:00');
+
+  await expectNoText('Bob');
+});
+
+it('does not name a callee whose hidden chat is locked', async () => {
+  const { alice, bob, chatId } = await createConversation(server);
+  await updateChatSettings(alice.client, chatId, { isHidden: true });
+  const callee = enableCalls(bob);
+  const { services } = await launchApp(alice);
+
+  services.calls.startCall(bob.account);
+  await callee.waitForPhase('ringing');
+  callee.session.answerCall();
   await expectText('00:00');
 
   await expectNoText('Bob');

@@ -7,6 +7,8 @@ import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorCodeText } from '../../i18n/error-text';
 import { t } from '../../i18n/translate';
+import { useServices } from '../../shell/app-services';
+import { useSubjectValue } from '../../store/use-observable';
 import { Avatar } from '../../ui/Avatar';
 import { Gradient } from '../../ui/Gradient';
 import { IconButton } from '../../ui/IconButton';
@@ -27,7 +29,10 @@ export function isMicrophoneDenied({ status }: CallView): boolean {
 }
 
 function CallHeading({ view }: { view: CallView }): ReactNode {
-  const { peer, status } = view;
+  const { status } = view;
+  // The call screen stays visible above the PIN lock.
+  const { areHiddenChatsLocked } = useSubjectValue(useServices().appLock.state);
+  const peer = view.isChatHidden && areHiddenChatsLocked ? null : view.peer;
   const statusText = useCallStatusText(view);
   return (
     <View style={styles.heading}>

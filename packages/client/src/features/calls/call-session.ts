@@ -85,6 +85,7 @@ export class CallSession {
     this.enqueueSystemUiStep(async () => {
       await openDirectChat(this.context, peer);
       const visiblePeer = await findVisiblePeer(this.context, peer.id);
+      if (!visiblePeer) this.updateView({ isChatHidden: true });
       if (!(await this.openMicrophone())) return;
       await this.context.systemCallUi.showOutgoingCall(this.id, visiblePeer);
       if (this.isEnded) return;

@@ -11,6 +11,8 @@ export interface CallView {
   status: CallStatus;
   /** False for an incoming call that the user has not answered. */
   isAccepted: boolean;
+  /** True for an outgoing call in a hidden chat. */
+  isChatHidden?: boolean;
   /** undefined until it is loaded, and null for an incoming call from a hidden chat. */
   peer?: User | null;
   isMuted: boolean;
