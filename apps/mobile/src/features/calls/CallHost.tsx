@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SignedInClientContext, useServices } from '../../shell/app-services';
 import { useSubjectValue } from '../../store/use-observable';
 import { IsCoveredContext } from '../../ui/covered-context';
+import { useAutoplaySuspension } from '../media/recording/autoplay-suspension';
 import { CallBar } from './CallBar';
 import { CallScreen, isMicrophoneDenied } from './CallScreen';
 
@@ -36,6 +37,7 @@ export function CallHost({ children }: { children: ReactNode }): ReactNode {
   const session = useSubjectValue(calls.currentCall);
   const [minimizedSession, setMinimizedSession] = useState<CallSession | null>(null);
   const isScreenOpen = session !== null && session !== minimizedSession;
+  useAutoplaySuspension(session !== null);
   return (
     <View style={styles.host}>
       <View aria-hidden={isScreenOpen} collapsable={false} style={styles.screens}>
