@@ -16,9 +16,7 @@ const deviceSchema = z
   .meta({ id: 'Device' });
 export type Device = z.infer<typeof deviceSchema>;
 
-const reauthenticationSchema = z.object({
-  password: passwordSchema.optional().describe('Required when the account has a password.'),
-});
+const reauthenticationSchema = z.object({ password: passwordSchema });
 
 export const settingsEndpoints = {
   listDevices: {
@@ -43,7 +41,7 @@ export const settingsEndpoints = {
     url: '/account/password-check',
     schema: {
       summary: 'Check the password of the own account; an account without one always fails',
-      body: z.object({ password: passwordSchema }),
+      body: reauthenticationSchema,
       response: { 200: emptyResponseSchema },
     },
   },
@@ -87,7 +85,8 @@ export const settingsEndpoints = {
     method: 'GET',
     url: '/account/export',
     schema: {
-      summary: 'Stream the own account, devices, contacts, blocked users and chats as one JSON document',
+      summary:
+        'Stream the own account, devices, contacts, blocked users, chats and stories as one JSON document',
       response: { 200: z.unknown() },
     },
   },

@@ -1,9 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { getMediaCacheSize, sendMedia } from '@messenger/client';
+import { getMediaCacheSize, requestCode, sendMedia, signInWithCode } from '@messenger/client';
 import {
   createSecondDevice,
   createSignedInDevice,
+  createTestDevice,
   TEST_PASSWORD,
 } from '@messenger/client/test/support/test-device';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -21,6 +22,20 @@ async function openSetting(label, existingDevice?) {
   await openMenuItem('Settings');
   await pressButton(label);
   return { device, ...app };
+}
+
+function readMailedCode() {
+  return server.mails.at(-1).subject.slice(0, 6);
+}
+
+/** A code sign-in to an unverified address removes the password. */
+async function createDeviceWithoutPassword() {
+  const { email } = (await createSignedInDevice(server)).account;
+  const device = await createTestDevice(server);
+  const sessionManager = device.launchClient();
+  await requestCode(sessionManager.dependencies, email, 'signIn');
+  await signInWithCode(sessionManager, { email, code: readMailedCode() });
+  return device;
 }
 
 async function selectOption(name) {
@@ -57,7 +72,7 @@ it('replaces the e-mail address after the mailed code is entered', async () => {
   await pressButton('Continue');
   await screen.findByLabelText('Code');
 
-  await enterText('Code', server.mails.at(-1).subject.slice(0, 6));
+  await enterText('Code', readMailedCode());
   await pressButton('Confirm');
 
   await expectText('replacement@example.com');
@@ -122,6 +137,18 @@ it('shows a deleted account to its chat partner as "Deleted account"', async () 
 
   await launchApp(alice);
   await expectText('Deleted account');
+});
+
+it('offers deletion to an account without a password after it sets one with a mailed code', async () => {
+  await openSetting('Delete account', await createDeviceWithoutPassword());
+  await pressButton('Send code');
+  await screen.findByLabelText('Code');
+
+  await enterText('Code', readMailedCode());
+  await enterText('New password', TEST_PASSWORD);
+  await pressButton('Save');
+
+  await expectText('Delete my account');
 });
 
 it('shows the license of the sticker art', async () => {

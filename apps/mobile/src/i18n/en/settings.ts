@@ -18,6 +18,9 @@ export const settings = {
   emailDescription:
     'A new address replaces the current one once you enter the code that we send to it. Leave it empty to remove it.',
   invalidEmail: 'Enter an e-mail address.',
+  firstPasswordDescription:
+    'Your account has no password yet. You need one to change how you sign in or to delete the account. Confirm that it is you with a code sent to {{email}}. Your other devices will be signed out.',
+  sendCode: 'Send code',
   devices: 'Devices',
   thisDevice: 'This device',
   otherDevices: 'Other devices',
@@ -53,7 +56,7 @@ export const settings = {
   cacheCleared: 'Cache cleared',
   exportData: 'Export my data',
   exportDescription:
-    'You get one JSON file with your profile, devices, contacts, blocked users, chats and messages. It includes hidden chats, and lists attachments without their files.',
+    'You get one JSON file with your profile, devices, contacts, blocked users, chats, messages and stories. It includes hidden chats, and lists attachments without their files.',
   exportSubmit: 'Export',
   licenses: 'Licenses',
   deleteAccount: 'Delete account',

@@ -11,9 +11,8 @@ import type { UserRow } from '../users/tables';
 
 type LoginChanges = Partial<Pick<UserRow, 'email' | 'isEmailVerified' | 'phone'>>;
 
-/** An e-mail address can receive a sign-in code. A phone number is a login only together with a password. */
-function hasLogin({ email, phone, passwordHash }: UserRow): boolean {
-  return email !== null || (phone !== null && passwordHash !== null);
+function hasLogin({ email, phone }: UserRow): boolean {
+  return email !== null || phone !== null;
 }
 
 /** Removes email from an account that has never proved that it owns it. Returns the ids of the changed accounts. */

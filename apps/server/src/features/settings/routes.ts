@@ -3,9 +3,8 @@ import { settingsEndpoints } from '@messenger/protocol';
 import type { ServerContext } from '../../context';
 import type { HttpServer } from '../../http/http-server';
 import { sendUserCode } from '../auth/codes';
-import { assertCurrentPassword, assertPasswordMatches } from '../auth/credentials';
+import { assertCurrentPassword } from '../auth/credentials';
 import { listDevices, revokeSession } from '../auth/sessions';
-import { getUserRow } from '../users/accounts';
 import { changePhone, confirmEmailChange, removeEmail } from './change-login';
 import { deleteAccount } from './delete-account';
 import { serializeExport } from './export-data';
@@ -29,7 +28,7 @@ export function registerSettingsRoutes(http: HttpServer, context: ServerContext)
   http.route({
     ...settingsEndpoints.checkPassword,
     handler: async ({ identity, body }) => {
-      await assertPasswordMatches(context, await getUserRow(database, identity.userId), body.password);
+      await assertCurrentPassword(context, identity.userId, body.password);
       return {};
     },
   });

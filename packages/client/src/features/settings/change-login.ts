@@ -5,14 +5,14 @@ import { storeAccount } from '../users/account';
 /** A null phone removes the number. */
 export async function changePhone(
   context: ClientContext,
-  body: { phone: string | null; password?: string },
+  body: { phone: string | null; password: string },
 ): Promise<void> {
   storeAccount(context, await context.api.sendRequest(settingsEndpoints.changePhone, { body }));
 }
 
 export async function requestEmailChange(
   context: ClientContext,
-  body: { email: string; password?: string },
+  body: { email: string; password: string },
 ): Promise<void> {
   await context.api.sendRequest(settingsEndpoints.requestEmailChange, { body });
 }
@@ -24,6 +24,6 @@ export async function confirmEmailChange(
   storeAccount(context, await context.api.sendRequest(settingsEndpoints.confirmEmailChange, { body }));
 }
 
-export async function removeEmail(context: ClientContext, body: { password?: string }): Promise<void> {
+export async function removeEmail(context: ClientContext, body: { password: string }): Promise<void> {
   storeAccount(context, await context.api.sendRequest(settingsEndpoints.removeEmail, { body }));
 }

@@ -1,1 +1,4 @@
-export { DeleteAccountScreen as default } from '../../../features/settings/account/DeleteAccountScreen';
+import { DeleteAccountScreen } from '../../../features/settings/account/DeleteAccountScreen';
+import { createPasswordRoute } from '../../../features/settings/account/PasswordRoute';
+
+export default createPasswordRoute(DeleteAccountScreen);

@@ -1,1 +1,4 @@
-export { ChangeEmailScreen as default } from '../../../features/settings/account/ChangeEmailScreen';
+import { ChangeEmailScreen } from '../../../features/settings/account/ChangeEmailScreen';
+import { createPasswordRoute } from '../../../features/settings/account/PasswordRoute';
+
+export default createPasswordRoute(ChangeEmailScreen);

@@ -1,1 +1,4 @@
-export { ChangePhoneScreen as default } from '../../../features/settings/account/ChangePhoneScreen';
+import { ChangePhoneScreen } from '../../../features/settings/account/ChangePhoneScreen';
+import { createPasswordRoute } from '../../../features/settings/account/PasswordRoute';
+
+export default createPasswordRoute(ChangePhoneScreen);

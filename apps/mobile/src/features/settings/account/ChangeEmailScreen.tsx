@@ -1,5 +1,5 @@
 import { confirmEmailChange, removeEmail, requestEmailChange } from '@messenger/client';
-import { emailSchema } from '@messenger/protocol';
+import { emailSchema, passwordSchema } from '@messenger/protocol';
 import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
 import { t } from '../../../i18n/translate';
@@ -14,11 +14,11 @@ import { useAppForm } from '../../../ui/form/use-app-form';
 import { navigateBack } from '../../../ui/Header';
 import { EmailCodeForm } from '../../auth/VerifyEmailScreen';
 import { useAccount } from '../../users/use-account';
-import { PasswordField, usePasswordFieldSchema } from './PasswordField';
+import { PasswordField } from './PasswordField';
 
 interface EmailChange {
   email: string;
-  password?: string;
+  password: string;
 }
 
 function CodeStep({ change }: { change: EmailChange }): ReactNode {
@@ -44,7 +44,7 @@ export function ChangeEmailScreen(): ReactNode {
   const account = useAccount();
   const [pendingChange, setPendingChange] = useState<EmailChange | null>(null);
   const form = useAppForm({
-    schema: z.object({ email: createOptionalFieldSchema(emailSchema), password: usePasswordFieldSchema() }),
+    schema: z.object({ email: createOptionalFieldSchema(emailSchema), password: passwordSchema }),
     defaultValues: { email: account.email ?? '', password: '' },
     fieldByErrorCode: { wrong_password: 'password', last_login: 'email' },
     async onSubmit({ email, password }) {

@@ -1,5 +1,5 @@
 import { changePhone } from '@messenger/client';
-import { createPhoneSchema } from '@messenger/protocol';
+import { createPhoneSchema, passwordSchema } from '@messenger/protocol';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { getRegionCode } from '../../../i18n/region';
@@ -12,7 +12,7 @@ import { TextField } from '../../../ui/form/TextField';
 import { useAppForm } from '../../../ui/form/use-app-form';
 import { navigateBack } from '../../../ui/Header';
 import { useAccount } from '../../users/use-account';
-import { PasswordField, usePasswordFieldSchema } from './PasswordField';
+import { PasswordField } from './PasswordField';
 
 export function ChangePhoneScreen(): ReactNode {
   const client = useClient();
@@ -20,7 +20,7 @@ export function ChangePhoneScreen(): ReactNode {
   const form = useAppForm({
     schema: z.object({
       phone: createOptionalFieldSchema(createPhoneSchema(getRegionCode())),
-      password: usePasswordFieldSchema(),
+      password: passwordSchema,
     }),
     defaultValues: { phone, password: '' },
     fieldByErrorCode: { wrong_password: 'password', login_taken: 'phone', last_login: 'phone' },

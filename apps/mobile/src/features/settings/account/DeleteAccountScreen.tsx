@@ -1,4 +1,4 @@
-import { settingsEndpoints } from '@messenger/protocol';
+import { passwordSchema, settingsEndpoints } from '@messenger/protocol';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { t } from '../../../i18n/translate';
@@ -6,13 +6,13 @@ import { useClient, useServices } from '../../../shell/app-services';
 import { FormScreen } from '../../../ui/form/FormScreen';
 import { SubmitButton } from '../../../ui/form/SubmitButton';
 import { useAppForm } from '../../../ui/form/use-app-form';
-import { PasswordField, usePasswordFieldSchema } from './PasswordField';
+import { PasswordField } from './PasswordField';
 
 export function DeleteAccountScreen(): ReactNode {
   const { api } = useClient();
   const { sessionManager, showToast } = useServices();
   const form = useAppForm({
-    schema: z.object({ password: usePasswordFieldSchema() }),
+    schema: z.object({ password: passwordSchema }),
     defaultValues: { password: '' },
     fieldByErrorCode: { wrong_password: 'password' },
     async onSubmit(body) {
