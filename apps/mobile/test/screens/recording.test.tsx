@@ -1,10 +1,10 @@
 import { sendMedia } from '@messenger/client';
+import { enableCalls } from '@messenger/client/test/support/test-calls';
 import { WAVEFORM_SAMPLE_COUNT } from '@messenger/protocol';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { interruptPlayback } from '../../src/features/media/exclusive-playback';
 import {
   enterText,
   expectNoText,
@@ -148,7 +148,13 @@ it.each([
 
 it.each([
   ['the app enters the background', ({ alice }) => alice.isForeground.next(false)],
-  ['a call interrupts it', interruptPlayback],
+  [
+    'a call interrupts it',
+    ({ alice, bob }) => {
+      enableCalls(bob).manager.startCall(alice.account);
+      return pressButton('Decline');
+    },
+  ],
   ['the user leaves the chat', () => pressButton('Back').then(() => pressButton(/Bob/))],
 ])('keeps the recording as a draft when %s', async (_cause, interruptRecording) => {
   const conversation = await openConversation(server);

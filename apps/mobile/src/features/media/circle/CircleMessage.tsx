@@ -7,6 +7,7 @@ import { t } from '../../../i18n/translate';
 import { ProgressRing } from '../../../ui/ProgressRing';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles, palette } from '../../../ui/theme';
+import { useRunOutsideCall } from '../../calls/use-run-outside-call';
 import { BubbleButton } from '../../messages/bubble/BubbleButton';
 import { MediaThumbnail } from '../bubbles/MediaThumbnail';
 import { useMediaUri } from '../use-media';
@@ -21,6 +22,7 @@ function CirclePlayer({ attachment }: { attachment: Attachment }): ReactNode {
   const styles = useStyles();
   const { uri, error, startDownload } = useMediaUri(attachment, 'original', { autoDownload: false });
   const { isPlaying, setIsPlaying, handleError } = usePlayState();
+  const runOutsideCall = useRunOutsideCall();
   const [hasStarted, setHasStarted] = useState(false);
   const [positionMs, setPositionMs] = useState(0);
   const action = getPlayAction(isPlaying, error);
@@ -43,7 +45,11 @@ function CirclePlayer({ attachment }: { attachment: Attachment }): ReactNode {
   }
 
   return (
-    <BubbleButton aria-label={t(`recording.${action}.circle`)} onPress={handlePress} style={styles.message}>
+    <BubbleButton
+      aria-label={t(`recording.${action}.circle`)}
+      onPress={() => runOutsideCall(handlePress)}
+      style={styles.message}
+    >
       <View style={styles.circle}>
         <MediaThumbnail attachment={attachment} />
         {uri && hasStarted && (

@@ -4,6 +4,7 @@ import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../../i18n/translate';
 import { useIsScreenVisible } from '../../../shell/use-is-screen-visible';
+import { useHasCall } from '../../calls/use-has-call';
 import { getBounds, getCenter, transformPoint, type Viewport } from './geometry';
 import type { PreparedMedia } from './prepare-media';
 
@@ -44,6 +45,7 @@ export function SourcePreview({
   const height = source.height * viewport.scale;
   const transform = [{ rotate: `${viewport.rotation}deg` }];
   const isVideo = source.type === 'video';
+  const hasCall = useHasCall();
   return (
     <View
       accessible
@@ -54,10 +56,15 @@ export function SourcePreview({
         { left: center.x - width / 2, top: center.y - height / 2, width, height, transform },
       ]}
     >
-      {isVideo ? (
+      {isVideo && !hasCall ? (
         <VideoPreview uri={source.uri} />
       ) : (
-        <Image source={source.uri} contentFit="fill" cachePolicy="none" style={styles.content} />
+        <Image
+          source={isVideo ? source.posterUri : source.uri}
+          contentFit="fill"
+          cachePolicy="none"
+          style={styles.content}
+        />
       )}
     </View>
   );

@@ -9,6 +9,8 @@ import { IconButton } from '../../../ui/IconButton';
 import { ProgressRing } from '../../../ui/ProgressRing';
 import { Text } from '../../../ui/Text';
 import { palette, SCREEN_PADDING } from '../../../ui/theme';
+import { FinishCallNotice } from '../../calls/FinishCallNotice';
+import { useHasCall } from '../../calls/use-has-call';
 import { MediaThumbnail } from '../bubbles/MediaThumbnail';
 import { useTransferProgress } from '../use-media';
 import { PageFooter, RetryNotice } from './PageFooter';
@@ -120,6 +122,17 @@ function PlaybackAttempt(props: PlaybackAttemptProps): ReactNode {
 /** A retry mounts a new attempt, which gets a new player and a current access token. */
 export function VideoPage(props: VideoPageProps): ReactNode {
   const [attemptCount, setAttemptCount] = useState(1);
+  const hasCall = useHasCall();
+  if (hasCall) {
+    return (
+      <>
+        <VideoPoster {...props} />
+        <PageFooter caption={props.item.message.text}>
+          <FinishCallNotice />
+        </PageFooter>
+      </>
+    );
+  }
   return <PlaybackAttempt key={attemptCount} {...props} onRetry={() => setAttemptCount(attemptCount + 1)} />;
 }
 

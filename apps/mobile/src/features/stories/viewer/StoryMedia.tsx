@@ -7,6 +7,8 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { getErrorText } from '../../../i18n/error-text';
 import { t } from '../../../i18n/translate';
 import { palette } from '../../../ui/theme';
+import { FinishCallNotice } from '../../calls/FinishCallNotice';
+import { useHasCall } from '../../calls/use-has-call';
 import { MediaThumbnail } from '../../media/bubbles/MediaThumbnail';
 import { useExclusivePlayback } from '../../media/exclusive-playback';
 import { useMediaUri } from '../../media/use-media';
@@ -36,7 +38,10 @@ function useReportState(
   isLoaded: boolean,
   errorText?: string,
 ): void {
-  useEffect(() => onLoadedChange(isLoaded), [isLoaded, onLoadedChange]);
+  useEffect(() => {
+    onLoadedChange(isLoaded);
+    return () => onLoadedChange(false);
+  }, [isLoaded, onLoadedChange]);
   useEffect(() => onErrorTextChange(errorText), [errorText, onErrorTextChange]);
 }
 
@@ -92,12 +97,13 @@ export function StoryMedia({ children, ...props }: StoryMediaProps & { children:
   const { attachment, isLoaded } = props;
   const [attemptCount, setAttemptCount] = useState(1);
   const [errorText, setErrorText] = useState<string>();
+  const isBlockedByCall = useHasCall() && attachment.type === 'video';
   const LoadAttempt = attachment.type === 'video' ? StoryVideo : StoryPhoto;
   return (
     <>
       <MediaThumbnail attachment={attachment} contentFit={getContentFit(attachment)} />
-      <LoadAttempt key={attemptCount} {...props} onErrorTextChange={setErrorText} />
-      {!isLoaded && !errorText && (
+      {!isBlockedByCall && <LoadAttempt key={attemptCount} {...props} onErrorTextChange={setErrorText} />}
+      {!isBlockedByCall && !isLoaded && !errorText && (
         <ActivityIndicator
           aria-label={t('general.loading')}
           size="large"
@@ -106,7 +112,12 @@ export function StoryMedia({ children, ...props }: StoryMediaProps & { children:
         />
       )}
       {children}
-      {errorText && (
+      {isBlockedByCall && (
+        <View style={styles.notice}>
+          <FinishCallNotice />
+        </View>
+      )}
+      {!isBlockedByCall && errorText && (
         <View style={styles.notice}>
           <RetryNotice text={errorText} onRetry={() => setAttemptCount(attemptCount + 1)} />
         </View>

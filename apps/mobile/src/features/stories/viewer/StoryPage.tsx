@@ -13,9 +13,11 @@ import { useIsScreenVisible } from '../../../shell/use-is-screen-visible';
 import { useWithConfirmation } from '../../../ui/ActionSheet';
 import { IsOverlayVisibleContext } from '../../../ui/OverlayProvider';
 import { palette } from '../../../ui/theme';
+import { useHasCall } from '../../calls/use-has-call';
 import { useUser } from '../../users/use-user';
 import { StoryFrame } from '../StoryScreen';
 import { AuthorFooter } from './AuthorFooter';
+import { ExpiredStoryNotice } from './ExpiredStoryNotice';
 import { ReplyFooter } from './ReplyFooter';
 import type { StoryStep } from './story-navigation';
 import { StoryGestures } from './StoryGestures';
@@ -29,21 +31,33 @@ interface StoryPageProps {
   story: StoryItem;
   index: number;
   storyCount: number;
+  /** True if story has expired or was deleted while a reply to it was being typed. */
+  isExpired: boolean;
+  replyText: string;
+  onReplyTextChange: (text: string) => void;
   onStep: (step: StoryStep) => void;
 }
 
-export function StoryPage({ story, index, storyCount, onStep }: StoryPageProps): ReactNode {
+export function StoryPage({
+  story,
+  index,
+  storyCount,
+  isExpired,
+  replyText,
+  onReplyTextChange,
+  onStep,
+}: StoryPageProps): ReactNode {
   const client = useClient();
   const navigation = useNavigation();
   const withConfirmation = useWithConfirmation();
   const { bottom } = useSafeAreaInsets();
   const author = useUser(story.authorId);
   const isScreenVisible = useIsScreenVisible();
+  const hasCall = useHasCall();
   const isOverlayVisible = use(IsOverlayVisibleContext);
   const [isLoaded, setIsLoaded] = useState(false);
   const [isHeld, setIsHeld] = useState(false);
   const [isTyping, setIsTyping] = useState(false);
-  const [replyText, setReplyText] = useState('');
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
 
@@ -52,7 +66,7 @@ export function StoryPage({ story, index, storyCount, onStep }: StoryPageProps):
   const hasReply = replyText.trim() !== '';
   const isPaused = isHeld || isTyping || hasReply || isOverlayVisible || !isScreenVisible;
 
-  const isFirstView = isLoaded && isScreenVisible && !isOwn && !story.isViewed;
+  const isFirstView = isLoaded && isScreenVisible && !isOwn && !isExpired && !story.isViewed;
   useEffect(() => {
     if (isFirstView) markStoryViewed(client, id).catch(client.reportError);
   }, [isFirstView, client, id]);
@@ -65,39 +79,47 @@ export function StoryPage({ story, index, storyCount, onStep }: StoryPageProps):
 
   function requestStep(step: StoryStep): void {
     if (isTyping) Keyboard.dismiss();
-    else if (hasReply) confirmDiscard(() => setReplyText(''));
+    else if (hasReply) confirmDiscard(() => onReplyTextChange(''));
     else onStep(step);
   }
 
   const showNextStory = (): void => onStep('nextStory');
   return (
     <Animated.View style={[styles.page, dragStyle]}>
-      <StoryFrame>
-        <StoryMedia
-          attachment={attachment}
-          isPaused={isPaused}
-          isLoaded={isLoaded}
-          onLoadedChange={setIsLoaded}
-          onEnd={showNextStory}
-        >
-          <StoryGestures
-            label={t('stories.position', { number: index + 1, total: storyCount })}
-            dragOffset={dragOffset}
-            isHeld={isHeld}
-            onHeldChange={setIsHeld}
-            onStep={requestStep}
-          />
-        </StoryMedia>
-        <StoryHeader story={story} author={author}>
-          <StoryProgress
-            index={index}
-            storyCount={storyCount}
-            durationMs={attachment.durationMs ?? PHOTO_DURATION_MS}
-            isRunning={isLoaded && !isPaused}
-            onEnd={attachment.type === 'photo' ? showNextStory : undefined}
-          />
-        </StoryHeader>
-      </StoryFrame>
+      {isExpired ? (
+        <StoryFrame>
+          <ExpiredStoryNotice />
+        </StoryFrame>
+      ) : (
+        <StoryFrame>
+          <StoryMedia
+            attachment={attachment}
+            isPaused={isPaused}
+            isLoaded={isLoaded}
+            onLoadedChange={setIsLoaded}
+            onEnd={showNextStory}
+          >
+            <StoryGestures
+              label={t('stories.position', { number: index + 1, total: storyCount })}
+              dragOffset={dragOffset}
+              isHeld={isHeld}
+              onHeldChange={setIsHeld}
+              onStep={requestStep}
+            />
+          </StoryMedia>
+          <StoryHeader story={story} author={author}>
+            {/* A video starts again after a call, so its progress does too. */}
+            <StoryProgress
+              key={String(hasCall)}
+              index={index}
+              storyCount={storyCount}
+              durationMs={attachment.durationMs ?? PHOTO_DURATION_MS}
+              isRunning={isLoaded && !isPaused}
+              onEnd={attachment.type === 'photo' ? showNextStory : undefined}
+            />
+          </StoryHeader>
+        </StoryFrame>
+      )}
       <KeyboardStickyView offset={{ opened: bottom }} style={styles.footer}>
         {isOwn && <AuthorFooter story={story} />}
         {!isOwn && author && (
@@ -105,7 +127,7 @@ export function StoryPage({ story, index, storyCount, onStep }: StoryPageProps):
             story={story}
             author={author}
             text={replyText}
-            onChangeText={setReplyText}
+            onChangeText={onReplyTextChange}
             onFocusChange={setIsTyping}
           />
         )}
