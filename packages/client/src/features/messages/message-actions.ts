@@ -1,6 +1,7 @@
 import { type DeletionScope, messageEndpoints, normalizeEmoji, sanitizeText } from '@messenger/protocol';
 import { hasErrorCode } from '../../api/errors';
 import type { ClientContext } from '../../client';
+import { stageSendCancellation } from '../../outbox/cancelled-sends';
 import type { OutboxActionOfType } from '../../outbox/outbox-action';
 import { appendOutboxItems, enqueueAction } from '../../outbox/outbox-items';
 import { storeMessage } from '../../sync/store-messages';
@@ -14,7 +15,7 @@ export function deleteMessage(
 ): Promise<void> {
   const { database, createUuid } = context;
   return database.runTransaction(async (transaction) => {
-    transaction.deleteValue(database.outbox, messageId);
+    await stageSendCancellation(database, transaction, messageId);
     await appendOutboxItems(context, transaction, [
       { id: createUuid(), queueId: chatId, action: { type: 'deleteMessage', chatId, messageId, scope } },
     ]);

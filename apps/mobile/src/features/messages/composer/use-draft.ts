@@ -18,6 +18,8 @@ export function useDraft(chat: ChatView): [string, (text: string) => void] {
     const subscription = draft
       .pipe(skip(1), auditTime(SAVE_INTERVAL_MS), finalize(saveCurrentDraft))
       .subscribe(saveCurrentDraft);
+    // Timers stop in the background, where the system can kill the app.
+    subscription.add(client.isForeground.pipe(skip(1)).subscribe(saveCurrentDraft));
     return () => subscription.unsubscribe();
   }, [client, chat.id, draft]);
 
