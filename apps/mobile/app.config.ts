@@ -88,6 +88,7 @@ const config: ExpoConfig = {
     ],
     'expo-background-task',
     './plugins/with-upload-service',
+    './plugins/with-backup-override',
     [
       'expo-notifications',
       {

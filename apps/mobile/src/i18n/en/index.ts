@@ -8,8 +8,8 @@ import { errors } from './errors';
 import { games } from './games';
 import { general } from './general';
 import { lock } from './lock';
+import { media } from './media';
 import { mediaEditor } from './media-editor';
-import { mediaPicker } from './media-picker';
 import { messages } from './messages';
 import { notifications } from './notifications';
 import { permissions } from './permissions';
@@ -19,9 +19,7 @@ import { reports } from './reports';
 import { settings } from './settings';
 import { stickers } from './stickers';
 import { stories } from './stories';
-import { transfers } from './transfers';
 import { users } from './users';
-import { viewing } from './viewing';
 
 export const english = {
   auth,
@@ -34,8 +32,8 @@ export const english = {
   games,
   general,
   lock,
+  media,
   mediaEditor,
-  mediaPicker,
   messages,
   notifications,
   permissions,
@@ -45,7 +43,5 @@ export const english = {
   settings,
   stickers,
   stories,
-  transfers,
   users,
-  viewing,
 };

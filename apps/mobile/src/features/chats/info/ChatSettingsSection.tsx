@@ -1,6 +1,5 @@
 import { updateChatSettings } from '@messenger/client';
 import { router } from 'expo-router';
-import BellOff from 'lucide-react-native/icons/bell-off';
 import Images from 'lucide-react-native/icons/images';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
@@ -8,10 +7,11 @@ import { t } from '../../../i18n/translate';
 import { useClient } from '../../../shell/app-services';
 import { useRunAction } from '../../../shell/use-run-action';
 import { Section } from '../../../ui/Section';
-import { SectionRow, SwitchRow } from '../../../ui/SectionRow';
+import { SectionRow } from '../../../ui/SectionRow';
 import { palette } from '../../../ui/theme';
 import { useHideChatAction } from '../../settings/hidden-chats/use-hide-chat';
 import type { ChatProps } from '../ChatRoute';
+import { MuteRow } from './MuteRow';
 
 /** The rows that a profile, a group and a channel have in common. */
 export function ChatSettingsSection({ chat }: ChatProps): ReactNode {
@@ -23,7 +23,7 @@ export function ChatSettingsSection({ chat }: ChatProps): ReactNode {
       <SectionRow
         icon={Images}
         iconColor={palette.teal}
-        label={t('viewing.sharedMedia')}
+        label={t('media.sharedMedia')}
         onPress={() => router.push(`/chats/${chat.id}/media`)}
       />
       <SectionRow
@@ -32,11 +32,8 @@ export function ChatSettingsSection({ chat }: ChatProps): ReactNode {
         label={t('messages.search')}
         onPress={() => router.push(`/chats/${chat.id}/search`)}
       />
-      <SwitchRow
-        icon={BellOff}
-        iconColor={palette.pink}
-        label={t('chats.mute')}
-        isOn={chat.settings.isMuted}
+      <MuteRow
+        isMuted={chat.settings.isMuted}
         onChange={(isMuted) => runAction(updateChatSettings(client, chat.id, { isMuted }))}
       />
       <SectionRow {...hideAction} iconColor={palette.gray} />

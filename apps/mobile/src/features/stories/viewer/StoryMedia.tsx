@@ -62,11 +62,7 @@ function VideoPlayback({ source, ...props }: LoadAttemptProps & { source: Player
   const { attachment, isPaused, onEnd } = props;
   const player = useVideoPlayer(source);
   const { status } = useEvent(player, 'statusChange', { status: player.status });
-  useReportState(
-    props,
-    status === 'readyToPlay',
-    status === 'error' ? t('viewing.playbackFailed') : undefined,
-  );
+  useReportState(props, status === 'readyToPlay', status === 'error' ? t('media.playbackFailed') : undefined);
   useEventListener(player, 'playToEnd', onEnd);
   useExclusivePlayback(!isPaused, () => player.pause());
   useEffect(() => {
