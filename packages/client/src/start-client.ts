@@ -9,12 +9,14 @@ import { startContactSync } from './features/contacts/contact-sync';
 import { startGameSync } from './features/games/game-sync';
 import { startMediaCleanup } from './features/media/media-cleanup';
 import { MediaState } from './features/media/media-state';
+import type { DiscardedMessage } from './features/messages/discarded-messages';
 import { startReceiptSync } from './features/messages/receipt-sync';
 import { TypingTracker } from './features/messages/typing-tracker';
 import { PresenceWatcher } from './features/presence/presence-watcher';
 import { StorySync } from './features/stories/story-sync';
 import { startAccountSync } from './features/users/account';
 import { startUserSync } from './features/users/user-sync';
+import { startCancelledSendCleanup } from './outbox/cancelled-sends';
 import { Outbox } from './outbox/outbox';
 import { startChatSync } from './sync/chat-sync';
 
@@ -44,6 +46,7 @@ export function startClient(
     gateway: new GatewayConnection(dependencies, api),
     media: new MediaState(),
     chatInvalidated: new Subject(),
+    discardedMessages: new BehaviorSubject<DiscardedMessage[]>([]),
     usersReferenced: new Subject(),
     usersInvalidated: new Subject(),
     // Work that is in progress when the client stops fails on the closed database.
@@ -59,6 +62,7 @@ export function startClient(
   startGameSync(context);
   startReceiptSync(context);
   startMediaCleanup(context);
+  startCancelledSendCleanup(context);
   keepConnected(context);
 
   return {

@@ -101,7 +101,8 @@ describe.each([
   });
 
   it('is told that a watched user came online', async () => {
-    const { sender, recipient } = await createDirectChat(nodes[0]);
+    const sender = await createTestUser(nodes[0], { lastSeenVisible: 'everyone' });
+    const recipient = await createTestUser(nodes[0]);
     const watcher = await connectToNode(nodes[nodeIndex], recipient);
     await watcher.emitEvent('watchPresence', { userIds: [sender.id] });
 

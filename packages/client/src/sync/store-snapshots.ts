@@ -4,6 +4,7 @@ import type { ClientContext } from '../client';
 import type { Transaction } from '../database/local-database';
 import type { LocalChat } from '../features/chats/chats-table';
 import { buildEmptyDirectChat } from '../features/chats/local-chats';
+import { listDiscardedMessages } from '../features/messages/discarded-messages';
 import { stageUncachedUsers } from '../features/users/store-users';
 import { queryOutboxItems } from '../outbox/outbox-items';
 import { createLocalChat, mergeReceipts, mergeSnapshot } from './chat-state';
@@ -100,9 +101,11 @@ export function deleteLocalChat(context: ClientContext, chatId: string): Promise
       });
       return;
     }
-    for (const item of await queryOutboxItems(database, chatId)) {
-      transaction.deleteValue(database.outbox, item.id);
-    }
+    const outboxItems = await queryOutboxItems(database, chatId);
+    for (const item of outboxItems) transaction.deleteValue(database.outbox, item.id);
+    const { discardedMessages } = context;
+    if (chat)
+      discardedMessages.next([...discardedMessages.value, ...listDiscardedMessages(chat, outboxItems)]);
     transaction.deleteValue(database.games, chatId);
     transaction.deleteValue(database.chats, chatId);
   });

@@ -1,8 +1,6 @@
-import { getDirectChatId } from '@messenger/protocol';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { t } from '../../i18n/translate';
-import { useClient } from '../../shell/app-services';
 import { useCopyText } from '../../shell/use-copy-text';
 import { Header } from '../../ui/Header';
 import { ProfileHeading } from '../../ui/ProfileHeading';
@@ -11,8 +9,7 @@ import { Section, SectionScrollView } from '../../ui/Section';
 import { SectionRow, ValueRow } from '../../ui/SectionRow';
 import { BlockAndReportSection } from '../blocks/BlockControls';
 import { useOpenDirectChat } from '../chats/chat-navigation';
-import { ChatSettingsSection } from '../chats/info/ChatSettingsSection';
-import { useChat } from '../chats/use-chat';
+import { DirectChatSection } from '../chats/info/DirectChatSection';
 import { ContactSection } from '../contacts/ContactSection';
 import { usePresenceText } from '../presence/use-presence';
 import { ProfileStoriesSection } from '../stories/ProfileStoriesSection';
@@ -21,7 +18,6 @@ import { formatUsername, getUserAvatar } from './user-display';
 import type { UserProps } from './UserRoute';
 
 export function ProfileScreen({ user }: UserProps): ReactNode {
-  const chat = useChat(getDirectChatId(useClient().userId, user.id));
   const presence = usePresenceText(user.id);
   const openChat = useOpenDirectChat();
   const copyText = useCopyText();
@@ -39,7 +35,7 @@ export function ProfileScreen({ user }: UserProps): ReactNode {
           <SectionRow icon={MessageCircle} label={t('users.message')} onPress={() => openChat(user)} />
         </Section>
         <ProfileStoriesSection userId={user.id} />
-        {chat && <ChatSettingsSection chat={chat} />}
+        <DirectChatSection user={user} />
         {!user.isDeleted && <ContactSection user={user} />}
         {!user.isDeleted && <BlockAndReportSection user={user} />}
       </SectionScrollView>

@@ -34,7 +34,7 @@ const INSERT_MESSAGES_SQL = `
       select chats.last_seq, chats.version
       from chats join memberships on memberships.chat_id = chats.id
       where chats.id = request.chat_id and memberships.user_id = request.sender_id
-        and memberships.role <> 'subscriber'
+        and chats.type <> 'channel'
         and (select true from blocks where direct_chat_id = chats.id limit 1) is null
       for no key update of chats for key share of memberships
     ) chat
@@ -64,6 +64,7 @@ const INSERT_MESSAGES_SQL = `
 /**
  * Stores newMessages with one prepared statement, and returns one result per element, in order.
  * A result is undefined if its id is already stored, or if the sender cannot post to the chat.
+ * It is also undefined for a channel, whose admins and subscribers receive different events.
  */
 export async function insertMessages(
   pool: Pool,
