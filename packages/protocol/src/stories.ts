@@ -14,7 +14,7 @@ export const STORY_VIEW_PAGE_SIZE = 100;
 /** The storyId of a reply whose sender could not see the story when it reached the server. No story has it. */
 export const UNAVAILABLE_STORY_ID = NIL_UUID;
 /** A camera that stops at the limit writes a slightly longer file. */
-const DURATION_TOLERANCE_MS = 1000;
+const DURATION_TOLERANCE_MS = 1500;
 
 export const storySchema = z
   .object({

@@ -58,6 +58,10 @@ async function sendStoryRequests(viewer, story) {
     return { status, content };
   };
   const chatId = getDirectChatId(viewer.id, author.id);
+  const { message, error } = await viewer.emitEvent(
+    'sendMessage',
+    buildSendRequest({ chatId, storyId: story.id }),
+  );
   return {
     original: await downloadVariant('original'),
     thumbnail: await downloadVariant('thumbnail'),
@@ -66,7 +70,7 @@ async function sendStoryRequests(viewer, story) {
     report: await viewer.sendRequest(reportEndpoints.createReport, {
       body: { targetType: 'story', targetId: story.id, reason: 'spam' },
     }),
-    reply: await viewer.emitEvent('sendMessage', buildSendRequest({ chatId, storyId: story.id })),
+    reply: { storyId: message?.storyId, error },
   };
 }
 
@@ -93,7 +97,7 @@ describe.each(Object.entries(EXPECTED_VIEWERS_BY_AUDIENCE))('the audience %s', (
       ['event', events.length > 0],
       ['strip', (await listStripStories(viewer)).some(({ id }) => id === story.id)],
       ['profile', (await listUserStories(viewer, author)).some(({ id }) => id === story.id)],
-      ['reply', reply.message?.storyId === story.id],
+      ['reply', reply.storyId === story.id],
       ...Object.entries(responses).map(([operation, { status }]) => [operation, status === 200]),
     ];
 

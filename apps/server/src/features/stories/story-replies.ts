@@ -1,12 +1,7 @@
-import {
-  ApiError,
-  getDirectChatId,
-  type SendMessageRequest,
-  UNAVAILABLE_STORY_ID,
-} from '@messenger/protocol';
+import { ApiError, getDirectChatId, UNAVAILABLE_STORY_ID } from '@messenger/protocol';
 import type { Database } from '../../database/connection';
 import type { Membership } from '../chats/memberships';
-import { getVisibleStory, isStoryVisibleTo } from './visibility';
+import { isStoryVisibleTo } from './visibility';
 
 /**
  * Returns the storyId to store in a reply. A reply can outlast its story in the outbox, so it is not refused.
@@ -31,21 +26,4 @@ export async function resolveReplyStoryId(
     );
   }
   return story ? storyId : UNAVAILABLE_STORY_ID;
-}
-
-/** Throws if request refers to a story that senderId cannot see, or goes to any chat but the author's. */
-export async function assertValidStoryReply(
-  database: Database,
-  senderId: string,
-  { chatId, storyId }: SendMessageRequest,
-  now: Date,
-): Promise<void> {
-  if (!storyId) return;
-  const { authorId } = await getVisibleStory(database, senderId, storyId, now);
-  if (chatId !== getDirectChatId(senderId, authorId)) {
-    throw new ApiError(
-      'validation_failed',
-      `chat ${chatId} is not the direct chat with the author of ${storyId}`,
-    );
-  }
 }
