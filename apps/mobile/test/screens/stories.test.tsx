@@ -122,6 +122,18 @@ describe('the story viewer', () => {
     await expectText('Leave without sending your reply?');
   });
 
+  it('sends a reply whose story was deleted while it was being typed', async () => {
+    const { bob, chatId, stories } = await openViewer(1);
+    await enterText('Reply privately', 'Nice');
+    await deleteStory(bob.client, stories[0].id);
+    await expectText('Story expired');
+
+    await pressButton('Send reply');
+
+    await expectText('My story');
+    await waitForChat(bob, chatId, (chat) => chat.lastMessage.text === 'Nice');
+  });
+
   it('sends a report after confirmation', async () => {
     const { stories } = await openViewer(1);
 

@@ -2,7 +2,7 @@ import { replyToStory, setStoryLiked, type StoryItem } from '@messenger/client';
 import type { User } from '@messenger/protocol';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Heart from 'lucide-react-native/icons/heart';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, TextInput } from 'react-native';
 import { t } from '../../../i18n/translate';
 import { useClient, useServices } from '../../../shell/app-services';
@@ -32,6 +32,13 @@ export function ReplyFooter({
   const runAction = useRunAction();
   const { id, isLiked } = story;
   const hasText = text.trim() !== '';
+  const inputRef = useRef<TextInput>(null);
+
+  // Android's back button hides the keyboard without a blur event, which would leave the story paused.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidHide', () => inputRef.current?.blur());
+    return () => subscription.remove();
+  }, []);
 
   async function sendReply(): Promise<void> {
     if (!hasText) return;
@@ -49,6 +56,7 @@ export function ReplyFooter({
   return (
     <>
       <TextInput
+        ref={inputRef}
         aria-label={t('stories.replyLabel')}
         placeholder={t('stories.replyPlaceholder')}
         placeholderTextColor={darkTheme.colors.secondaryText}

@@ -1,15 +1,13 @@
 import { type Client, observeStories, observeStoryStrip } from '@messenger/client';
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
-import ClockFading from 'lucide-react-native/icons/clock-fading';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { defer, firstValueFrom, map, type Observable, switchMap } from 'rxjs';
-import { t } from '../../../i18n/translate';
 import { useClient } from '../../../shell/app-services';
 import { useObservable } from '../../../store/use-observable';
-import { EmptyState } from '../../../ui/EmptyState';
 import { navigateBack } from '../../../ui/Header';
 import { useMediaUri } from '../../media/use-media';
 import { StoryScreen } from '../StoryScreen';
+import { ExpiredStoryNotice } from './ExpiredStoryNotice';
 import {
   findStartStory,
   findStepTarget,
@@ -47,9 +45,11 @@ function StoryPlayer({ playlist, initialAuthorId, initialStoryId }: StoryPlayerP
     () =>
       playlist.stories.find(({ id }) => id === initialStoryId) ?? findStartStory(playlist, [initialAuthorId]),
   );
+  const [replyText, setReplyText] = useState('');
   const nextStory = selectedStory && findStepTarget(playlist, selectedStory, 'nextStory');
-  // The selected story can expire or be deleted while it plays.
-  const story = playlist.stories.find(({ id }) => id === selectedStory?.id) ?? nextStory;
+  // The selected story can expire or be deleted while it plays. It stays open until a typed reply is sent.
+  const fallbackStory = replyText.trim() === '' ? nextStory : selectedStory;
+  const story = playlist.stories.find(({ id }) => id === selectedStory?.id) ?? fallbackStory;
   if (story && story.id !== selectedStory?.id) setSelectedStory(story);
 
   const hasEnded = selectedStory !== undefined && !story;
@@ -67,15 +67,7 @@ function StoryPlayer({ playlist, initialAuthorId, initialStoryId }: StoryPlayerP
   }
 
   if (hasEnded) return null;
-  if (!story) {
-    return (
-      <EmptyState
-        icon={ClockFading}
-        title={t('stories.expired')}
-        action={{ label: t('general.back'), onPress: navigateBack }}
-      />
-    );
-  }
+  if (!story) return <ExpiredStoryNotice />;
   const stories = listAuthorStories(playlist, story.authorId);
   return (
     <StoryPage
@@ -83,6 +75,9 @@ function StoryPlayer({ playlist, initialAuthorId, initialStoryId }: StoryPlayerP
       story={story}
       index={stories.indexOf(story)}
       storyCount={stories.length}
+      isExpired={!stories.includes(story)}
+      replyText={replyText}
+      onReplyTextChange={setReplyText}
       onStep={takeStep}
     />
   );
