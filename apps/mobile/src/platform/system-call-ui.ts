@@ -114,6 +114,8 @@ export class NativeSystemCallUi implements SystemCallUi {
     Calls.addCallAnsweredListener(({ id, requestId }) => {
       const callId = this.callIdBySessionId.get(id);
       if (!callId) return;
+      // A player or a recording that stopped during the ringing has set the audio session to playback.
+      Calls.prepareAudioSessionForCall(false);
       // CallKit activates the audio session only after this, so waiting for the connection would delay the audio.
       Calls.fulfillIncomingCallConnected(requestId).catch(console.error);
       this.events.next({ type: 'answered', callId });

@@ -18,6 +18,7 @@ vi.mock('expo-callkit-telecom', () => ({
   fulfillIncomingCallConnected: vi.fn(() => Promise.resolve()),
   getActiveCallSession: vi.fn(),
   getVoIPPushToken: vi.fn(() => null),
+  prepareAudioSessionForCall: vi.fn(),
   reportCallEnded: vi.fn(() => Promise.resolve()),
   reportIncomingCall: vi.fn(),
 }));
@@ -50,6 +51,14 @@ it('reports a pushed call before its queued answer', async () => {
     { type: 'reported', callId: 'call' },
     { type: 'answered', callId: 'call' },
   ]);
+});
+
+it('configures the audio session again before the system activates it', async () => {
+  await launchWithSession(PUSHED_SESSION);
+
+  emitNativeEvent(Calls.addCallAnsweredListener, { id: 'session', requestId: 'request' });
+
+  expect(Calls.prepareAudioSessionForCall).toHaveBeenCalledBefore(Calls.fulfillIncomingCallConnected);
 });
 
 it.each([

@@ -121,7 +121,7 @@ it('creates no video player in the viewer during a minimised call', async () => 
   await pressButton('Minimise call');
   await sendMedia(bob.client, chatId, [{ type: 'video', uri: getFixtureUri('video.mp4') }]);
 
-  await pressButton(/^Video/);
+  await pressButton('Video');
 
   await expectText('Finish your call first.');
   expect(videoPlayers.size).toBe(0);

@@ -218,7 +218,7 @@ describe('a call', () => {
     const callId = await ringUser(sender, recipient);
 
     const [{ incomingCall }] = await flushPushes(server, token);
-    expect(incomingCall.caller).toEqual({ id: callId, displayName: 'Messaging Stories' });
+    expect(incomingCall.caller).toEqual({ id: callId, displayName: 'Voice call' });
   });
 
   it('is not retried after the caller cancels', async () => {

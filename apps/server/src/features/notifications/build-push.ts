@@ -64,7 +64,7 @@ function buildCallPush(recipient: Recipient): CallPush {
   const caller =
     recipient.senderName && !recipient.isHidden
       ? { id: senderId, displayName: truncateText(recipient.senderName, MAX_TITLE_LENGTH) }
-      : { id, displayName: PUSH_TEXT.appName };
+      : { id, displayName: PUSH_TEXT.unnamedCaller };
   return { type: 'call', incomingCall: { eventId: id, serverCallId: id, hasVideo: false, caller } };
 }
 

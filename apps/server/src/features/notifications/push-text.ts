@@ -5,6 +5,7 @@ export const PUSH_TEXT = {
   appName: 'Messaging Stories',
   hiddenChat: 'New notification',
   withoutPreview: 'New message',
+  unnamedCaller: 'Voice call',
   missedCall: 'Missed call',
   gameTurn: 'Sea battle: it’s your turn',
   gameReminder: 'Sea battle: your opponent is still waiting for your move',
