@@ -1,3 +1,4 @@
+import type { NotificationData } from '@messenger/protocol';
 import { BehaviorSubject, NEVER } from 'rxjs';
 import type { DeviceNotifications } from '../src/platform/device-notifications';
 
@@ -6,7 +7,7 @@ const PAGE_TITLE = 'Messaging Stories';
 /** Shows the badge in the title of the browser tab. A browser has no APNs or FCM token, so it gets no pushes. */
 export const browserNotifications: DeviceNotifications = {
   pushToken: NEVER,
-  tappedChatId: new BehaviorSubject<string | null>(null),
+  tappedNotification: new BehaviorSubject<NotificationData | null>(null),
   requestPermission: () => Promise.resolve(true),
   hasPermission: () => Promise.resolve(Notification.permission !== 'denied'),
   requestPushToken: () => Promise.resolve(),

@@ -30,8 +30,8 @@ export interface PresentedNotification extends NotificationData {
 export interface DeviceNotifications {
   /** Emits the current token on subscription, once there is one, and then each new one. */
   pushToken: Observable<PushToken>;
-  /** The chat of the last tapped notification. The code that opens the chat resets it to null. */
-  tappedChatId: BehaviorSubject<string | null>;
+  /** The last tapped notification. The code that opens its screen resets it to null. */
+  tappedNotification: BehaviorSubject<NotificationData | null>;
   /** Asks if the permission is undecided, and returns whether it is granted. iOS needs it for the badge too. */
   requestPermission: () => Promise<boolean>;
   hasPermission: () => Promise<boolean>;
@@ -80,17 +80,17 @@ async function listPresented(): Promise<PresentedNotification[]> {
   });
 }
 
-function observeTappedChatId(): BehaviorSubject<string | null> {
-  const tappedChatId = new BehaviorSubject<string | null>(null);
+function observeTappedNotification(): BehaviorSubject<NotificationData | null> {
+  const tappedNotification = new BehaviorSubject<NotificationData | null>(null);
   function handleResponse({ notification }: Notifications.NotificationResponse): void {
     Notifications.clearLastNotificationResponse();
     const data = parseNotification(notification);
-    if (data) tappedChatId.next(data.chatId);
+    if (data) tappedNotification.next(data);
   }
   Notifications.addNotificationResponseReceivedListener(handleResponse);
   const launchResponse = Notifications.getLastNotificationResponse();
   if (launchResponse) handleResponse(launchResponse);
-  return tappedChatId;
+  return tappedNotification;
 }
 
 function registerChatReadTask(handleChatRead: (data: ChatReadData) => Promise<void>): Promise<unknown> {
@@ -114,7 +114,7 @@ export function createNativeNotifications(): DeviceNotifications {
 
   return {
     pushToken,
-    tappedChatId: observeTappedChatId(),
+    tappedNotification: observeTappedNotification(),
     requestPermission,
     hasPermission: async () => (await Notifications.getPermissionsAsync()).granted,
     async requestPushToken() {

@@ -4,6 +4,8 @@ import { createConversation, createTitledChat, sendFromDevice } from '../support
 
 const server = setUpServer();
 
+// iOS shows this count. An Android launcher counts notifications instead: native/device-notifications.test.ts
+// checks which channels it counts, and the server's notifications/messages.test.ts which pushes use them.
 it('leaves a muted group and a channel out of the icon badge', async () => {
   const { alice, bob } = await createConversation(server);
   const groupId = await createTitledChat(bob, [alice]);

@@ -32,7 +32,7 @@ it('reports the tap that launched the app', () => {
   const request = { identifier: 'message-id', content: { data: DATA } };
   Notifications.getLastNotificationResponse.mockReturnValue({ notification: { request } });
 
-  expect(createNativeNotifications().tappedChatId.value).toBe(DATA.chatId);
+  expect(createNativeNotifications().tappedNotification.value).toEqual(DATA);
 });
 
 it('lists only the notifications whose tag names a chat', async () => {
@@ -50,6 +50,13 @@ it('creates every channel that the server uses', async () => {
   await createNativeNotifications().requestPermission();
 
   expect(Notifications.setNotificationChannelAsync.mock.calls.map(([id]) => id)).toEqual(ANDROID_CHANNEL_IDS);
+});
+
+it("counts only messages and missed calls in the launcher's badge", async () => {
+  await createNativeNotifications().requestPermission();
+
+  const channels = Notifications.setNotificationChannelAsync.mock.calls;
+  expect(channels.filter(([, { showBadge }]) => showBadge).map(([id]) => id)).toEqual(['messages', 'calls']);
 });
 
 it('does not set a badge count of 0, which would cancel every notification', async () => {

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { openDirectChat } from '@messenger/client';
+import { openDirectChat, updateChatSettings } from '@messenger/client';
 import { createSignedInDevice } from '@messenger/client/test/support/test-device';
 import { receiptEndpoints, userEndpoints } from '@messenger/protocol';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -41,8 +41,10 @@ function launchWithNotifications(device, prepareNotifications) {
   return launchApp(device, fakes);
 }
 
-function launchByTap(device, chatId) {
-  return launchWithNotifications(device, ({ tappedChatId }) => tappedChatId.next(chatId));
+function launchByTap(device, chatId, topic = 'messages') {
+  return launchWithNotifications(device, ({ tappedNotification }) =>
+    tappedNotification.next({ topic, chatId }),
+  );
 }
 
 async function openNotificationSettings() {
@@ -87,7 +89,7 @@ describe('a tap on a notification', () => {
     const { notifications } = await launchApp(alice);
     await findButton('Menu');
 
-    act(() => notifications.tappedChatId.next(chatId));
+    act(() => notifications.tappedNotification.next({ topic: 'messages', chatId }));
 
     expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
   });
@@ -99,6 +101,17 @@ describe('a tap on a notification', () => {
     await sendFromDevice(bob, chatId, 'Hi Alice');
 
     await launchByTap(alice, chatId);
+
+    expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
+  });
+
+  it('opens the game above its chat for a game turn', async () => {
+    const { alice, bob } = await createConversation(server);
+    const groupId = await createTitledChat(bob, [alice]);
+
+    await launchByTap(alice, groupId, 'game');
+    await expectText('A group admin can start a new game.');
+    await pressButton('Back');
 
     expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
   });
@@ -146,6 +159,17 @@ describe('presented notifications', () => {
     });
 
     await expectPresented(notifications, [{ topic: 'game' }]);
+  });
+
+  it.each(['isMuted', 'isHidden'])('are dismissed when %s is set for an unread chat', async (setting) => {
+    const { alice, chatId } = await createConversation(server);
+    const { notifications } = await launchApp(alice);
+    await waitUntil(() => expect(alice.client.hasSyncedChats.value).toBe(true));
+    notifications.presentNotification(chatId);
+
+    await updateChatSettings(alice.client, chatId, { [setting]: true });
+
+    await expectPresented(notifications, []);
   });
 
   it('stay after a late silent push for a chat that is unread again', async () => {

@@ -15,7 +15,7 @@ export function createFakeNotifications() {
     },
 
     pushToken: new ReplaySubject(1),
-    tappedChatId: new BehaviorSubject(null),
+    tappedNotification: new BehaviorSubject(null),
     requestPermission: async () => notifications.isPermitted,
     hasPermission: async () => notifications.isPermitted,
     async requestPushToken() {

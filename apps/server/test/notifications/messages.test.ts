@@ -58,6 +58,16 @@ describe('the content of a push', () => {
     expect(await flushPushes(server, token)).toMatchObject([{ title: `Test ${type}`, body }]);
   });
 
+  it('adds nothing to the badge of either platform for a channel post', async () => {
+    const { chatId, sender, token } = await createNotifiedGroup('channel');
+
+    await sender.sendMessage({ chatId });
+
+    expect(await flushPushes(server, token)).toMatchObject([
+      { channelId: 'other', badgeCount: 0, unreadCount: 0 },
+    ]);
+  });
+
   it('links to a JPEG thumbnail that needs no access token', async () => {
     const { chatId, sender, token } = await createNotifiedChat(server);
     await sendMediaMessage(sender, chatId);

@@ -1,4 +1,5 @@
-import { type Client, fetchIsChatRead, isTransientError } from '@messenger/client';
+import { type Client, fetchNotifiedChat, isTransientError } from '@messenger/client';
+import type { Chat } from '@messenger/protocol';
 import type { DeviceNotifications, PresentedNotification } from '../../platform/device-notifications';
 
 async function dismissEach(
@@ -20,10 +21,11 @@ export async function dismissNotifications(
   await dismissEach(notifications, filterByChat(await notifications.listPresented(), chatId));
 }
 
-/** Dismisses the message notifications of chatId, or of each chat, if the server has no unread message in it. */
-export async function dismissReadNotifications(
+/** Dismisses the message notifications of chatId, or of each chat, if the server's copy of the chat satisfies isStale. */
+export async function dismissStaleNotifications(
   client: Client,
   notifications: DeviceNotifications,
+  isStale: (chat: Chat) => boolean,
   chatId?: string,
 ): Promise<void> {
   const presented = filterByChat(await notifications.listPresented(), chatId).filter(
@@ -31,7 +33,8 @@ export async function dismissReadNotifications(
   );
   try {
     for (const notifiedChatId of new Set(presented.map((notification) => notification.chatId))) {
-      if (await fetchIsChatRead(client, notifiedChatId)) {
+      const chat = await fetchNotifiedChat(client, notifiedChatId);
+      if (!chat || isStale(chat)) {
         await dismissEach(notifications, filterByChat(presented, notifiedChatId));
       }
     }

@@ -4,11 +4,11 @@ import {
   type SessionManager,
   startPushTokenSync,
 } from '@messenger/client';
-import type { ChatReadData, PushToken } from '@messenger/protocol';
+import { type Chat, chatParamsSchema, type ChatReadData, type PushToken } from '@messenger/protocol';
 import { filter, merge, mergeMap, skip } from 'rxjs';
 import type { AppDependencies } from '../../platform/app-dependencies';
 import { startBadgeSync } from './badge-sync';
-import { dismissNotifications, dismissReadNotifications } from './dismiss-notifications';
+import { dismissNotifications, dismissStaleNotifications } from './dismiss-notifications';
 
 function registerTokens(client: Client, { notifications, systemCallUi }: AppDependencies): void {
   // On Android, calls and notifications share one FCM token.
@@ -24,13 +24,21 @@ function registerTokens(client: Client, { notifications, systemCallUi }: AppDepe
   );
 }
 
+function isReadOrMuted({ unreadCount, settings }: Chat): boolean {
+  return unreadCount === 0 || settings.isMuted;
+}
+
 function startDismissal(client: Client, { notifications, isForeground }: AppDependencies): void {
-  function dismissIfRead(chatId?: string): void {
-    dismissReadNotifications(client, notifications, chatId).catch(client.reportError);
+  function dismissIfStale(isStale: (chat: Chat) => boolean, chatId?: string): void {
+    dismissStaleNotifications(client, notifications, isStale, chatId).catch(client.reportError);
   }
   const resumed = merge(client.gateway.connected, isForeground.pipe(skip(1), filter(Boolean)));
-  client.lifetime.add(resumed.subscribe(() => dismissIfRead()));
-  addOwnReceiptListener(client, dismissIfRead);
+  client.lifetime.add(resumed.subscribe(() => dismissIfStale(isReadOrMuted)));
+  addOwnReceiptListener(client, (chatId) => dismissIfStale(isReadOrMuted, chatId));
+  // A notification from before the chat was muted or hidden would keep its text, and stay in Android's badge.
+  client.gateway.addEventListener('chatChanged', chatParamsSchema, ({ chatId }) =>
+    dismissIfStale((chat) => isReadOrMuted(chat) || chat.settings.isHidden, chatId),
+  );
 }
 
 /** Keeps the push tokens, the badge and the presented notifications up to date. It needs no screen. */
@@ -41,7 +49,7 @@ export function startNotifications(sessionManager: SessionManager, dependencies:
     const client = sessionManager.client.value;
     if (!client) return;
     if (!client.isForeground.value) await notifications.setBadgeCount(badgeCount);
-    await dismissReadNotifications(client, notifications, readChatId);
+    await dismissStaleNotifications(client, notifications, isReadOrMuted, readChatId);
   }
 
   startBadgeSync(sessionManager, dependencies);
@@ -55,7 +63,7 @@ export function startNotifications(sessionManager: SessionManager, dependencies:
     }
   });
   // A tap without a session belongs to the previous account, and must not open a chat after the next sign-in.
-  notifications.tappedChatId.subscribe((chatId) => {
-    if (chatId && !sessionManager.client.value) notifications.tappedChatId.next(null);
+  notifications.tappedNotification.subscribe((notification) => {
+    if (notification && !sessionManager.client.value) notifications.tappedNotification.next(null);
   });
 }

@@ -1,14 +1,14 @@
-import { chatEndpoints, readHorizonEventSchema } from '@messenger/protocol';
+import { type Chat, chatEndpoints, readHorizonEventSchema } from '@messenger/protocol';
 import { hasErrorCode } from '../../api/errors';
 import type { ClientContext } from '../../client';
 
-/** Asks the server, because a notification can be newer than the local copy of its chat. */
-export async function fetchIsChatRead({ api }: ClientContext, chatId: string): Promise<boolean> {
+/** Asks the server, because a notification can be newer than the local chat. Returns null for a former member. */
+export async function fetchNotifiedChat({ api }: ClientContext, chatId: string): Promise<Chat | null> {
   try {
     const { chat } = await api.sendRequest(chatEndpoints.getChat, { params: { chatId } });
-    return chat.unreadCount === 0;
+    return chat;
   } catch (error) {
-    if (hasErrorCode(error, 'not_a_member')) return true;
+    if (hasErrorCode(error, 'not_a_member')) return null;
     throw error;
   }
 }
