@@ -28,7 +28,9 @@ it('does not scan chats for a receipt', async () => {
   const { chatId, ownerId } = await createChatAmongMany();
 
   const readRowCount = await countReadRows(server, 'chats', (database) =>
-    updateReceipts({ ...server.context, database }, ownerId, [{ chatId, lastDeliveredSeq: 1, lastReadSeq: 1 }]),
+    updateReceipts({ ...server.context, database }, ownerId, [
+      { chatId, lastDeliveredSeq: 1, lastReadSeq: 1 },
+    ]),
   );
 
   expect(readRowCount).toBeLessThan(10);

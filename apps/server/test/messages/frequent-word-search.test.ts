@@ -94,7 +94,9 @@ it('reads fewer rows than the word has matches', async () => {
   const matchCount = 5 * FREQUENT_MATCH_COUNT;
   await createHistory(user, { messageCount: matchCount });
 
-  const readRowCount = await countReadRows(server, 'messages', (database) => searchMessages(database, user.id, { query: 'hello' }));
+  const readRowCount = await countReadRows(server, 'messages', (database) =>
+    searchMessages(database, user.id, { query: 'hello' }),
+  );
 
   expect(readRowCount).toBeLessThan(matchCount);
 });
