@@ -56,6 +56,7 @@ export const mediaEndpoints = {
       response: {
         200: z.object({
           partSizeBytes: z.int(),
+          uploadToken: z.string().describe('A bearer token for parts only. It outlives the access token.'),
           missingParts: z.array(
             z.object({ partIndex: z.int(), path: z.string().describe('PUT the bytes here.') }),
           ),
@@ -105,6 +106,7 @@ export const mediaTransferRoutes = {
   uploadPart: {
     method: 'PUT',
     url: '/uploads/:key/parts/:partIndex',
+    config: { acceptsUploadToken: true },
     schema: {
       summary: 'Store the request body as one part of an own upload; a stored part is never replaced',
       params: mediaParamsSchema.extend({ partIndex: counterParameterSchema }),

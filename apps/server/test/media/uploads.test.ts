@@ -123,6 +123,33 @@ describe('storing a part', () => {
   });
 });
 
+describe('an upload token', () => {
+  async function sendWithToken(uploadToken, method, path) {
+    const headers = { authorization: `Bearer ${uploadToken}` };
+    return (await user.sendRawRequest(method, path, { body: '1', headers })).status;
+  }
+
+  it('authorizes a part', async () => {
+    const { uploadToken, missingParts } = await startUpload(user);
+
+    expect(await sendWithToken(uploadToken, 'PUT', missingParts[0].path)).toBe(200);
+  });
+
+  it('authorizes no other route', async () => {
+    const { uploadToken, key } = await startUpload(user);
+
+    expect(await sendWithToken(uploadToken, 'POST', `/uploads/${key}/completion`)).toBe(401);
+  });
+
+  it('ends with its session', async () => {
+    const { uploadToken, missingParts } = await startUpload(user);
+
+    await server.context.database.deleteFrom('sessions').where('userId', '=', user.id).execute();
+
+    expect(await sendWithToken(uploadToken, 'PUT', missingParts[0].path)).toBe(401);
+  });
+});
+
 describe('completing an upload', () => {
   it('returns upload_incomplete while a part is missing', async () => {
     const { key } = await startUpload(user);

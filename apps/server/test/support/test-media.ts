@@ -19,7 +19,7 @@ function createDefaultContent(type) {
   return type === 'file' ? Buffer.from('File content') : readMediaFixture(FIXTURE_NAME_BY_TYPE[type]);
 }
 
-/** Returns `{ key, partSizeBytes, missingParts }`. */
+/** Returns `{ key, partSizeBytes, uploadToken, missingParts }`. */
 export async function startUpload(user, { key = randomUUID(), ...fields } = {}) {
   const body = { type: 'file', sizeBytes: 1, ...fields };
   return { key, ...(await user.callEndpoint(mediaEndpoints.startUpload, { params: { key }, body })) };

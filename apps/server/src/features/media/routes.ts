@@ -1,12 +1,13 @@
 import { mediaEndpoints, mediaTransferRoutes } from '@messenger/protocol';
 import type { ServerContext } from '../../context';
 import type { HttpServer } from '../../http/http-server';
+import { issueUploadToken } from '../auth/tokens';
 import { getReadableUpload } from './downloads';
 import { listMissingPartIndexes, PART_SIZE_BYTES, storePart } from './parts';
 import { sendMedia } from './send-media';
 import { listSharedMedia } from './shared-media';
 import { getSignedUpload } from './signed-thumbnails';
-import { cancelUpload, completeUpload, getOwnUpload, startUpload } from './uploads';
+import { cancelUpload, completeUpload, getOwnUpload, startUpload, UPLOAD_LIFETIME_MS } from './uploads';
 
 /** The route has its own plugin scope, in which a body of any content type is left unparsed. */
 function registerPartRoute(http: HttpServer, context: ServerContext): void {
@@ -37,6 +38,8 @@ export function registerMediaRoutes(http: HttpServer, context: ServerContext): v
       const partIndexes = await listMissingPartIndexes(database, upload);
       return {
         partSizeBytes: PART_SIZE_BYTES,
+        // iOS starts queued parts while the app is suspended and cannot refresh its access token.
+        uploadToken: await issueUploadToken(context, identity, UPLOAD_LIFETIME_MS),
         missingParts: partIndexes.map((partIndex) => ({
           partIndex,
           path: `/uploads/${key}/parts/${partIndex}`,

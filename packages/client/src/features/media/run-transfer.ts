@@ -44,7 +44,7 @@ interface Transfer extends Pick<TransferRequest, 'signal' | 'onProgress'> {
 async function sendWithStallTimeout(
   { serverUrl, clock, isForeground }: ClientContext,
   { urlPath, signal, onProgress, sendRequest }: Transfer,
-  accessToken: string,
+  bearerToken: string,
 ): Promise<TransferResponse> {
   const abortController = new AbortController();
   const abortRequest = (): void => abortController.abort();
@@ -58,7 +58,7 @@ async function sendWithStallTimeout(
     throwIfCancelled(signal);
     return await sendRequest({
       url: serverUrl + urlPath,
-      headers: { authorization: `Bearer ${accessToken}` },
+      headers: { authorization: `Bearer ${bearerToken}` },
       signal: abortController.signal,
       onProgress(transferredBytes, totalBytes) {
         if (subscription.closed) return;
@@ -77,10 +77,17 @@ async function sendWithStallTimeout(
   }
 }
 
-/** Runs one request as the session. It times out after REQUEST_TIMEOUT_MS in the foreground without progress. */
+/** Runs one request. It times out after REQUEST_TIMEOUT_MS in the foreground without progress. */
+export async function runTransferWithToken(
+  context: ClientContext,
+  bearerToken: string,
+  transfer: Transfer,
+): Promise<void> {
+  const response = await sendWithStallTimeout(context, transfer, bearerToken);
+  if (response.status < 200 || response.status >= 300) throw parseResponseError(response);
+}
+
+/** Like runTransferWithToken, with the session's access token. */
 export function runTransfer(context: ClientContext, transfer: Transfer): Promise<void> {
-  return context.api.withAccessToken(async (accessToken) => {
-    const response = await sendWithStallTimeout(context, transfer, accessToken);
-    if (response.status < 200 || response.status >= 300) throw parseResponseError(response);
-  });
+  return context.api.withAccessToken((accessToken) => runTransferWithToken(context, accessToken, transfer));
 }

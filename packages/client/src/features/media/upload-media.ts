@@ -2,12 +2,20 @@ import { type Attachment, mediaEndpoints, type UploadRequest } from '@messenger/
 import { hasErrorCode, NetworkError } from '../../api/errors';
 import type { ClientContext } from '../../client';
 import { compressFile } from './compress-media';
-import { getStoredFile } from './device-files';
+import { type FileRange, getStoredFile } from './device-files';
 import { stageMedia } from './import-media';
 import { getCompressedPath, type LocalMedia, type StagedFile, type StagedMedia } from './local-media';
 import type { PendingUpload } from './media-state';
 import { cacheSentMedia, deleteStagedMedia } from './release-media';
-import { rejectOnCancel, runTransfer, throwIfCancelled, TransferCancelledError } from './run-transfer';
+import {
+  rejectOnCancel,
+  runTransferWithToken,
+  throwIfCancelled,
+  TransferCancelledError,
+} from './run-transfer';
+
+/** A suspended iOS app starts no request, so it queues several at once. Each needs a temporary file. */
+const BACKGROUND_BATCH_PART_COUNT = 16;
 
 type UploadDetails = Omit<UploadRequest, 'sizeBytes'>;
 
@@ -17,8 +25,8 @@ async function uploadMissingParts(
   { key, path, sizeBytes }: StagedFile,
   details: UploadDetails,
 ): Promise<void> {
-  const { api, files, media } = context;
-  const { partSizeBytes, missingParts } = await api.sendRequest(mediaEndpoints.startUpload, {
+  const { api, files, media, isForeground } = context;
+  const { partSizeBytes, uploadToken, missingParts } = await api.sendRequest(mediaEndpoints.startUpload, {
     params: { key },
     body: { ...details, sizeBytes },
   });
@@ -26,17 +34,19 @@ async function uploadMissingParts(
     const offset = partIndex * partSizeBytes;
     return { urlPath, range: { path, offset, sizeBytes: Math.min(partSizeBytes, sizeBytes - offset) } };
   });
-  let storedBytes = parts.reduce((remainder, { range }) => remainder - range.sizeBytes, sizeBytes);
-  function publishProgress(partBytes: number): void {
-    if (key === upload.staged.key && sizeBytes > 0) {
-      media.setProgress(key, (storedBytes + partBytes) / sizeBytes);
-    }
+  let sentBytes = parts.reduce((remainder, { range }) => remainder - range.sizeBytes, sizeBytes);
+  function publishProgress(): void {
+    if (key === upload.staged.key && sizeBytes > 0) media.setProgress(key, sentBytes / sizeBytes);
   }
 
-  publishProgress(0);
-  for (const { urlPath, range } of parts) {
-    await getStoredFile(files, path);
-    await runTransfer(context, {
+  async function uploadPart({ urlPath, range }: { urlPath: string; range: FileRange }): Promise<void> {
+    let countedBytes = 0;
+    function countProgress(partBytes: number): void {
+      sentBytes += partBytes - countedBytes;
+      countedBytes = partBytes;
+      publishProgress();
+    }
+    await runTransferWithToken(context, uploadToken, {
       urlPath,
       signal: upload.abortController.signal,
       sendRequest: ({ headers, ...request }) =>
@@ -44,11 +54,19 @@ async function uploadMissingParts(
           ...request,
           headers: { ...headers, 'content-type': 'application/octet-stream' },
         }),
-      onProgress: publishProgress,
+      onProgress: countProgress,
     });
     upload.storedPartCount += 1;
-    storedBytes += range.sizeBytes;
-    publishProgress(0);
+    countProgress(range.sizeBytes);
+  }
+
+  publishProgress();
+  while (parts.length > 0) {
+    await getStoredFile(files, path);
+    const transfers = parts.splice(0, isForeground.value ? 1 : BACKGROUND_BATCH_PART_COUNT).map(uploadPart);
+    // A failure is thrown only after the whole batch has ended, so that a retry repeats no running request.
+    await Promise.allSettled(transfers);
+    await Promise.all(transfers);
   }
 }
 
@@ -71,8 +89,12 @@ async function uploadFile(
       if (attachment) return attachment;
     }
   } catch (error) {
-    if (!hasErrorCode(error, 'upload_incomplete')) throw error;
-    throw new NetworkError(`the server lost a part of upload ${file.key}`, { cause: error });
+    // The next attempt gets a new list of missing parts and a new uploadToken.
+    if (!hasErrorCode(error, 'upload_incomplete') && !hasErrorCode(error, 'invalid_access_token'))
+      throw error;
+    throw new NetworkError(`upload ${file.key} has a missing part or an expired uploadToken`, {
+      cause: error,
+    });
   }
 }
 
