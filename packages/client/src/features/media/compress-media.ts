@@ -1,20 +1,42 @@
+import { filter, firstValueFrom } from 'rxjs';
 import type { ClientContext } from '../../client';
 import { DeviceMediaError, getStoredFile } from './device-files';
 import { copyAtomically } from './import-media';
 import { getCompressedPath, type LocalMedia, type VideoQuality } from './local-media';
+
+/** iOS stops the encoder of an app that leaves the foreground, so such a compression restarts when the app returns. */
+async function compressWithRestart(
+  context: ClientContext,
+  uri: string,
+  quality: VideoQuality,
+): Promise<string> {
+  const { compressVideo, isForeground } = context;
+  const foregroundStates = new Set<boolean>();
+  const subscription = isForeground.subscribe((state) => foregroundStates.add(state));
+  try {
+    return await compressVideo(uri, quality);
+  } catch (error) {
+    const wasInBackground = foregroundStates.has(false);
+    if (!wasInBackground) throw error;
+  } finally {
+    subscription.unsubscribe();
+  }
+  await firstValueFrom(isForeground.pipe(filter(Boolean)));
+  return compressWithRestart(context, uri, quality);
+}
 
 async function writeCompressedFile(
   context: ClientContext,
   sourcePath: string,
   quality: VideoQuality,
 ): Promise<void> {
-  const { files, compressVideo } = context;
+  const { files } = context;
   const compressedPath = getCompressedPath(sourcePath, quality);
   // A resumed upload needs the same bytes, which a second compression does not guarantee.
   if (await files.findFile(compressedPath)) return;
 
   const source = await getStoredFile(files, sourcePath);
-  const outputUri = await compressVideo(source.uri, quality).catch((error: unknown) => {
+  const outputUri = await compressWithRestart(context, source.uri, quality).catch((error: unknown) => {
     throw new DeviceMediaError('compression_failed', `cannot compress ${sourcePath}`, { cause: error });
   });
   try {
