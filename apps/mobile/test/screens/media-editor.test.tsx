@@ -1,4 +1,5 @@
 import { createFile, listStoredFiles } from '@messenger/client/test/support/media-files';
+import { createSignedInDevice } from '@messenger/client/test/support/test-device';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { enterText, expectText, findButton, pressButton, setUpServer, waitUntil } from '../support/app';
@@ -10,6 +11,7 @@ import {
   PHOTO_SIZE,
   waitForReceivedMedia,
 } from '../support/media-editor';
+import { openStoryCamera } from '../support/stories';
 
 const server = setUpServer();
 
@@ -98,6 +100,19 @@ it('asks before the back action discards edits', async () => {
   await pressButton('Discard');
 
   expect(await findButton('Attach')).toBeOnTheScreen();
+});
+
+it('guards the edits of a story after a return from its audience', async () => {
+  await openStoryCamera(await createSignedInDevice(server));
+  await pressButton('Take photo');
+  await rotatePhoto();
+  await pressButton('Next');
+  await pressButton('Back');
+  await findButton('Next');
+
+  router.back();
+
+  await expectText('Discard your changes?');
 });
 
 it('deletes the imported copy when the editor is closed', async () => {

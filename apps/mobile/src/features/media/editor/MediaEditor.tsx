@@ -3,11 +3,12 @@ import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useContext, useEffect, useEffectEvent, useState } from 'react';
 import { t } from '../../../i18n/translate';
 import { useRunAction } from '../../../shell/use-run-action';
 import { useSubjectValue } from '../../../store/use-observable';
 import { useWithConfirmation } from '../../../ui/ActionSheet';
+import { IsCoveredContext } from '../../../ui/covered-context';
 import { EmptyState, LoadingState } from '../../../ui/EmptyState';
 import { OverlayProvider } from '../../../ui/OverlayProvider';
 import { Screen } from '../../../ui/Screen';
@@ -19,7 +20,7 @@ import { hasEdits } from './edits';
 import { useEditorSession } from './use-editor-session';
 
 interface MediaEditorProps {
-  /** Photos and videos. The editor imports them, and discards those that it does not submit. */
+  /** Photos and videos. The editor imports them, and on unmount discards those that are not queued. */
   media: LocalMedia[];
   /** Without it, there is no caption field. */
   initialCaption?: string;
@@ -42,6 +43,14 @@ function EditorContent({
   const items = useSubjectValue(session.items);
   const [caption, setCaption] = useState(initialCaption);
   const [status, setStatus] = useState<'editing' | 'submitting' | 'submitted' | 'discarded'>('editing');
+
+  // A later step, such as a story's audience, covers the editor. Editing resumes when the user returns from it.
+  const isCovered = useContext(IsCoveredContext);
+  const [wasCovered, setWasCovered] = useState(isCovered);
+  if (isCovered !== wasCovered) {
+    setWasCovered(isCovered);
+    if (!isCovered && status === 'submitted') setStatus('editing');
+  }
 
   // onCancel navigates, so it runs after the render that stops preventing the route's removal.
   const handleDiscard = useEffectEvent(onCancel);

@@ -17,7 +17,6 @@ type SubmitMedia = (media: LocalMedia[]) => Promise<void>;
 export class EditorSession {
   readonly items = new BehaviorSubject<EditorItem[]>([]);
   readonly quality = new BehaviorSubject<Quality>('standard');
-  private readonly submittedUris = new Set<string>();
   private lastTask: Promise<unknown> = Promise.resolve();
 
   constructor(
@@ -49,7 +48,7 @@ export class EditorSession {
     }
   }
 
-  /** Passes the items, with their edits applied, to submitMedia, which owns their files once it succeeds. */
+  /** Passes the items, with their edits applied, to submitMedia. */
   async submitItems(submitMedia: SubmitMedia): Promise<void> {
     const [items, quality] = [this.items.value, this.quality.value];
     await this.enqueueTask(async () => {
@@ -58,18 +57,14 @@ export class EditorSession {
         media.push(await exportMedia(this.processor, { ...item, edits: history.edits, quality }));
       }
       await submitMedia(media);
-      for (const { uri } of media) this.submittedUris.add(uri);
     });
   }
 
-  /** Deletes the imported files that were not submitted, such as the original of an edited photo. */
+  /** Deletes the imported files that are not queued, such as the original of an edited photo. */
   close(): Promise<void> {
     return this.enqueueTask(async () => {
       const sources = this.items.value.map(({ source }) => source);
-      await discardMedia(
-        this.client,
-        sources.filter(({ uri }) => !this.submittedUris.has(uri)),
-      );
+      await discardMedia(this.client, sources);
     });
   }
 
