@@ -22,6 +22,12 @@ describe('the iOS project', () => {
 });
 
 describe('the Android project', () => {
+  it("overrides the allowBackup value of the video compressor's dependency", () => {
+    expect(readProjectFile('android/app/src/main/AndroidManifest.xml')).toMatch(
+      /<application [^>]*tools:replace="android:allowBackup"/,
+    );
+  });
+
   it.each(['SEND', 'SEND_MULTIPLE'])('accepts gallery media through the %s intent', (action) => {
     const intentFilter = readProjectFile('android/app/src/main/AndroidManifest.xml')
       .split('</intent-filter>')
