@@ -14,5 +14,5 @@ export function formatDuration(durationMs: number): string {
 
 export function formatFileSize(sizeBytes: number): string {
   const unit = SIZE_UNITS.find((_, index) => sizeBytes < 1024 ** (index + 1)) ?? 'gigabytes';
-  return t(`viewing.size.${unit}`, { size: sizeFormat.format(sizeBytes / 1024 ** SIZE_UNITS.indexOf(unit)) });
+  return t(`media.size.${unit}`, { size: sizeFormat.format(sizeBytes / 1024 ** SIZE_UNITS.indexOf(unit)) });
 }

@@ -25,8 +25,8 @@ async function applyServiceState(isActive: boolean): Promise<void> {
   if (!isActive) return;
   await BackgroundService.start(() => new Promise(() => undefined), {
     taskName: 'upload',
-    taskTitle: t('transfers.notificationTitle'),
-    taskDesc: t('transfers.notificationText'),
+    taskTitle: t('media.uploadNotificationTitle'),
+    taskDesc: t('media.uploadNotificationText'),
     taskIcon: { name: 'ic_launcher', type: 'mipmap' },
     foregroundServiceType: ['dataSync'],
   });

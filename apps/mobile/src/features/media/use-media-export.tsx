@@ -30,7 +30,7 @@ export function useMediaExport(): MediaExport {
   }
 
   async function saveFile(file: ExportedFile): Promise<void> {
-    if (await mediaExporter.saveToGallery(file)) showToast(t('viewing.saved'), 'success');
+    if (await mediaExporter.saveToGallery(file)) showToast(t('media.saved'), 'success');
     else showOverlay(<PermissionSheet permission="photos" />);
   }
 
@@ -53,7 +53,7 @@ export function useMediaExport(): MediaExport {
 export function useCopyMediaAction(message: MessageView): MenuAction | false {
   const { copyMedia } = useMediaExport();
   const { showOverlay } = useOverlay();
-  const label = t('viewing.copyMedia');
+  const label = t('media.copyMedia');
   const itemActions = listMediaItems(message).map((item) => ({
     icon: Images,
     label: getMediaItemLabel(item),

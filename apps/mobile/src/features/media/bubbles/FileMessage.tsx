@@ -21,7 +21,7 @@ import { useCancelSending } from './use-cancel-sending';
 function formatProgress(sizeBytes: number, progress?: number): string {
   const total = formatFileSize(sizeBytes);
   if (progress === undefined) return total;
-  return t('viewing.transferredSize', {
+  return t('media.transferredSize', {
     transferred: formatFileSize(Math.round(sizeBytes * progress)),
     total,
   });
@@ -35,15 +35,15 @@ function FileButton({ message, attachment }: { message: MessageView; attachment:
   const { uri, error, startDownload } = useMediaUri(attachment, 'original', { autoDownload: false });
   const progress = useTransferProgress(attachment.key);
   const isTransferring = message.status === 'pending' || progress !== undefined;
-  const name = attachment.fileName ?? t('viewing.file');
+  const name = attachment.fileName ?? t('media.file');
 
   function getAction(): { label: string; onPress: () => void } {
     const size = formatFileSize(attachment.sizeBytes);
-    if (message.status === 'pending') return { label: t('viewing.cancelUpload'), onPress: cancelSending };
-    if (uri) return { label: t('viewing.openFile', { name, size }), onPress: () => openMedia(attachment) };
-    if (!isTransferring) return { label: t('viewing.downloadFile', { name, size }), onPress: startDownload };
+    if (message.status === 'pending') return { label: t('media.cancelUpload'), onPress: cancelSending };
+    if (uri) return { label: t('media.openFile', { name, size }), onPress: () => openMedia(attachment) };
+    if (!isTransferring) return { label: t('media.downloadFile', { name, size }), onPress: startDownload };
     return {
-      label: t('viewing.cancelDownload', { name }),
+      label: t('media.cancelDownload', { name }),
       onPress: () => cancelDownload(client, attachment.key),
     };
   }

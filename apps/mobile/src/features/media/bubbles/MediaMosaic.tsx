@@ -22,7 +22,7 @@ function CancelUploadButton({ item: { message, attachment } }: { item: MediaItem
   const progress = useTransferProgress(attachment.key) ?? 0;
   const cancelSending = useCancelSending(message);
   return (
-    <BubbleButton aria-label={t('viewing.cancelUpload')} onPress={cancelSending} style={styles.cancelButton}>
+    <BubbleButton aria-label={t('media.cancelUpload')} onPress={cancelSending} style={styles.cancelButton}>
       <CancelIcon progress={progress} color={palette.white} />
     </BubbleButton>
   );

@@ -61,20 +61,20 @@ export function AttachButton(target: AttachTarget): ReactNode {
   const actions = [
     {
       icon: Images,
-      label: t('mediaPicker.gallery'),
+      label: t('media.gallery'),
       onPress: () => runAttachAction(mediaPicker.pickFromGallery().then(openEditor)),
     },
     {
       icon: Camera,
-      label: t('mediaPicker.takePhoto'),
+      label: t('media.takePhoto'),
       onPress: () => runAttachAction(captureMedia('photo').then(openEditor)),
     },
     {
       icon: Video,
-      label: t('mediaPicker.recordVideo'),
+      label: t('media.recordVideo'),
       onPress: () => runAttachAction(captureMedia('video').then(openEditor)),
     },
-    { icon: File, label: t('mediaPicker.file'), onPress: () => runAttachAction(sendFiles()) },
+    { icon: File, label: t('media.file'), onPress: () => runAttachAction(sendFiles()) },
   ];
 
   if (isBusy) {
@@ -89,7 +89,7 @@ export function AttachButton(target: AttachTarget): ReactNode {
   return (
     <IconButton
       icon={Paperclip}
-      label={t('mediaPicker.attach')}
+      label={t('media.attach')}
       color={colors.secondaryText}
       onPress={() => showOverlay(<ActionSheet actions={actions} />)}
     />

@@ -54,17 +54,17 @@ export function AvatarPicker({ subject, onChange }: AvatarPickerProps): ReactNod
   const actions = [
     {
       icon: Images,
-      label: t('mediaPicker.choosePhoto'),
+      label: t('media.choosePhoto'),
       onPress: () => runSaveAction(mediaPicker.pickSquarePhoto().then(uploadAvatar)),
     },
     {
       icon: Camera,
-      label: t('mediaPicker.takePhoto'),
+      label: t('media.takePhoto'),
       onPress: () => runSaveAction(captureMedia('photo').then(uploadAvatar)),
     },
     hasAvatar && {
       icon: Trash,
-      label: t('mediaPicker.removePhoto'),
+      label: t('media.removePhoto'),
       isDestructive: true,
       onPress: () => runSaveAction(onChange(null)),
     },
@@ -72,7 +72,7 @@ export function AvatarPicker({ subject, onChange }: AvatarPickerProps): ReactNod
 
   return (
     <Touchable
-      aria-label={t(hasAvatar ? 'mediaPicker.changePhoto' : 'mediaPicker.addPhoto')}
+      aria-label={t(hasAvatar ? 'media.changePhoto' : 'media.addPhoto')}
       aria-busy={isSaving}
       disabled={isSaving}
       onPress={() => showOverlay(<ActionSheet actions={actions} />)}

@@ -55,17 +55,13 @@ export function ShareScreen(): ReactNode {
     return (
       <Screen>
         <Header />
-        <EmptyState
-          icon={ImageOff}
-          title={t('mediaPicker.emptyShare')}
-          description={t('mediaPicker.emptyShareHint')}
-        />
+        <EmptyState icon={ImageOff} title={t('media.emptyShare')} description={t('media.emptyShareHint')} />
       </Screen>
     );
   }
   return (
     <ChatPicker
-      title={t('mediaPicker.shareTitle', { count: itemCount })}
+      title={t('media.shareTitle', { count: itemCount })}
       submitLabel={t('messages.send')}
       onSubmit={submitChats}
     />

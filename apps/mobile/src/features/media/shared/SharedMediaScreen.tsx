@@ -40,7 +40,7 @@ function CategoryList({ chatId, category }: { chatId: string; category: MediaCat
   if (!messages) return null;
   if (messages.length === 0) {
     if (request.pages.length === 0) return <RequestState {...request} />;
-    return <EmptyState icon={ICON_BY_CATEGORY[category]} title={t(`viewing.empty.${category}`)} />;
+    return <EmptyState icon={ICON_BY_CATEGORY[category]} title={t(`media.empty.${category}`)} />;
   }
   if (category === 'media') {
     return (
@@ -70,7 +70,7 @@ export function SharedMediaScreen({ chat }: ChatProps): ReactNode {
   const [selectedCategory, setSelectedCategory] = useState<MediaCategory>('media');
   return (
     <Screen>
-      <Header title={t('viewing.sharedMedia')} />
+      <Header title={t('media.sharedMedia')} />
       <ConnectionBanner />
       <View role="tablist" style={styles.tabs}>
         {MEDIA_CATEGORIES.map((category) => (
@@ -82,7 +82,7 @@ export function SharedMediaScreen({ chat }: ChatProps): ReactNode {
             style={[styles.tab, category === selectedCategory && styles.selectedTab]}
           >
             <Text variant="label" color={category === selectedCategory ? 'accent' : 'secondaryText'}>
-              {t(`viewing.category.${category}`)}
+              {t(`media.category.${category}`)}
             </Text>
           </Touchable>
         ))}

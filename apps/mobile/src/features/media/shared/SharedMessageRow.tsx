@@ -26,7 +26,7 @@ export function SharedMessageRow({ message }: { message: StoredMessageView }): R
       </Text>
       <IconButton
         icon={MessageCircle}
-        label={t('viewing.showInChat')}
+        label={t('media.showInChat')}
         onPress={() => router.push(`/chats/${message.chatId}?seq=${message.seq}`)}
       />
     </View>

@@ -49,7 +49,7 @@ export function SeekBar({
       <View
         accessible
         role="slider"
-        aria-label={t('viewing.seek')}
+        aria-label={t('media.seek')}
         aria-valuetext={formatDuration(positionSeconds * 1000)}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={({ nativeEvent }) =>

@@ -40,7 +40,7 @@ function VideoControls({
     <View style={styles.controls}>
       <IconButton
         icon={isPaused ? Play : Pause}
-        label={t(isPaused ? 'viewing.play' : 'viewing.pause')}
+        label={t(isPaused ? 'media.play' : 'media.pause')}
         color={palette.white}
         onPress={togglePlayback}
       />
@@ -49,7 +49,7 @@ function VideoControls({
         {formatDuration((durationSeconds - positionSeconds) * 1000)}
       </Text>
       {downloadProgress !== undefined && (
-        <View accessible aria-label={t('viewing.loadingVideo')}>
+        <View accessible aria-label={t('media.loadingVideo')}>
           <ProgressRing progress={downloadProgress} size={24} color={palette.white} />
         </View>
       )}
@@ -85,7 +85,7 @@ function PlayerView({
       {(showsControls || hasFailed) && (
         <PageFooter caption={message.text}>
           {hasFailed ? (
-            <RetryNotice text={t('viewing.playbackFailed')} onRetry={onRetry} />
+            <RetryNotice text={t('media.playbackFailed')} onRetry={onRetry} />
           ) : (
             <VideoControls playback={playback} attachmentKey={attachment.key} />
           )}
@@ -112,7 +112,7 @@ function PlaybackAttempt(props: PlaybackAttemptProps): ReactNode {
       <VideoPoster {...props} />
       {error !== undefined && (
         <PageFooter caption={message.text}>
-          <RetryNotice text={t('viewing.playbackFailed')} onRetry={props.onRetry} />
+          <RetryNotice text={t('media.playbackFailed')} onRetry={props.onRetry} />
         </PageFooter>
       )}
     </>

@@ -28,11 +28,11 @@ export function ViewerHeader({
 }: ViewerHeaderProps): ReactNode {
   const { top } = useSafeAreaInsets();
   const { shareMedia, saveMedia } = useMediaExport();
-  const positionText = t('viewing.position', { position: index + 1, total: itemCount });
+  const positionText = t('media.position', { position: index + 1, total: itemCount });
   const actions = (
     <>
-      <IconButton icon={Download} label={t('viewing.save')} onPress={() => saveMedia(attachment)} />
-      <IconButton icon={Share} label={t('viewing.share')} onPress={() => shareMedia(attachment)} />
+      <IconButton icon={Download} label={t('media.save')} onPress={() => saveMedia(attachment)} />
+      <IconButton icon={Share} label={t('media.share')} onPress={() => shareMedia(attachment)} />
     </>
   );
   return (
@@ -45,8 +45,8 @@ export function ViewerHeader({
           aria-label={title}
           aria-valuetext={positionText}
           accessibilityActions={[
-            { name: 'increment', label: t('viewing.next') },
-            { name: 'decrement', label: t('viewing.previous') },
+            { name: 'increment', label: t('media.next') },
+            { name: 'decrement', label: t('media.previous') },
           ]}
           onAccessibilityAction={({ nativeEvent }) =>
             onSelectIndex(index + (nativeEvent.actionName === 'increment' ? 1 : -1))

@@ -30,7 +30,7 @@ function ViewerContent({ chat }: ChatProps): ReactNode {
     return (
       <Screen>
         <Header />
-        <EmptyState icon={ImageOff} title={t('viewing.unavailable')} />
+        <EmptyState icon={ImageOff} title={t('media.unavailable')} />
       </Screen>
     );
   }

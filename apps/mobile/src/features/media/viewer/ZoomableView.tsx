@@ -85,9 +85,9 @@ export function ZoomableView({
     .failOffsetX([-12, 12])
     .onUpdate(({ translationY }) => closeOffset.set(Math.max(0, translationY)))
     .onEnd(({ translationY, velocityY }, isCompleted) => {
-      if (isCompleted && (translationY > CLOSE_DISTANCE || velocityY > CLOSE_VELOCITY))
-        {scheduleOnRN(navigateBack);}
-      else closeOffset.set(withTiming(0));
+      if (isCompleted && (translationY > CLOSE_DISTANCE || velocityY > CLOSE_VELOCITY)) {
+        scheduleOnRN(navigateBack);
+      } else closeOffset.set(withTiming(0));
     });
 
   const doubleTap = Gesture.Tap()
@@ -107,7 +107,7 @@ export function ZoomableView({
     Gesture.Exclusive(doubleTap, singleTap),
   );
   const zoomAction = {
-    label: t(isZoomed ? 'viewing.zoomOut' : 'viewing.zoomIn'),
+    label: t(isZoomed ? 'media.zoomOut' : 'media.zoomIn'),
     onPress: () => toggleZoom({ x: 0, y: 0 }),
   };
   return (

@@ -24,9 +24,9 @@ export function listMediaItems(message: MessageView): MediaItem[] {
 }
 
 export function getMediaItemLabel({ message, attachment, albumIndex }: MediaItem): string {
-  const type = t(attachment.type === 'video' ? 'viewing.video' : 'viewing.photo');
+  const type = t(attachment.type === 'video' ? 'media.video' : 'media.photo');
   const total = message.attachments?.length ?? 1;
-  return total > 1 ? t('viewing.albumItem', { type, position: albumIndex + 1, total }) : type;
+  return total > 1 ? t('media.albumItem', { type, position: albumIndex + 1, total }) : type;
 }
 
 export function getAspectRatio({ width, height }: Attachment): number {

@@ -1,4 +1,0 @@
-export const transfers = {
-  notificationTitle: 'Sending',
-  notificationText: 'Your photos, videos and files are on their way.',
-} as const;
