@@ -11,6 +11,7 @@ import type { ReactionBatcher } from './features/messages/reactions';
 import type { MessageBatcher } from './features/messages/send-message';
 import type { PresenceTracker } from './features/presence/presence-tracker';
 import type { Gateway } from './gateway/gateway-types';
+import type { SessionChatsBatcher } from './gateway/session-chats';
 import type { Metrics } from './metrics';
 import type { RateLimiter } from './rate-limiter';
 
@@ -41,6 +42,7 @@ export interface ServerContext extends ServerServices {
   rateLimiter: RateLimiter;
   messageBatcher: MessageBatcher;
   reactionBatcher: ReactionBatcher;
+  sessionChatsBatcher: SessionChatsBatcher;
   presenceTracker: PresenceTracker;
   uploadProcessor: UploadProcessor;
 }

@@ -31,6 +31,7 @@ import { registerStoryRoutes } from './features/stories/routes';
 import { registerUserRoutes } from './features/users/routes';
 import type { EventHandlers } from './gateway/event-dispatch';
 import { acceptConnections, createGateway } from './gateway/gateway';
+import { createSessionChatsBatcher } from './gateway/session-chats';
 import { registerAuthentication } from './http/authentication';
 import { createHttpServer, type HttpServer } from './http/http-server';
 import { createMetrics } from './metrics';
@@ -73,6 +74,7 @@ function createContext(dependencies: ServerDependencies, http: HttpServer): Serv
     rateLimiter: new RateLimiter(dependencies.config.RATE_LIMIT_MULTIPLIER, dependencies.cluster),
     messageBatcher: createMessageBatcher(services),
     reactionBatcher: createReactionBatcher(services),
+    sessionChatsBatcher: createSessionChatsBatcher(services.database),
     presenceTracker: new PresenceTracker(services),
     uploadProcessor: new UploadProcessor(services),
   };

@@ -1,6 +1,8 @@
 import { ConfigError } from './config';
 import type { Server } from './create-server';
 
+// Node's default of 511 overflows when all clients reconnect together. Linux caps it at net.core.somaxconn.
+const LISTEN_BACKLOG = 65_535;
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 
@@ -20,7 +22,7 @@ export async function listenUntilSignal(server: Server): Promise<void> {
   const { HOST, PORT } = context.config;
   await http.ready();
   try {
-    await http.listen({ host: HOST, port: PORT });
+    await http.listen({ host: HOST, port: PORT, backlog: LISTEN_BACKLOG });
   } catch (error) {
     throw new ConfigError(`Cannot listen on HOST=${HOST} PORT=${PORT}: ${String(error)}`, { cause: error });
   }

@@ -2,7 +2,6 @@ import { ApiError, type ClientEvents, handshakeSchema, MAX_PAYLOAD_BYTES } from 
 import { Server } from 'socket.io';
 import type { Cluster } from '../cluster/cluster';
 import type { ServerContext } from '../context';
-import { listSessionChatIds } from '../features/auth/sessions';
 import { verifyAccessToken } from '../features/auth/tokens';
 import { toApiError } from '../http/error-handler';
 import type { HttpServer } from '../http/http-server';
@@ -10,6 +9,7 @@ import { enforceConnectionLimits } from './connection-limits';
 import { dispatchEvent, type EventHandlers } from './event-dispatch';
 import type { Gateway, GatewaySocket } from './gateway-types';
 import { getChatRoom, getSessionRoom, getUserRoom, isChatRoom } from './rooms';
+import { listSessionChatIds } from './session-chats';
 
 // Both sides detect a connection that died without closing within the sum of these two values.
 const PING_INTERVAL_MS = 15_000;
@@ -37,7 +37,7 @@ async function authenticateSocket(context: ServerContext, socket: GatewaySocket)
   const handshake = handshakeSchema.safeParse(socket.handshake.auth);
   if (!handshake.success) throw new ApiError('invalid_access_token', 'auth.accessToken must be a string');
   const identity = await verifyAccessToken(context, handshake.data.accessToken);
-  const chatIds = await listSessionChatIds(context.database, identity.sessionId);
+  const chatIds = await listSessionChatIds(context, identity.sessionId);
   socket.data = {
     ...identity,
     deviceKind: handshake.data.deviceKind,
@@ -56,7 +56,7 @@ async function authenticateSocket(context: ServerContext, socket: GatewaySocket)
  */
 async function reconcileRooms(context: ServerContext, socket: GatewaySocket): Promise<void> {
   const joinedRooms = new Set([...socket.rooms].filter(isChatRoom));
-  const chatIds = await listSessionChatIds(context.database, socket.data.sessionId);
+  const chatIds = await listSessionChatIds(context, socket.data.sessionId);
   const expectedRooms = new Set(chatIds.map(getChatRoom));
   await socket.join([...expectedRooms].filter((room) => !joinedRooms.has(room)));
   for (const room of joinedRooms) {

@@ -89,7 +89,7 @@ export async function revokeSession(
   );
 }
 
-function createRevokedSessionError(sessionId: string): ApiError {
+export function createRevokedSessionError(sessionId: string): ApiError {
   return new ApiError('invalid_access_token', `session ${sessionId} is revoked`);
 }
 
@@ -100,16 +100,4 @@ export async function assertSessionExists(database: Database, sessionId: string)
     .where('id', '=', sessionId)
     .executeTakeFirst();
   if (!session) throw createRevokedSessionError(sessionId);
-}
-
-/** Returns the chats of the session's user. Throws invalid_access_token if the session is revoked. */
-export async function listSessionChatIds(database: Database, sessionId: string): Promise<string[]> {
-  const rows = await database
-    .selectFrom('sessions')
-    .leftJoin('memberships', 'memberships.userId', 'sessions.userId')
-    .select('memberships.chatId')
-    .where('sessions.id', '=', sessionId)
-    .execute();
-  if (rows.length === 0) throw createRevokedSessionError(sessionId);
-  return rows.flatMap((row) => row.chatId ?? []);
 }
