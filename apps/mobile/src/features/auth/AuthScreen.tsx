@@ -15,6 +15,7 @@ interface AuthScreenProps {
   title: string;
   description: string;
   hasBackButton?: boolean;
+  hasLogo?: boolean;
   children: ReactNode;
   footer?: ReactNode;
 }
@@ -24,6 +25,7 @@ export function AuthScreen({
   title,
   description,
   hasBackButton = false,
+  hasLogo = true,
   children,
   footer,
 }: AuthScreenProps): ReactNode {
@@ -36,9 +38,11 @@ export function AuthScreen({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, !hasBackButton && styles.withoutHeader]}
       >
-        <Gradient style={styles.logo}>
-          <MessageCircle size={46} color={palette.white} fill={palette.white} />
-        </Gradient>
+        {hasLogo && (
+          <Gradient style={styles.logo}>
+            <MessageCircle size={46} color={palette.white} fill={palette.white} />
+          </Gradient>
+        )}
         <Text role="heading" variant="largeTitle" style={styles.title}>
           {title}
         </Text>

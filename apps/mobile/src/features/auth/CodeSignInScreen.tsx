@@ -6,9 +6,9 @@ import { z } from 'zod';
 import { t } from '../../i18n/translate';
 import { useServices } from '../../shell/app-services';
 import { SubmitButton } from '../../ui/form/SubmitButton';
-import { TextField } from '../../ui/form/TextField';
 import { useAppForm } from '../../ui/form/use-app-form';
 import { AuthScreen } from './AuthScreen';
+import { CodeField } from './CodeField';
 import { ResendCodeButton } from './ResendCodeButton';
 
 export function CodeSignInScreen(): ReactNode {
@@ -23,15 +23,7 @@ export function CodeSignInScreen(): ReactNode {
 
   return (
     <AuthScreen hasBackButton title={t('auth.codeTitle')} description={t('auth.codeDescription', { email })}>
-      <TextField
-        form={form}
-        name="code"
-        kind="code"
-        label={t('auth.code')}
-        invalidText={t('auth.invalidCode')}
-        autoFocus
-        isLast
-      />
+      <CodeField form={form} name="code" isLast />
       <SubmitButton form={form} label={t('auth.signIn')} />
       <ResendCodeButton email={email} purpose="signIn" />
     </AuthScreen>

@@ -9,6 +9,7 @@ import { SubmitButton } from '../../ui/form/SubmitButton';
 import { TextField } from '../../ui/form/TextField';
 import { useAppForm } from '../../ui/form/use-app-form';
 import { AuthScreen } from './AuthScreen';
+import { CodeField } from './CodeField';
 import { ResendCodeButton } from './ResendCodeButton';
 
 export function ResetPasswordScreen(): ReactNode {
@@ -23,14 +24,7 @@ export function ResetPasswordScreen(): ReactNode {
 
   return (
     <AuthScreen hasBackButton title={t('auth.codeTitle')} description={t('auth.codeDescription', { email })}>
-      <TextField
-        form={form}
-        name="code"
-        kind="code"
-        label={t('auth.code')}
-        invalidText={t('auth.invalidCode')}
-        autoFocus
-      />
+      <CodeField form={form} name="code" />
       <TextField
         form={form}
         name="newPassword"

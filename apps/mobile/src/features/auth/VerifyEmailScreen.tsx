@@ -7,9 +7,9 @@ import { t } from '../../i18n/translate';
 import { useClient, useServices } from '../../shell/app-services';
 import { FormScreen } from '../../ui/form/FormScreen';
 import { SubmitButton } from '../../ui/form/SubmitButton';
-import { TextField } from '../../ui/form/TextField';
 import { useAppForm } from '../../ui/form/use-app-form';
 import { navigateBack } from '../../ui/Header';
+import { CodeField } from './CodeField';
 import { ResendCodeButton } from './ResendCodeButton';
 
 interface EmailCodeFormProps {
@@ -34,15 +34,7 @@ export function EmailCodeForm({ email, submitCode, children }: EmailCodeFormProp
 
   return (
     <FormScreen title={t('auth.verifyEmail')} description={t('auth.verifyEmailDescription', { email })}>
-      <TextField
-        form={form}
-        name="code"
-        kind="code"
-        label={t('auth.code')}
-        invalidText={t('auth.invalidCode')}
-        autoFocus
-        isLast
-      />
+      <CodeField form={form} name="code" isLast />
       <SubmitButton form={form} label={t('auth.confirm')} />
       {children}
     </FormScreen>

@@ -9,6 +9,7 @@ export function ProfileSetupScreen(): ReactNode {
   const confirmSignOut = useConfirmSignOut();
   return (
     <AuthScreen
+      hasLogo={false}
       title={t('users.setupTitle')}
       description={t('users.setupDescription')}
       footer={<TextButton label={t('auth.signOut')} onPress={confirmSignOut} />}

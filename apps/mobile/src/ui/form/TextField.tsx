@@ -26,7 +26,7 @@ const INPUT_PROPS_BY_KIND = {
   newPassword: { ...VERBATIM, autoComplete: 'new-password' },
 } satisfies Record<string, TextInputProps>;
 
-interface TextFieldProps<Input extends FieldValues, Output> {
+export interface TextFieldProps<Input extends FieldValues, Output> {
   form: AppForm<Input, Output>;
   name: Path<Input>;
   kind: keyof typeof INPUT_PROPS_BY_KIND;
