@@ -4,7 +4,11 @@ import { BehaviorSubject } from 'rxjs';
 
 export function observeNetwork(): BehaviorSubject<boolean> {
   const hasNetwork = new BehaviorSubject(true);
-  function publishState({ isConnected = true }: NetworkState): void {
+  let previousType: NetworkState['type'];
+  function publishState({ isConnected = true, type }: NetworkState): void {
+    // A change from Wi-Fi to mobile data breaks open sockets without closing them, so it counts as a lost network.
+    if (hasNetwork.value && previousType && type !== previousType) hasNetwork.next(false);
+    previousType = type;
     if (isConnected !== hasNetwork.value) hasNetwork.next(isConnected);
   }
   addNetworkStateListener(publishState);
