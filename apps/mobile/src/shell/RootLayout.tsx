@@ -8,6 +8,7 @@ import { t } from '../i18n/translate';
 import { useSubjectValue } from '../store/use-observable';
 import { ThemeContext } from '../ui/theme';
 import { useServices } from './app-services';
+import { RecoveryScreen } from './RecoveryScreen';
 import { getStackOptions } from './stack-options';
 
 export function RootLayout(): ReactNode {
@@ -27,7 +28,7 @@ export function RootLayout(): ReactNode {
     <ThemeContext value={theme}>
       <StatusBar style={theme.isDark ? 'light' : 'dark'} />
       <CallHost>
-        <Stack screenOptions={getStackOptions(theme)}>
+        <Stack screenOptions={getStackOptions(theme)} unstable_screenErrorBoundary={RecoveryScreen}>
           <Stack.Protected guard={isSignedIn}>
             <Stack.Screen name="(main)" />
           </Stack.Protected>
