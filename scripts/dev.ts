@@ -8,8 +8,15 @@ import { ip as findNetworkAddress } from 'address';
 import { concurrently } from 'concurrently';
 import retryOperation from 'p-retry';
 
+const STARTUP_NOTICE_DELAY_MS = 30_000;
+
 async function getFreePort(settingName: string, defaultPort: number): Promise<number> {
   const port = Number(process.env[settingName] ?? defaultPort);
+  if (!Number.isInteger(port) || port < 1) {
+    throw new ConfigError(
+      `${settingName} must be a port number, but is "${process.env[settingName] ?? ''}".`,
+    );
+  }
   try {
     const listener = createServer().listen(port);
     await once(listener, 'listening');
@@ -22,13 +29,20 @@ async function getFreePort(settingName: string, defaultPort: number): Promise<nu
   }
 }
 
-async function waitUntilServing(url: string, signal: AbortSignal): Promise<void> {
-  await retryOperation(() => fetch(url, { signal }), {
-    retries: Infinity,
-    factor: 1,
-    minTimeout: 250,
-    signal,
-  });
+async function waitUntilServing(name: string, url: string, signal: AbortSignal): Promise<void> {
+  // `tsx watch` keeps running after the server has exited, so concurrently does not report that failure.
+  const notice = `Still waiting for ${url}. If [${name}] printed an error above, fix it and restart npm run dev.`;
+  const noticeTimeout = setTimeout(() => console.error(notice), STARTUP_NOTICE_DELAY_MS);
+  try {
+    await retryOperation(() => fetch(url, { signal }), {
+      retries: Infinity,
+      factor: 1,
+      minTimeout: 250,
+      signal,
+    });
+  } finally {
+    clearTimeout(noticeTimeout);
+  }
 }
 
 function printInstructions(serverUrl: string, metroUrl: string, previewPort: number): void {
@@ -85,14 +99,14 @@ async function main(): Promise<void> {
   const startup = new AbortController();
   // concurrently has already printed the output of a process that failed.
   const allExited = result.catch(() => (process.exitCode = 1)).finally(() => startup.abort());
-  const urls = [
-    `${localServerUrl}/health`,
-    `http://127.0.0.1:${metroPort}/status`,
-    `http://127.0.0.1:${previewPort}`,
-  ];
-  await Promise.allSettled(urls.map((url) => waitUntilServing(url, startup.signal)));
-  if (!startup.signal.aborted)
-    {printInstructions(phoneServerUrl, `http://${address}:${metroPort}`, previewPort);}
+  await Promise.allSettled([
+    waitUntilServing('server', `${localServerUrl}/health`, startup.signal),
+    waitUntilServing('metro', `http://127.0.0.1:${metroPort}/status`, startup.signal),
+    waitUntilServing('preview', `http://127.0.0.1:${previewPort}`, startup.signal),
+  ]);
+  if (!startup.signal.aborted) {
+    printInstructions(phoneServerUrl, `http://${address}:${metroPort}`, previewPort);
+  }
   await allExited;
 }
 

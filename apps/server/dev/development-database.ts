@@ -55,6 +55,19 @@ export function ensureDatabaseExists(databaseUrl: string): Promise<void> {
   });
 }
 
+function dropDatabase(databaseUrl: string): Promise<void> {
+  const name = getDatabaseName(databaseUrl);
+  return withMaintenancePool(databaseUrl, async (pool) => {
+    // `with (force)` fails if the role may not signal an autovacuum worker. A plain drop stops that worker itself.
+    await pool.query(
+      `select pg_terminate_backend(pid) from pg_stat_activity
+      where datname = $1 and usename = current_user and backend_type = 'client backend'`,
+      [name],
+    );
+    await pool.query(`drop database ${escapeIdentifier(name)}`);
+  });
+}
+
 export interface TemporaryDatabase {
   url: string;
   dropDatabase: () => Promise<void>;
@@ -67,6 +80,6 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   await ensureDatabaseExists(url);
   return {
     url,
-    dropDatabase: () => withMaintenancePool(url, (pool) => pool.query(`drop database ${name} with (force)`)),
+    dropDatabase: () => dropDatabase(url),
   };
 }

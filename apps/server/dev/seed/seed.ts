@@ -19,14 +19,7 @@ async function createDemoUser(context: ServerContext, name: DemoUser): Promise<s
   return user.id;
 }
 
-/** Creates the demo data through the server's own functions. A database that has a user is left unchanged. */
-export async function seedEmptyDatabase(dependencies: ServerDependencies): Promise<void> {
-  const { rowCount } = await dependencies.databasePool.query('select from users limit 1');
-  if (rowCount === 1) return;
-
-  const time = { minutesAgo: 90 * MINUTES_PER_DAY };
-  const clock = { now: () => new Date(Date.now() - time.minutesAgo * 60_000) };
-  const { http, context } = await createServer({ ...dependencies, clock });
+async function createDemoData(context: ServerContext, time: Seeder['time']): Promise<void> {
   const userIds = {
     alex: await createDemoUser(context, 'alex'),
     maya: await createDemoUser(context, 'maya'),
@@ -43,5 +36,27 @@ export async function seedEmptyDatabase(dependencies: ServerDependencies): Promi
   await seedGroups(seeder);
   await seedChannel(seeder);
   await seedStories(seeder);
-  await http.close();
+}
+
+/**
+ * Creates the demo data through the server's own functions. A database that has a user is left unchanged, unless
+ * the table incomplete_seed shows that the previous call failed or was killed.
+ */
+export async function seedEmptyDatabase(dependencies: ServerDependencies): Promise<void> {
+  const { databasePool } = dependencies;
+  const { rowCount } = await databasePool.query(
+    "select from users where to_regclass('incomplete_seed') is null limit 1",
+  );
+  if (rowCount === 1) return;
+
+  await databasePool.query('create table if not exists incomplete_seed (); truncate users, chats cascade');
+  const time = { minutesAgo: 90 * MINUTES_PER_DAY };
+  const clock = { now: () => new Date(Date.now() - time.minutesAgo * 60_000) };
+  const { http, context } = await createServer({ ...dependencies, clock });
+  try {
+    await createDemoData(context, time);
+  } finally {
+    await http.close();
+  }
+  await databasePool.query('drop table incomplete_seed');
 }
