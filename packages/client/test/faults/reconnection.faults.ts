@@ -50,13 +50,15 @@ beforeAll(async () => {
   const [node] = deployment.nodes;
   owner = await createTestUser(node);
   chatId = (await createTitledChat(owner, 'channel')).id;
-  while (clients.length < FAULT_CONNECTION_COUNT) {
-    const length = Math.min(SETUP_BATCH_SIZE, FAULT_CONNECTION_COUNT - clients.length);
+  const userBatches = [];
+  for (let userCount = 0; userCount < FAULT_CONNECTION_COUNT; userCount += SETUP_BATCH_SIZE) {
+    const length = Math.min(SETUP_BATCH_SIZE, FAULT_CONNECTION_COUNT - userCount);
     const users = await Promise.all(Array.from({ length }, () => createTestUser(node)));
     const body = { userIds: users.map((user) => user.id) };
     await owner.callEndpoint(memberEndpoints.addMembers, { params: { chatId }, body });
-    await Promise.all(users.map(connectClient));
+    userBatches.push(users);
   }
+  for (const users of userBatches) await Promise.all(users.map(connectClient));
 });
 afterAll(() => clients.forEach(({ gateway }) => gateway.close()));
 
