@@ -34,7 +34,13 @@ const messageTarget: ReportTarget = {
   async getSnapshot({ database }, reporterId, messageId) {
     const message = await findMessage(database, reporterId, messageId);
     if (!message || message.isDeleted) throw createMessageNotFoundError(messageId);
-    const { senderId, kind, text, attachments } = message;
+    const { kind, text, attachments } = message;
+    // For a subscriber, message.senderId is the id of the channel.
+    const { senderId } = await database
+      .selectFrom('messages')
+      .select('senderId')
+      .where('id', '=', messageId)
+      .executeTakeFirstOrThrow();
     return {
       authorId: senderId,
       content: { kind, text, attachmentKeys: attachments?.map(({ key }) => key) },
