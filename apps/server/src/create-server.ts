@@ -11,6 +11,7 @@ import { registerChatRoutes } from './features/chats/routes';
 import { registerContactRoutes } from './features/contacts/routes';
 import { gameJobs } from './features/games/jobs';
 import { registerGameRoutes } from './features/games/routes';
+import { createGameEventHandlers } from './features/games/socket-handlers';
 import { mediaJobs } from './features/media/cleanup';
 import { UploadProcessor } from './features/media/processing/upload-processor';
 import { registerMediaRoutes } from './features/media/routes';
@@ -57,6 +58,7 @@ export const PERIODIC_JOBS = [
 export function createEventHandlers(context: ServerContext): EventHandlers<ClientEvents> {
   return {
     ...createCallEventHandlers(context),
+    ...createGameEventHandlers(context),
     ...createMessageEventHandlers(context),
     ...createPresenceEventHandlers(context),
   };

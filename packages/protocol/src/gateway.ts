@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { CallClientEvents, CallServerEvents } from './calls';
 import type { ChatServerEvents } from './chats';
-import type { GameServerEvents } from './games';
+import type { GameClientEvents, GameServerEvents } from './games';
 import type { MessageClientEvents, MessageServerEvents } from './messages';
 import type { PresenceClientEvents, PresenceServerEvents } from './presence';
 import type { ReceiptServerEvents } from './receipts';
@@ -21,7 +21,7 @@ export const handshakeSchema = z.object({
 });
 export type Handshake = z.infer<typeof handshakeSchema>;
 
-export type ClientEvents = CallClientEvents & MessageClientEvents & PresenceClientEvents;
+export type ClientEvents = CallClientEvents & GameClientEvents & MessageClientEvents & PresenceClientEvents;
 
 export type ServerEvents = CallServerEvents &
   ChatServerEvents &
