@@ -1,3 +1,3 @@
-import { loadTestDirectory } from '../support/load-tests';
+import { listTestFiles, loadTestFiles } from '../support/load-tests';
 
-loadTestDirectory('acceptance');
+loadTestFiles(listTestFiles('acceptance'));

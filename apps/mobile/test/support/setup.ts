@@ -22,6 +22,9 @@ configure({ asyncUtilTimeout: 15_000 });
 failOnConsoleError();
 simulateNativeLayout();
 
+// React captures a stack trace for each element, and Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 10;
+
 // React reads this clock for every component, and the preset's jest.fn would record each call.
 performance.now = () => Date.now();
 
