@@ -17,7 +17,9 @@ const REPLACEMENT_BY_LETTER: Record<string, string> = {
 };
 // Thai, Lao, Burmese, Khmer, Japanese and Chinese are written without spaces, so each character counts as a word.
 const UNSPACED_CHARACTER = /[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3040-\u30ff\u3400-\u9fff]/g;
+const WORD_BOUNDARY = new RegExp(`(?=\\s|${UNSPACED_CHARACTER.source})`);
 const MAX_WORD_LENGTH = 32;
+const MAX_SNIPPET_PREFIX_LENGTH = 20;
 
 /** Returns the distinct words of text, without case and accents. Indexing and querying both use it. */
 export function extractSearchWords(text: string): string[] {
@@ -29,4 +31,15 @@ export function extractSearchWords(text: string): string[] {
     .replace(UNSPACED_CHARACTER, ' $& ');
   const words = foldedText.match(/[\p{L}\p{M}\p{N}]+|\p{Extended_Pictographic}/gu) ?? [];
   return [...new Set(words.map((word) => truncateText(word, MAX_WORD_LENGTH)))];
+}
+
+/** Returns text from its first word that matches query, or all of text if that word is near the start. */
+export function buildSearchSnippet(text: string, query: string): string {
+  const queryWords = extractSearchWords(query);
+  const segments = text.split(WORD_BOUNDARY);
+  const matchIndex = segments.findIndex((segment) =>
+    extractSearchWords(segment).some((word) => queryWords.some((queryWord) => word.startsWith(queryWord))),
+  );
+  const matchOffset = segments.slice(0, Math.max(matchIndex, 0)).join('').length;
+  return matchOffset > MAX_SNIPPET_PREFIX_LENGTH ? `…${text.slice(matchOffset).trimStart()}` : text;
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { extractSearchWords } from '../src';
+import { buildSearchSnippet, extractSearchWords } from '../src';
 
 const textArbitrary = fc.string({
   unit: fc.oneof(fc.string({ unit: 'grapheme', maxLength: 1 }), fc.constantFrom(..."aZ9éßıİςЁй東が한 '\\:&")),
@@ -40,6 +40,26 @@ describe('extractSearchWords', () => {
         for (const queryWord of extractSearchWords(prefix)) {
           expect(words.some((word) => word.startsWith(queryWord))).toBe(true);
         }
+      }),
+    );
+  });
+});
+
+describe('buildSearchSnippet', () => {
+  it.each([
+    ['Lunch with José', 'jose', 'Lunch with José'],
+    ['We had a very long lunch with José today', 'jose', '…José today'],
+    ['We had a very long lunch with José today', 'dinner', 'We had a very long lunch with José today'],
+    [`${'あ'.repeat(30)}東京です`, '東京', '…東京です'],
+  ])('converts %j with the query %j to %j', (text, query, expectedSnippet) => {
+    expect(buildSearchSnippet(text, query)).toBe(expectedSnippet);
+  });
+
+  it('has the match in its first 30 characters after any prefix', () => {
+    fc.assert(
+      fc.property(textArbitrary, fc.nat(20), (prefix, repeatCount) => {
+        const snippet = buildSearchSnippet(`${prefix.repeat(repeatCount)} keyword`, 'keyword');
+        expect(snippet.slice(0, 30)).toContain('keyword');
       }),
     );
   });

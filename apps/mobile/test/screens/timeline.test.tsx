@@ -82,9 +82,9 @@ describe('unread messages', () => {
     expect(screen.getAllByText(/^(Hi Alice|Unread messages|News)$/).indexOf(divider)).toBe(1);
   });
 
-  it('open at the first one when they have to be fetched', async () => {
+  it.each([70, 600])('open at the first one when %i have to be fetched', async (messageCount) => {
     const { alice, bob, chatId } = await createConversation(server);
-    await insertMessages(server, bob, chatId, 70);
+    await insertMessages(server, bob, chatId, messageCount);
     await launchApp(await createSecondDevice(server, alice));
 
     await pressButton('Bob');

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { chatEndpoints } from '@messenger/protocol';
 import { Server } from 'socket.io';
 import { describe, expect, it } from 'vitest';
 import { OFFLINE_DELAY_MS, presenceJobs } from '../../src/features/presence/jobs';
@@ -164,13 +165,27 @@ describe('presence privacy', () => {
     expect((await watchPresence()).lastSeenAt).toEqual(expect.any(Number));
   });
 
-  it('shows only the status to another member of a group by default', async () => {
+  it('shows only the status to a member of a group in which the user has written', async () => {
     const { user, watcher, watchPresence } = await createWatchedUser('contacts');
-    await createTitledChat(user, 'group', [watcher]);
+    const chat = await createTitledChat(watcher, 'group', [user]);
+    await user.sendMessage({ chatId: chat.id });
     await connectDevice(user);
 
     expect(await watchPresence()).toEqual({ userId: user.id, status: 'online' });
   });
+
+  it.each([{ type: 'direct' }, { type: 'group', title: 'Group' }] as const)(
+    'reveals nothing to a stranger who creates a $type chat with the user',
+    async (fields) => {
+      const { user, watcher, watchPresence } = await createWatchedUser('contacts');
+      const body = { ...fields, memberIds: [user.id] };
+
+      const { chat } = await watcher.callEndpoint(chatEndpoints.createChat, { body });
+      await watcher.sendMessage({ chatId: chat.id });
+
+      expect(await watchPresence()).toBeUndefined();
+    },
+  );
 
   it('reveals nothing to a saved contact when lastSeenVisible is nobody', async () => {
     const { user, watcher, watcherConnection, watchPresence } = await createWatchedUser('nobody');

@@ -5,6 +5,7 @@ import {
   deleteChat,
   leaveChat,
   observeChatList,
+  sendText,
   updateChatInfo,
   updateChatSettings,
 } from '../../src';
@@ -73,3 +74,22 @@ it('keeps a group to which the user is added before the response to leaving arri
 
   await expectChat(member, groupId, { memberCount: 2 });
 });
+
+it.each([
+  { isHidden: false, expectedMessage: { chatTitle: 'Group', text: 'unsent' } },
+  { isHidden: true, expectedMessage: { chatTitle: null, text: null } },
+])(
+  "reports a removed member's unsent message when isHidden is $isHidden",
+  async ({ isHidden, expectedMessage }) => {
+    const { owner, member, groupId } = await createGroupWithMember();
+    await updateChatSettings(member.client, groupId, { isHidden });
+    await expectEmptyOutbox(member);
+    member.disableNetwork();
+    await sendText(member.client, groupId, 'unsent');
+    await removeMember(owner, groupId, member);
+
+    member.enableNetwork();
+
+    await expect.poll(() => member.client.discardedMessages.value).toEqual([expectedMessage]);
+  },
+);

@@ -1,5 +1,5 @@
-import { expect, it } from 'vitest';
-import { createChat, forwardMessage, updateAccount } from '../../src';
+import { describe, expect, it } from 'vitest';
+import { createChat, editMessage, forwardMessage, updateAccount } from '../../src';
 import { expectChat, expectTexts, findMessageId, getChat } from '../support/device-state';
 import { setUpServer } from '../support/set-up-server';
 import { createDirectChat, createGroup, deleteText, sendTexts } from '../support/test-chats';
@@ -62,4 +62,43 @@ it('fails a copy whose source is deleted before it is sent', async () => {
   recipient.enableNetwork();
 
   await expectChat(recipient, groupId, { previewMessage: { failureCode: 'message_not_found' } });
+});
+
+describe('a source with an unsent edit', () => {
+  async function createOfflineAuthor() {
+    const { sender, chatId, messageId } = await receiveMessage();
+    const groupId = await createGroup(sender, []);
+    sender.disableNetwork();
+    return { sender, chatId, messageId, groupId };
+  }
+
+  it('shows the edited text in the unsent copy', async () => {
+    const { sender, chatId, messageId, groupId } = await createOfflineAuthor();
+    await editMessage(sender.client, chatId, messageId, 'edited');
+
+    await forwardMessage(sender.client, messageId, [groupId]);
+
+    expect(await getChat(sender, groupId)).toMatchObject({ previewMessage: { text: 'edited' } });
+  });
+
+  it('stores the edited text in the copy', async () => {
+    const { sender, chatId, messageId, groupId } = await createOfflineAuthor();
+    await editMessage(sender.client, chatId, messageId, 'first edit');
+    await editMessage(sender.client, chatId, messageId, 'second edit');
+    await forwardMessage(sender.client, messageId, [groupId]);
+
+    sender.enableNetwork();
+
+    await expectChat(sender, groupId, { lastMessage: { text: 'second edit' } });
+  });
+
+  it('stores the old text in a copy that precedes the edit', async () => {
+    const { sender, chatId, messageId } = await createOfflineAuthor();
+    await forwardMessage(sender.client, messageId, [chatId]);
+    await editMessage(sender.client, chatId, messageId, 'edited');
+
+    sender.enableNetwork();
+
+    await expectChat(sender, chatId, { lastMessage: FORWARDED_MESSAGE });
+  });
 });

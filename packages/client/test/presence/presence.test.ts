@@ -1,8 +1,8 @@
 import { OFFLINE_DELAY_MS } from '@messenger/server/src/features/presence/jobs';
 import { expect, it, vi } from 'vitest';
 import { setUpServer } from '../support/set-up-server';
-import { createDirectChat, createGroup } from '../support/test-chats';
-import { createSignedInDevice, type TestDevice } from '../support/test-device';
+import { createDirectChat, sendTexts } from '../support/test-chats';
+import type { TestDevice } from '../support/test-device';
 
 const server = await setUpServer();
 
@@ -11,7 +11,8 @@ function getStatus(viewer: TestDevice, peer: TestDevice) {
 }
 
 async function watchOnlinePeer() {
-  const { sender: viewer, recipient: peer } = await createDirectChat(server);
+  const { sender: viewer, recipient: peer, chatId } = await createDirectChat(server);
+  await sendTexts(peer, chatId, ['hello']);
   const endWatch = viewer.client.presence.watchUsers([peer.account.id]);
   await expect.poll(() => getStatus(viewer, peer)).toBe('online');
   return { viewer, peer, endWatch };
@@ -65,13 +66,13 @@ it('discards a presence that changes after its watch has ended', async () => {
   await expect.poll(() => getStatus(viewer, peer)).toBeUndefined();
 });
 
-it('shows a hidden presence once the users share a chat', async () => {
-  const [viewer, peer] = await Promise.all([createSignedInDevice(server), createSignedInDevice(server)]);
+it('shows a hidden presence once the user writes in a shared chat', async () => {
+  const { sender: viewer, recipient: peer, chatId } = await createDirectChat(server);
   const emptyResponse = viewer.proxy.holdNextPacket('serverFrame', /"presences":\[\]/);
   viewer.client.presence.watchUsers([peer.account.id]);
   (await emptyResponse).releasePacket();
 
-  await createGroup(peer, [viewer]);
+  await sendTexts(peer, chatId, ['hello']);
 
   await expect.poll(() => getStatus(viewer, peer)).toBe('online');
 });

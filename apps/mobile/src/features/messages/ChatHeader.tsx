@@ -7,18 +7,20 @@ import { Header } from '../../ui/Header';
 import { Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { formatMemberCount, getChatAvatar } from '../chats/chat-display';
+import { getChatAvatar } from '../chats/chat-display';
 import { CallButton } from '../calls/CallButton';
 import type { ChatProps } from '../chats/ChatRoute';
 import { useTypingText } from '../chats/use-typing-text';
 import { PresenceMarker } from '../presence/PresenceMarker';
+import { useMemberCountText } from '../presence/use-member-count-text';
 import { usePresenceText } from '../presence/use-presence';
 
 export function ChatHeader({ chat }: ChatProps): ReactNode {
   const avatar = getChatAvatar(chat);
   const typingText = useTypingText(chat);
   const presence = usePresenceText(chat.peerId);
-  const subtitle = typingText ?? (chat.peerId ? presence.text : formatMemberCount(chat));
+  const memberCountText = useMemberCountText(chat);
+  const subtitle = typingText ?? (chat.peerId ? presence.text : memberCountText);
   return (
     <Header actions={<CallButton peer={chat.peer} />}>
       <Touchable

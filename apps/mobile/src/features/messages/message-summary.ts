@@ -1,4 +1,4 @@
-import type { MessageView, UserById } from '@messenger/client';
+import type { MessageView } from '@messenger/client';
 import { type SystemEvent, truncateText } from '@messenger/protocol';
 import { t } from '../../i18n/translate';
 import { describeCall } from '../calls/call-summary';
@@ -13,8 +13,7 @@ export function toSingleLine(text: string): string {
 
 function describeEvent(
   { type, title = '', userIds = [] }: SystemEvent,
-  actorId: string,
-  userById: UserById,
+  { chatId, senderId, userById = {} }: SummarizedMessage,
 ): string {
   const names = userIds
     .slice(0, MAX_LISTED_USER_COUNT)
@@ -22,7 +21,8 @@ function describeEvent(
     .join(', ');
   const count = userIds.length - MAX_LISTED_USER_COUNT;
   const users = count > 0 ? t('messages.moreUsers', { names, count }) : names;
-  return t(`messages.event.${type}`, { actor: getUserName(userById[actorId]), title, users });
+  const actor = senderId === chatId ? t('messages.channelAdmin') : getUserName(userById[senderId]);
+  return t(`messages.event.${type}`, { actor, title, users });
 }
 
 /** A whole message, or the quote of one. */
@@ -36,6 +36,6 @@ function getFileName({ kind, attachments }: SummarizedMessage): string | undefin
 export function summarizeMessage(message: SummarizedMessage): string {
   if (message.isDeleted) return t('messages.deleted');
   if (message.call) return describeCall(message.call, Boolean(message.status));
-  if (message.event) return describeEvent(message.event, message.senderId, message.userById ?? {});
+  if (message.event) return describeEvent(message.event, message);
   return toSingleLine(message.text ?? getFileName(message) ?? t(`messages.kind.${message.kind}`));
 }

@@ -62,5 +62,7 @@ export const messages = {
     adminDemoted: '{{actor}} dismissed {{users}} as admin',
     ownerChanged: '{{users}} is now the owner',
   },
+  channelAdmin: 'An admin',
+  channelPost: 'Channel post',
   moreUsers: '{{names}} and {{count}} more',
 } as const;

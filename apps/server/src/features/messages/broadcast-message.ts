@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import { getChatRoom, getUserRoom, selectUserSockets } from '../../gateway/rooms';
 import type { ChatChange } from '../chats/chat-change';
-import { memberMessageJson } from './message-json';
+import { hideSender, memberMessageJson } from './message-json';
 
 /** A message as the members userIds see it. */
 interface MemberView {
@@ -15,6 +15,7 @@ interface MemberView {
 async function listMemberViews(
   database: Database,
   { id, chatId, seq, replyTo }: Message,
+  isChannel: boolean,
 ): Promise<MemberView[]> {
   const { rows } = await sql<MemberView>`
     with state_groups as (
@@ -28,9 +29,13 @@ async function listMemberViews(
         select user_id, true as is_cleared from memberships
         where chat_id = ${chatId} and cleared_seq > 0 and cleared_seq >= ${seq}
       ) history_states using (user_id)
+      full join (
+        select user_id, true as is_channel_admin from memberships
+        where ${isChannel} and chat_id = ${chatId} and role in ('owner', 'admin')
+      ) admin_states using (user_id)
       join memberships using (user_id)
       where memberships.chat_id = ${chatId}
-      group by reaction, is_deleted, is_quote_deleted, is_cleared
+      group by reaction, is_deleted, is_quote_deleted, is_cleared, is_channel_admin
     )
     select user_ids, ${memberMessageJson} as message
     from state_groups
@@ -46,10 +51,17 @@ export async function broadcastMessage(
   eventName: 'messageAdded' | 'messageUpdated',
   message: Message,
 ): Promise<void> {
-  const views = await listMemberViews(change.transaction, message);
+  const chat = await change.transaction
+    .selectFrom('chats')
+    .select('type')
+    .where('id', '=', message.chatId)
+    .executeTakeFirstOrThrow();
+  const isChannel = chat.type === 'channel';
+  const defaultView = isChannel ? hideSender(message) : message;
+  const views = await listMemberViews(change.transaction, message, isChannel);
   const roomsWithView = views.flatMap((view) => view.userIds).map(getUserRoom);
   change.afterCommit((gateway) => {
-    gateway.to(getChatRoom(message.chatId)).except(roomsWithView).emit(eventName, { message });
+    gateway.to(getChatRoom(message.chatId)).except(roomsWithView).emit(eventName, { message: defaultView });
     for (const view of views) {
       selectUserSockets(gateway, view.userIds).emit(eventName, { message: view.message });
     }

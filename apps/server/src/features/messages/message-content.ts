@@ -40,11 +40,12 @@ export function getOwnContent({
 /** A channel post is attributed to the channel, not to the admin who wrote it. */
 async function getAuthorName(database: Database, { chatId, senderId }: Message): Promise<string> {
   const { name } = await database
-    .selectFrom(['chats', 'users'])
+    .selectFrom('chats')
+    .leftJoin('users', (join) => join.on('users.id', '=', senderId))
     .select(
       sql<string>`case when chats.type = 'channel' then chats.title else users.display_name end`.as('name'),
     )
-    .where((builder) => builder.and({ 'chats.id': chatId, 'users.id': senderId }))
+    .where('chats.id', '=', chatId)
     .executeTakeFirstOrThrow();
   return name;
 }

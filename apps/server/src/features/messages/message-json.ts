@@ -1,5 +1,5 @@
 import type { Message } from '@messenger/protocol';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 const REQUIRED_FIELDS_SQL = `
   jsonb_build_object(
@@ -24,12 +24,24 @@ export const isVisibleToMember = sql<boolean>`(
   and (select states.is_deleted ${fromMemberState}) is not true
 )`;
 
-const messageJsonWithMemberQuote = sql`(
+/** Returns fields for a subscriber, and an empty object for any other role. */
+function buildSubscriberFields(fields: RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`(case when memberships.role = 'subscriber' then jsonb_build_object(${fields}) else '{}' end)`;
+}
+
+const memberQuoteJson = sql`(
   case when (
     select states.is_deleted from message_user_states states
     where states.message_id = (messages.details #>> '{replyTo,id}')::uuid and states.user_id = memberships.user_id
   )
-    then jsonb_set(${messageJson}, '{replyTo}', (messages.details -> 'replyTo') || ${tombstoneFields})
+    then (messages.details -> 'replyTo') || ${tombstoneFields}
+    else messages.details -> 'replyTo'
+  end || ${buildSubscriberFields(sql`'senderId', messages.chat_id`)}
+)`;
+
+const messageJsonWithMemberQuote = sql`(
+  case when messages.details ? 'replyTo'
+    then jsonb_set(${messageJson}, '{replyTo}', ${memberQuoteJson})
     else ${messageJson}
   end
 )`;
@@ -40,5 +52,19 @@ export const memberMessageJson = sql<Message>`(
     then ${messageJsonWithMemberQuote}
       || jsonb_strip_nulls(jsonb_build_object('ownReaction', (select reaction ${fromMemberState})))
     else ${sql.raw(REQUIRED_FIELDS_SQL)} || ${tombstoneFields}
-  end
+  end || ${buildSubscriberFields(sql`'senderId', messages.chat_id, 'clientId', messages.id`)}
 )`;
+
+/**
+ * Returns a channel's message as memberMessageJson builds it for a subscriber: the sender is the channel.
+ * clientId is replaced too, because id and clientId together would confirm a guessed senderId.
+ */
+export function hideSender(message: Message): Message {
+  const { id, chatId, replyTo } = message;
+  return {
+    ...message,
+    senderId: chatId,
+    clientId: id,
+    ...(replyTo && { replyTo: { ...replyTo, senderId: chatId } }),
+  };
+}

@@ -18,7 +18,7 @@ export function createMessageBatcher({ databasePool, clock }: ServerDependencies
   return new Batcher(MAX_BATCH_SIZE, (newMessages) => insertMessages(databasePool, newMessages, clock.now()));
 }
 
-/** The fast path. Returns undefined if the message is repeated or not permitted. */
+/** The fast path. Returns undefined if the message is repeated, not permitted or a channel post. */
 async function sendInBatch(
   context: ServerContext,
   senderId: string,

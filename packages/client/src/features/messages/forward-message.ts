@@ -1,6 +1,8 @@
 import { ApiError, getForwardedContent, type Message } from '@messenger/protocol';
 import type { ClientContext } from '../../client';
+import { queryOutboxItems } from '../../outbox/outbox-items';
 import { enqueueMessages, type OutgoingMessage } from './send-message';
+import { findUnsentEditText } from './unsent-edits';
 
 async function getAuthorName({ database }: ClientContext, { chatId, senderId }: Message): Promise<string> {
   const chat = await database.chats.findById(chatId);
@@ -18,9 +20,11 @@ export async function forwardMessage(
     throw new ApiError('message_not_found', `cannot forward: message ${messageId} is deleted`);
   }
   const forwardedFromName = source.forwardedFromName ?? (await getAuthorName(context, source));
+  const outboxItems = await queryOutboxItems(context.database, source.chatId);
+  const text = findUnsentEditText(outboxItems, messageId) ?? source.text;
   const message: OutgoingMessage = {
     request: { kind: 'text', forwardedFromId: messageId },
-    preview: { ...getForwardedContent(source), forwardedFromName },
+    preview: { ...getForwardedContent(source), text, forwardedFromName },
   };
   for (const chatId of targetChatIds) await enqueueMessages(context, chatId, [message]);
 }

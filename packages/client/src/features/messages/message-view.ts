@@ -26,8 +26,9 @@ export function getDeliveryStatus(
   return seq <= chat.peerDeliveredSeq ? 'delivered' : 'sent';
 }
 
-export function listReferencedUserIds({ senderId, replyTo, event }: Message | MessageView): string[] {
-  return [senderId, replyTo?.senderId ?? [], event?.userIds ?? []].flat();
+/** A subscriber receives the channel's id as senderId, which is not a user. */
+export function listReferencedUserIds({ chatId, senderId, replyTo, event }: Message | MessageView): string[] {
+  return [senderId, replyTo?.senderId ?? [], event?.userIds ?? []].flat().filter((id) => id !== chatId);
 }
 
 /** Copies only the referenced profiles, so that a change of another profile leaves the view equal. */

@@ -1,9 +1,15 @@
-import { type Message, messageEndpoints } from '@messenger/protocol';
+import { buildSearchSnippet, type Message, messageEndpoints } from '@messenger/protocol';
 import type { ClientContext } from '../../client';
 import { type ChatView, queryChatViews } from '../chats/chat-view';
 
+export interface MessageSearchResult {
+  message: Message;
+  chat: ChatView;
+  snippet: string;
+}
+
 export interface MessageSearchPage {
-  results: { message: Message; chat: ChatView }[];
+  results: MessageSearchResult[];
   nextCursor: string | null;
 }
 
@@ -22,8 +28,9 @@ export async function searchMessages(
   );
   // The server does not yet know of a chat that was hidden a moment ago.
   const visibleChats = chats.filter((chat) => chat.id === querystring.chatId || !chat.settings.isHidden);
-  const results = messages.flatMap((message) =>
-    visibleChats.filter((chat) => chat.id === message.chatId).map((chat) => ({ message, chat })),
-  );
+  const results = messages.flatMap((message) => {
+    const chat = visibleChats.find(({ id }) => id === message.chatId);
+    return chat ? { message, chat, snippet: buildSearchSnippet(message.text ?? '', querystring.query) } : [];
+  });
   return { results, nextCursor };
 }

@@ -14,6 +14,7 @@ import { storeMessage } from '../../sync/store-messages';
 import { ensureChatExistsOnServer } from '../chats/chat-actions';
 import { uploadStagedMedia } from '../media/upload-media';
 import { splitText } from './split-text';
+import { waitForEarlierEdits } from './unsent-edits';
 
 type SendMessageAction = OutboxActionOfType<'sendMessage'>;
 
@@ -89,6 +90,13 @@ export async function executeSendMessage(
   context: ClientContext,
   { request, media = [] }: SendMessageAction,
 ): Promise<void> {
+  if (request.forwardedFromId) {
+    // The server copies the text that it has stored, and an edit of the source can be in another queue.
+    const itemId = getMessageId(context.userId, request.clientId);
+    await waitForEarlierEdits(context.database, itemId, request.forwardedFromId);
+    const isCancelled = !(await context.database.outbox.findById(itemId));
+    if (isCancelled) return;
+  }
   for (const staged of media) await uploadStagedMedia(context, staged);
   await ensureChatExistsOnServer(context, request.chatId);
   const { message } = await context.gateway.sendRequest('sendMessage', request, messageResponseSchema);

@@ -20,7 +20,10 @@ export interface Timeline {
   missingBeforeSeq: number | null;
 }
 
-/** Clears the quotes that the server cannot: in an unsent reply, and of a message that only this user deleted. */
+/**
+ * The server clears quotes too, but not in an unsent reply and not of a cleared history. It also sends
+ * a tombstone before the updated replies, which would show the deleted text again in between.
+ */
 async function clearDeletedQuotes(
   { database }: ClientContext,
   messages: MessageView[],

@@ -1,6 +1,8 @@
 import {
   chatParamsSchema,
   MAX_USER_LOOKUP_COUNT,
+  type Message,
+  messageResponseSchema,
   type Presence,
   presenceResponseSchema,
   userParamsSchema,
@@ -19,6 +21,7 @@ export class PresenceWatcher {
 
   private readonly watches = new Set<{ userIds: string[] }>();
   private readonly subscribedIds = new Set<string>();
+  private readonly knownSenderIds = new Set<string>();
   private readonly subscribeTask: BackgroundTask;
 
   constructor(private readonly context: ClientContext) {
@@ -32,9 +35,12 @@ export class PresenceWatcher {
       if (this.listWatchedIds().includes(userId)) this.subscribeTask.requestRun();
       else this.presences.next({ ...this.presences.value, [userId]: undefined });
     });
-    // A new shared chat or a privacy change can make a hidden presence visible.
+    // A new shared chat, a privacy change or a user's first message can make a hidden presence visible.
     gateway.addEventListener('chatChanged', chatParamsSchema, () => this.subscribeTask.requestRun());
     gateway.addEventListener('userChanged', userParamsSchema, () => this.subscribeTask.requestRun());
+    gateway.addEventListener('messageAdded', messageResponseSchema, ({ message }) =>
+      this.handleMessage(message),
+    );
   }
 
   /** Returns a function that ends the watch. */
@@ -53,7 +59,14 @@ export class PresenceWatcher {
     this.context.gateway.emitEvent('setForeground', { isForeground: this.context.isForeground.value });
   }
 
+  private handleMessage({ kind, senderId }: Message): void {
+    if (kind === 'system' || this.knownSenderIds.has(senderId)) return;
+    this.knownSenderIds.add(senderId);
+    this.subscribeTask.requestRun();
+  }
+
   private handleConnectionChange(): void {
+    this.knownSenderIds.clear();
     this.subscribedIds.clear();
     this.presences.next({});
     this.reportForeground();

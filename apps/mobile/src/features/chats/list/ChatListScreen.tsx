@@ -16,6 +16,7 @@ import { SCREEN_PADDING } from '../../../ui/theme';
 import { StoryStrip } from '../../stories/StoryStrip';
 import { ChatList } from './ChatList';
 import { MainMenu } from './MainMenu';
+import { useDiscardedMessagesNotice } from './use-discarded-messages-notice';
 
 function EmptyChatList(): ReactNode {
   const isLoading = useAppSelector(
@@ -33,6 +34,7 @@ function EmptyChatList(): ReactNode {
 
 export function ChatListScreen(): ReactNode {
   const { showOverlay } = useOverlay();
+  useDiscardedMessagesNotice();
 
   return (
     <Screen>

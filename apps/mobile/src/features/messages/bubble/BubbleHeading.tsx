@@ -39,7 +39,11 @@ export function BubbleHeading({
       {message.storyId && <StoryQuote storyId={message.storyId} colors={colors} />}
       {replyTo && (
         <QuoteBlock
-          title={getUserName(userById[replyTo.senderId])}
+          title={
+            replyTo.senderId === message.chatId
+              ? t('messages.channelPost')
+              : getUserName(userById[replyTo.senderId])
+          }
           text={summarizeMessage(replyTo)}
           colors={colors}
           onPress={replyTo.isDeleted ? undefined : () => jumpToMessage(replyTo.seq)}

@@ -34,16 +34,32 @@ export interface TimelineControls {
   openWindowAt: (target: ScrollTarget) => void;
 }
 
-function createPlacement(chat: ChatView, target: ScrollTarget, placementId: number): Placement {
-  const anchorSeq = target.type === 'message' ? Math.min(target.seq, chat.lastSeq) : chat.lastSeq;
-  const window = createWindow(anchorSeq, chat.lastSeq);
-  const placement = { placementId, target, window, cacheStartVersion: chat.cacheStartVersion };
-  if (target.type !== 'unread') return placement;
+function createUnreadWindow(
+  { lastSeq }: ChatView,
+  firstUnreadSeq: number,
+  hasNetwork: boolean,
+): TimelineWindow {
+  const minSeq = lastSeq - MAX_UNREAD_WINDOW_SIZE;
+  if (firstUnreadSeq < minSeq && hasNetwork) return createWindow(firstUnreadSeq, lastSeq);
 
   // The newest message is always cached, so a window that is anchored there opens without the network.
-  const seq = Math.max(target.seq, chat.lastSeq - MAX_UNREAD_WINDOW_SIZE);
-  const fromSeq = Math.max(1, Math.min(window.fromSeq, seq - MIN_MESSAGE_COUNT));
-  return { ...placement, target: { type: 'unread', seq }, window: { ...window, fromSeq } };
+  const window = createWindow(lastSeq, lastSeq);
+  const fromSeq = Math.max(1, Math.max(firstUnreadSeq, minSeq) - MIN_MESSAGE_COUNT);
+  return { ...window, fromSeq: Math.min(window.fromSeq, fromSeq) };
+}
+
+function createPlacement(
+  chat: ChatView,
+  target: ScrollTarget,
+  placementId: number,
+  hasNetwork: boolean,
+): Placement {
+  const anchorSeq = target.type === 'message' ? Math.min(target.seq, chat.lastSeq) : chat.lastSeq;
+  const window =
+    target.type === 'unread'
+      ? createUnreadWindow(chat, target.seq, hasNetwork)
+      : createWindow(anchorSeq, chat.lastSeq);
+  return { placementId, target, window, cacheStartVersion: chat.cacheStartVersion };
 }
 
 /** Changes when the list must scroll to the target: for a new window, and once the first unread message is fetched. */
@@ -60,7 +76,9 @@ export function getScrollKey({
 /** Observes a bounded window of the chat's messages, which grows as the user scrolls. */
 export function useTimeline(chat: ChatView, initialTarget: ScrollTarget): TimelineControls {
   const client = useClient();
-  const [placement, setPlacement] = useState(() => createPlacement(chat, initialTarget, 0));
+  const [placement, setPlacement] = useState(() =>
+    createPlacement(chat, initialTarget, 0, client.hasNetwork.value),
+  );
   const timeline = useObservable(
     useMemo(
       () =>
@@ -83,7 +101,7 @@ export function useTimeline(chat: ChatView, initialTarget: ScrollTarget): Timeli
   }
 
   function openWindowAt(target: ScrollTarget): void {
-    setPlacement(createPlacement(chat, target, placement.placementId + 1));
+    setPlacement(createPlacement(chat, target, placement.placementId + 1, client.hasNetwork.value));
   }
 
   if (placement.cacheStartVersion !== chat.cacheStartVersion) {
