@@ -5,7 +5,10 @@ export const presenceRows = [
   {
     eventName: 'watchPresence',
     policy: { ...MEMBERS_PER_CHAT, subscriber: 'ignored' },
-    buildRequest: ({ owner }) => ({ userIds: [owner.id] }),
+    async buildRequest({ chatId, owner }) {
+      await owner.sendMessage({ chatId });
+      return { userIds: [owner.id] };
+    },
     hasEffect: ({ presences }) => presences.length > 0,
   },
 ];
