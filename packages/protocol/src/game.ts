@@ -29,7 +29,9 @@ export type Move = z.infer<typeof moveSchema>;
 const boardSchema = z.object({
   userId: idSchema,
   status: z.enum(['placing', 'ready', 'sunk', 'resigned']),
-  ships: z.array(shipSchema).describe('Only the sunk ships, except for the owner and in a finished game.'),
+  ships: z
+    .array(shipSchema)
+    .describe('Only the sunk ships, except for an owner who still plays and in a finished game.'),
   remainingShipCount: counterSchema,
   hitCells: z.array(cellSchema),
   emptyCells: z.array(cellSchema).describe('The misses, and the cells around sunk ships.'),

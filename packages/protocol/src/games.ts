@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import type { Endpoint } from './endpoint';
+import type { ErrorResponse } from './errors';
 import { gameSchema, shipSchema, shotSchema } from './game';
 import { chatParamsSchema } from './messages';
 import { idSchema } from './primitives';
 
 export const gameResponseSchema = z.object({ game: gameSchema });
+type GameResponse = z.infer<typeof gameResponseSchema>;
 
 const gameParamsSchema = chatParamsSchema.extend({ gameId: idSchema });
 export type GameLocation = z.infer<typeof gameParamsSchema>;
@@ -14,6 +16,9 @@ const openGameRequestSchema = z.object({
   isRematch: z.boolean().describe("Adds the previous game's players, instead of the requesting admin."),
 });
 export type OpenGameRequest = z.infer<typeof openGameRequestSchema>;
+
+export const fireShotRequestSchema = gameParamsSchema.extend(shotSchema.shape);
+type FireShotRequest = z.infer<typeof fireShotRequestSchema>;
 
 const actionSchemas = { params: gameParamsSchema, response: { 200: gameResponseSchema } };
 
@@ -57,11 +62,6 @@ export const gameEndpoints = {
       body: z.object({ ships: z.array(shipSchema) }),
     },
   },
-  fireShot: {
-    method: 'POST',
-    url: '/chats/:chatId/games/:gameId/shots',
-    schema: { ...actionSchemas, summary: "Fire at a cell of an opponent's board", body: shotSchema },
-  },
   resignGame: {
     method: 'POST',
     url: '/chats/:chatId/games/:gameId/resign',
@@ -74,6 +74,10 @@ export const gameEndpoints = {
   },
 } as const satisfies Record<string, Endpoint>;
 
+export interface GameClientEvents {
+  fireShot: (request: FireShotRequest, acknowledge: (response: GameResponse | ErrorResponse) => void) => void;
+}
+
 export interface GameServerEvents {
-  gameUpdated: (event: z.infer<typeof gameResponseSchema>) => void;
+  gameUpdated: (event: GameResponse) => void;
 }

@@ -9,9 +9,19 @@ export interface GameRecord extends Pick<Game, 'id' | 'chatId' | 'version'> {
   state: GameState;
 }
 
+function hasPrivateView({ phase }: GameState, { status }: Player): boolean {
+  return status === 'ready' && phase !== 'finished';
+}
+
+/** Returns the players who see their own hidden fleet. Everyone else has the spectators' view. */
+export function listPrivateViewerIds(state: GameState): string[] {
+  return state.players.filter((player) => hasPrivateView(state, player)).map((player) => player.userId);
+}
+
 function buildBoard(state: GameState, player: Player, viewerId: string | null): Board {
   const { hitCells, emptyCells, sunkShips } = getDamage(player, state.moves);
-  const isFleetVisible = player.userId === viewerId || state.phase === 'finished';
+  const isFleetVisible =
+    state.phase === 'finished' || (player.userId === viewerId && hasPrivateView(state, player));
   return {
     userId: player.userId,
     status: player.status,

@@ -55,6 +55,18 @@ it("moves a ship with a screen reader's action", async () => {
   expect(await findButton(/Ship of 4 cells from B1 /)).toBeOnTheScreen();
 });
 
+it('restores a fleet that was not ready when its screen closed', async () => {
+  await openGameScreen(server, 'placing');
+  await findButton('Ready');
+  dragShipToTopLeft(0);
+  await findButton(/Ship of 4 cells from A1 /);
+
+  await pressButton('Back');
+  await pressButton('Open sea battle');
+
+  expect(await findButton(/Ship of 4 cells from A1 /)).toBeOnTheScreen();
+});
+
 it('marks the cells around a sunk ship', async () => {
   await openGameScreen(server, 'playing');
 
@@ -71,6 +83,7 @@ it('keeps the aimed cell after a shot fails offline', async () => {
   await waitUntil(() => expect(toasts).toEqual([expect.stringMatching(/reach the server/)]));
 
   alice.enableNetwork();
+  await waitUntil(() => expect(alice.client.gateway.isConnected()).toBe(true));
   await waitUntil(() => expect(screen.getByText('Fire at A1')).toBeEnabled());
   await pressText('Fire at A1');
 

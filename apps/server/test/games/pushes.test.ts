@@ -1,7 +1,7 @@
 import { gameEndpoints } from '@messenger/protocol';
 import { FIRST_EMPTY_CELL } from '@messenger/sea-battle/test/support/sample-fleet';
 import { expect, it } from 'vitest';
-import { REMINDER_DELAY_MS } from '../../src/features/games/update-game';
+import { REMINDER_DELAY_MS } from '../../src/features/games/game-update-query';
 import { PUSH_TEXT } from '../../src/features/notifications/push-text';
 import { createTestSession, setUpServer } from '../support';
 import { createGroupWithGame, fireShots } from '../support/test-games';
@@ -13,7 +13,8 @@ const server = setUpServer();
 async function createNotifiedTurn() {
   const { params, players } = await createGroupWithGame(server);
   const token = await registerToken(players[1]);
-  await fireShots(players[0], params, players[1], [FIRST_EMPTY_CELL]);
+  // A shot connects its session in the foreground, where that session receives no pushes.
+  await fireShots(await createTestSession(server, players[0]), params, players[1], [FIRST_EMPTY_CELL]);
   await flushPushes(server, token);
   return { params, players, token };
 }
@@ -30,7 +31,7 @@ async function runJobsAfter(durationMs) {
 it('sends one push for a turn with several shots', async () => {
   const { params, players, token } = await createNotifiedTurn();
 
-  await fireShots(players[1], params, players[0], [0, 1]);
+  await fireShots(await createTestSession(server, players[1]), params, players[0], [0, 1]);
 
   expect(await countPushes(token, PUSH_TEXT.gameTurn)).toBe(1);
 });
@@ -48,6 +49,16 @@ it('sends one reminder per turn', async () => {
 
   await runJobsAfter(REMINDER_DELAY_MS);
   await runJobsAfter(REMINDER_DELAY_MS);
+
+  expect(await countPushes(token, PUSH_TEXT.gameReminder)).toBe(1);
+});
+
+it('keeps the reminder of a turn after a hit', async () => {
+  const { params, players, token } = await createNotifiedTurn();
+  await runJobsAfter(REMINDER_DELAY_MS / 2);
+
+  await fireShots(await createTestSession(server, players[1]), params, players[0], [0]);
+  await runJobsAfter(REMINDER_DELAY_MS / 2);
 
   expect(await countPushes(token, PUSH_TEXT.gameReminder)).toBe(1);
 });

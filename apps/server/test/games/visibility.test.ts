@@ -88,6 +88,14 @@ it('sends no event to a player who was removed from the group', async () => {
   expect(await socket.listEvents('gameUpdated')).toEqual([]);
 });
 
+it("gives a resigned player the spectators' view", async () => {
+  const { chatId, params, players, spectator } = await createGroupWithGame(server, 3);
+
+  const { game } = await players[2].callEndpoint(gameEndpoints.resignGame, { params });
+
+  expect(game).toEqual(await getGame(spectator, chatId));
+});
+
 it('reveals every fleet when the game is finished', async () => {
   const { chatId, params, players, spectator } = await createGroupWithGame(server);
 

@@ -37,8 +37,10 @@ export async function fireShots(shooter, params, target, cells) {
   const { moveCount } = await getGame(shooter, params.chatId);
   const games = [];
   for (const [index, cell] of cells.entries()) {
-    const body = { moveNumber: moveCount + index + 1, targetId: target.id, cell };
-    games.push((await shooter.callEndpoint(gameEndpoints.fireShot, { params, body })).game);
+    const request = { ...params, moveNumber: moveCount + index + 1, targetId: target.id, cell };
+    const { game, error } = await shooter.emitEvent('fireShot', request);
+    if (error) throw new Error(`fireShot returned ${error.code}: ${error.message}`);
+    games.push(game);
   }
   return games;
 }

@@ -1,7 +1,8 @@
+import { FLEET } from '@messenger/sea-battle/test/support/sample-fleet';
 import { createGame } from '@messenger/server/test/support/test-games';
 import { firstValueFrom } from 'rxjs';
 import { expect, it } from 'vitest';
-import { fireShot, observeGame } from '../../src';
+import { fireShot, observeGame, openGame, placeFleet, saveDraftFleet, sendGameCommand } from '../../src';
 import { countRequests, waitForFirstSync } from '../support/device-state';
 import { dropPackets, runPeriodicSync } from '../support/faults';
 import { setUpServer } from '../support/set-up-server';
@@ -19,16 +20,16 @@ async function expectGame(device, chatId, expectedFields) {
   await expect.poll(() => getGame(device, chatId)).toMatchObject(expectedFields);
 }
 
-async function createPlayingDevices() {
+async function createPlayingDevices(phase = 'playing') {
   const [shooter, target] = await Promise.all([createSignedInDevice(server), createSignedInDevice(server)]);
   await Promise.all([shooter, target].map(waitForFirstSync));
   const chatId = await createGroup(shooter, [target]);
   const targetId = target.account.id;
-  await createGame(server, chatId, [shooter.account.id, targetId]);
-  for (const device of [shooter, target]) await expectGame(device, chatId, { phase: 'playing' });
+  const location = await createGame(server, chatId, [shooter.account.id, targetId], phase);
+  for (const device of [shooter, target]) await expectGame(device, chatId, { phase });
   const fireAtCell = async (cell) =>
     fireShot(shooter.client, await getGame(shooter, chatId), { targetId, cell });
-  return { shooter, target, chatId, fireAtCell };
+  return { shooter, target, chatId, location, fireAtCell };
 }
 
 it('stores a shot from its event, without a request', async () => {
@@ -73,16 +74,46 @@ it('recovers from a lost event in the periodic sync', async () => {
 
 it('ignores a response that is older than the cached game', async () => {
   const { shooter, chatId, fireAtCell } = await createPlayingDevices();
-  const heldResponse = shooter.proxy.holdNextPacket('response', /shots$/);
-  const firstShot = fireAtCell(0);
+  const heldResponse = shooter.proxy.holdNextPacket('response', /join$/);
+  const repeatedJoin = sendGameCommand(shooter.client, await getGame(shooter, chatId), 'joinGame');
   const { releasePacket } = await heldResponse;
-  await expectGame(shooter, chatId, { moveCount: 1 });
-  await fireAtCell(1);
+  await fireAtCell(0);
 
   releasePacket();
-  await firstShot;
+  await repeatedJoin;
 
-  expect(await getGame(shooter, chatId)).toMatchObject({ moveCount: 2 });
+  expect(await getGame(shooter, chatId)).toMatchObject({ moveCount: 1 });
+});
+
+it('keeps a draft fleet after a restart', async () => {
+  const { shooter, chatId, location } = await createPlayingDevices('placing');
+  await saveDraftFleet(shooter.client, location, FLEET);
+
+  await shooter.restartClient();
+
+  expect((await getGame(shooter, chatId)).draftShips).toEqual(FLEET);
+});
+
+it('keeps a draft fleet when an opponent becomes ready', async () => {
+  const { shooter, target, chatId, location } = await createPlayingDevices('placing');
+  await saveDraftFleet(shooter.client, location, FLEET);
+
+  await placeFleet(target.client, await getGame(target, chatId), FLEET);
+
+  await expectGame(shooter, chatId, {
+    boards: [{ status: 'placing' }, { status: 'ready' }],
+    draftShips: FLEET,
+  });
+});
+
+it('has no draft fleet in the next game', async () => {
+  const { shooter, chatId, location } = await createPlayingDevices('placing');
+  await saveDraftFleet(shooter.client, location, FLEET);
+  await sendGameCommand(shooter.client, await getGame(shooter, chatId), 'cancelGame');
+
+  await openGame(shooter.client, chatId);
+
+  expect((await getGame(shooter, chatId)).draftShips).toBeUndefined();
 });
 
 it('loads a game without its message on a new device', async () => {

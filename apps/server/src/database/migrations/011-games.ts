@@ -4,7 +4,8 @@ export const gamesMigration = `
     id uuid primary key,
     chat_id uuid not null references chats on delete cascade,
     version integer not null,
-    state jsonb not null,
+    -- Each shot reads and writes the whole value, for which json is faster than jsonb.
+    state json not null,
     reminder_due_at timestamptz
   );
   create unique index on games (chat_id, version);

@@ -1,14 +1,20 @@
 import type { Game } from '@messenger/protocol';
 import { buildGameView, type GameRecord } from '@messenger/sea-battle';
 import { sql } from 'kysely';
-import type { Database } from '../../database/connection';
+import type { Database, Transaction } from '../../database/connection';
 import { requireMembership } from '../chats/memberships';
 
-export function findGame(database: Database, chatId: string, id: string): Promise<GameRecord | undefined> {
-  return database
+/** Returns the game under its row lock. The chat's row lock is not sufficient, because a shot does not take it. */
+export function lockGame(
+  transaction: Transaction,
+  chatId: string,
+  id: string,
+): Promise<GameRecord | undefined> {
+  return transaction
     .selectFrom('games')
     .selectAll()
     .where((builder) => builder.and({ id, chatId }))
+    .forUpdate()
     .executeTakeFirst();
 }
 

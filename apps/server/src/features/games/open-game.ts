@@ -12,7 +12,7 @@ import { changeChatAsMember, type ChatChange } from '../chats/chat-change';
 import { assertPermission } from '../chats/memberships';
 import { addMessage } from '../messages/add-message';
 import { broadcastGame } from './broadcast-game';
-import { findGame, findLatestGame, listMemberPlayerIds } from './game-queries';
+import { findLatestGame, listMemberPlayerIds, lockGame } from './game-queries';
 
 async function assertMessageIdUnused(database: Database, id: string): Promise<void> {
   const message = await database
@@ -43,7 +43,7 @@ async function insertGame(
   const version = (previousGame?.version ?? 0) + 1;
   const game: GameRecord = { id, chatId, version, state: createLobby(playerIds) };
   await transaction.insertInto('games').values(game).execute();
-  await broadcastGame(change, game);
+  change.afterCommit((gateway) => broadcastGame(gateway, game));
   const details = { game: summarizeGame(buildGameView(game, null)) };
   await addMessage(change, adminId, { kind: 'game', text: null, details }, clientId);
   return game;
@@ -57,7 +57,7 @@ export function openGame(
 ): Promise<Game> {
   return changeChatAsMember(context, chatId, userId, async (change, membership) => {
     assertPermission(canManageGames(membership), membership, 'open a game');
-    const existingGame = await findGame(change.transaction, chatId, getMessageId(userId, request.clientId));
+    const existingGame = await lockGame(change.transaction, chatId, getMessageId(userId, request.clientId));
     return buildGameView(existingGame ?? (await insertGame(change, userId, request)), userId);
   });
 }

@@ -4,7 +4,6 @@ import {
   applyFleet,
   applyJoin,
   applyResignation,
-  applyShot,
   applyStart,
 } from '@messenger/sea-battle';
 import type { ServerContext } from '../../context';
@@ -46,13 +45,6 @@ export function registerGameRoutes(http: HttpServer, context: ServerContext): vo
     ...gameEndpoints.placeFleet,
     handler: async ({ identity: { userId }, params, body }) => ({
       game: await updateGame(context, userId, params, (state) => applyFleet(state, userId, body.ships)),
-    }),
-  });
-
-  http.route({
-    ...gameEndpoints.fireShot,
-    handler: async ({ identity: { userId }, params, body }) => ({
-      game: await updateGame(context, userId, params, (state) => applyShot(state, userId, body)),
     }),
   });
 

@@ -8,15 +8,14 @@ import {
   isGameOpen,
   summarizeGame,
 } from '@messenger/sea-battle';
+import { CompiledQuery } from 'kysely';
 import type { ServerContext } from '../../context';
 import { changeChatAsMember, type ChatChange } from '../chats/chat-change';
 import { assertPermission, type Membership } from '../chats/memberships';
 import { mergeDetails, updateMessage } from '../messages/update-message';
-import { enqueueGamePush } from '../notifications/enqueue-push';
 import { broadcastGame } from './broadcast-game';
-import { findGame, findLatestGame } from './game-queries';
-
-export const REMINDER_DELAY_MS = 24 * 3600_000;
+import { findLatestGame, lockGame } from './game-queries';
+import { buildGameUpdateQuery } from './game-update-query';
 
 async function updateGameMessage(change: ChatChange, game: GameRecord): Promise<void> {
   const message = await change.transaction
@@ -29,7 +28,7 @@ async function updateGameMessage(change: ChatChange, game: GameRecord): Promise<
   await updateMessage(change, message.id, { details });
 }
 
-/** Stores and publishes state as the game's next version. The caller holds the chat's row lock. */
+/** Stores and publishes state as the game's next version. The caller holds the row locks of the chat and the game. */
 async function saveGameState(
   change: ChatChange,
   previousGame: GameRecord,
@@ -39,16 +38,9 @@ async function saveGameState(
   if (state === previousState) return previousGame;
 
   const game = { ...previousGame, state, version: previousGame.version + 1 };
-  const isTurnChanged = state.turnUserId !== previousState.turnUserId;
-  const reminderDueAt = state.turnUserId ? new Date(change.now.getTime() + REMINDER_DELAY_MS) : null;
-  await change.transaction
-    .updateTable('games')
-    .set({ state, version: game.version, ...(isTurnChanged && { reminderDueAt }) })
-    .where('id', '=', game.id)
-    .execute();
-
-  if (isTurnChanged && state.turnUserId) await enqueueGamePush(change, state.turnUserId, 'gameTurn');
-  await broadcastGame(change, game);
+  const { text, values } = buildGameUpdateQuery(previousGame, game, change.now);
+  await change.transaction.executeQuery(CompiledQuery.raw(text, values));
+  change.afterCommit((gateway) => broadcastGame(gateway, game));
   const isSummaryChanged = state.phase !== previousState.phase || state.phase === 'lobby';
   if (isSummaryChanged) await updateGameMessage(change, game);
   return game;
@@ -63,7 +55,7 @@ export function updateGame(
 ): Promise<Game> {
   return changeChatAsMember(context, chatId, userId, async (change, membership) => {
     assertPermission(membership.type === 'group', membership, 'play games');
-    const game = await findGame(change.transaction, chatId, gameId);
+    const game = await lockGame(change.transaction, chatId, gameId);
     if (!game) throw new ApiError('game_not_found', `chat ${chatId} has no game ${gameId}`);
     return buildGameView(await saveGameState(change, game, applyRule(game.state, membership)), userId);
   });
@@ -83,7 +75,9 @@ export function updateGameAsAdmin(
 
 /** Does nothing unless userId plays in an open game of the chat. The caller holds the chat's row lock. */
 export async function resignOpenGame(change: ChatChange, userId: string): Promise<void> {
-  const game = await findLatestGame(change.transaction, change.chatId);
+  const { transaction, chatId } = change;
+  const latestGame = await findLatestGame(transaction, chatId);
+  const game = latestGame && (await lockGame(transaction, chatId, latestGame.id));
   if (game && isGameOpen(game.state) && findPlayer(game.state, userId)) {
     await saveGameState(change, game, applyResignation(game.state, userId));
   }

@@ -46,10 +46,12 @@ export const gameRows = [
     buildRequest: (fixture) => createGameRequest(fixture, 'placing', { ships: FLEET }),
   },
   {
-    endpoint: gameEndpoints.fireShot,
+    eventName: 'fireShot',
     policy: MEMBERS_EXCEPT_SUBSCRIBERS,
-    buildRequest: (fixture) =>
-      createGameRequest(fixture, 'playing', { moveNumber: 2, targetId: fixture.owner.id, cell: 0 }),
+    async buildRequest(fixture) {
+      const { params } = await createGameRequest(fixture, 'playing');
+      return { ...params, moveNumber: 2, targetId: fixture.owner.id, cell: 0 };
+    },
   },
   {
     endpoint: gameEndpoints.resignGame,

@@ -6,21 +6,20 @@ import type { ClientContext } from '../../client';
 export function storeGame({ database }: ClientContext, game: Game): Promise<void> {
   return database.runTransaction(async (transaction) => {
     if (!(await database.chats.findById(game.chatId))) return;
-    const cachedVersion = (await database.games.findById(game.chatId))?.game.version ?? 0;
-    if (game.version > cachedVersion) transaction.saveValue(database.games, { id: game.chatId, game });
+    const localGame = await database.games.findById(game.chatId);
+    if (localGame && localGame.game.version >= game.version) return;
+    transaction.saveValue(database.games, { ...localGame, id: game.chatId, game });
   });
 }
 
 async function fetchGame({ api, database }: ClientContext, chatId: string): Promise<void> {
-  const getCachedVersion = async (): Promise<number> =>
-    (await database.games.findById(chatId))?.game.version ?? 0;
-  const versionBeforeRequest = await getCachedVersion();
+  const versionBeforeRequest = (await database.games.findById(chatId))?.game.version ?? 0;
   const { game } = await api.sendRequest(gameEndpoints.getLatestGame, { params: { chatId } });
   await database.runTransaction(async (transaction) => {
+    const localGame = await database.games.findById(chatId);
     // A lower version is stale only if the cache changed meanwhile. Otherwise the server restored a backup.
-    const cachedVersion = await getCachedVersion();
-    if (cachedVersion > Math.max(versionBeforeRequest, game?.version ?? 0)) return;
-    if (game) transaction.saveValue(database.games, { id: chatId, game });
+    if (localGame && localGame.game.version > Math.max(versionBeforeRequest, game?.version ?? 0)) return;
+    if (game) transaction.saveValue(database.games, { ...localGame, id: chatId, game });
     else transaction.deleteValue(database.games, chatId);
   });
 }

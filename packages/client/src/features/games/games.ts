@@ -1,4 +1,11 @@
-import { type Game, gameEndpoints, type GameLocation, type Ship, type Shot } from '@messenger/protocol';
+import {
+  type Game,
+  gameEndpoints,
+  type GameLocation,
+  gameResponseSchema,
+  type Ship,
+  type Shot,
+} from '@messenger/protocol';
 import type { Observable } from 'rxjs';
 import { hasErrorCode } from '../../api/errors';
 import type { ClientContext } from '../../client';
@@ -9,6 +16,8 @@ import { storeGame } from './game-sync';
 export interface GameView extends Game {
   viewerId: string;
   userById: UserById;
+  /** The ships that saveDraftFleet last stored for this game. */
+  draftShips: Ship[] | undefined;
 }
 
 export type GameCommand = 'joinGame' | 'startGame' | 'resignGame' | 'cancelGame';
@@ -19,8 +28,14 @@ export function observeGame(context: ClientContext, chatId: string): Observable<
   return database.observeQuery([database.games, database.users], async () => {
     const localGame = await database.games.findById(chatId);
     if (!localGame) return null;
-    const playerIds = localGame.game.boards.map((board) => board.userId);
-    return { ...localGame.game, viewerId: context.userId, userById: await queryUsers(context, playerIds) };
+    const { game, draftFleet } = localGame;
+    const playerIds = game.boards.map((board) => board.userId);
+    return {
+      ...game,
+      viewerId: context.userId,
+      userById: await queryUsers(context, playerIds),
+      draftShips: draftFleet?.gameId === game.id ? draftFleet.ships : undefined,
+    };
   });
 }
 
@@ -52,6 +67,18 @@ export function sendGameCommand(context: ClientContext, game: Game, command: Gam
   return storeResponse(context, game.chatId, context.api.sendRequest(gameEndpoints[command], request));
 }
 
+/** Stores a fleet on this device only. Unlike in placeFleet, its ships may touch. */
+export function saveDraftFleet(
+  { database }: ClientContext,
+  { chatId, gameId }: GameLocation,
+  ships: Ship[],
+): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    const localGame = await database.games.findById(chatId);
+    if (localGame) transaction.saveValue(database.games, { ...localGame, draftFleet: { gameId, ships } });
+  });
+}
+
 export function placeFleet(context: ClientContext, game: Game, ships: Ship[]): Promise<void> {
   const request = { params: getLocation(game), body: { ships } };
   return storeResponse(context, game.chatId, context.api.sendRequest(gameEndpoints.placeFleet, request));
@@ -59,6 +86,7 @@ export function placeFleet(context: ClientContext, game: Game, ships: Ship[]): P
 
 /** The server accepts at most one of the shots that are based on the same state of game. */
 export function fireShot(context: ClientContext, game: Game, shot: Omit<Shot, 'moveNumber'>): Promise<void> {
-  const request = { params: getLocation(game), body: { ...shot, moveNumber: game.moveCount + 1 } };
-  return storeResponse(context, game.chatId, context.api.sendRequest(gameEndpoints.fireShot, request));
+  const request = { ...getLocation(game), ...shot, moveNumber: game.moveCount + 1 };
+  const response = context.gateway.sendRequest('fireShot', request, gameResponseSchema);
+  return storeResponse(context, game.chatId, response);
 }

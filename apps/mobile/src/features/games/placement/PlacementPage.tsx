@@ -1,7 +1,7 @@
-import { type GameView, placeFleet } from '@messenger/client';
+import { type GameView, placeFleet, saveDraftFleet } from '@messenger/client';
 import type { Ship } from '@messenger/protocol';
 import { createRandomFleet, listConflictingIndexes } from '@messenger/sea-battle';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { t } from '../../../i18n/translate';
 import { useClient } from '../../../shell/app-services';
@@ -44,9 +44,13 @@ export function PlacementPage({ game }: { game: GameView }): ReactNode {
   const client = useClient();
   const cellSize = useFullCellSize();
   const { isPending, runRequest } = useGameRequest();
-  const [ships, setShips] = useState(() => createRandomFleet(Math.random));
+  const [ships, setShips] = useState(() => game.draftShips ?? createRandomFleet(Math.random));
   const conflictingIndexes = listConflictingIndexes(ships);
   const hasConflict = conflictingIndexes.length > 0;
+
+  useEffect(() => {
+    saveDraftFleet(client, { chatId: game.chatId, gameId: game.id }, ships).catch(client.reportError);
+  }, [client, game.chatId, game.id, ships]);
 
   function updateShip(shipIndex: number, changedShip: Ship): void {
     const replaceShip = (fleet: Ship[]): Ship[] =>
