@@ -1,4 +1,4 @@
-import { STORY_LIFETIME_MS } from '@messenger/protocol';
+import { STORY_LIFETIME_MS, storyEndpoints } from '@messenger/protocol';
 import { firstValueFrom } from 'rxjs';
 import { describe, expect, it } from 'vitest';
 import {
@@ -67,6 +67,25 @@ describe('posting', () => {
     await expectEmptyOutbox(author);
     expect(await listStories(author, author)).toEqual([]);
     await expect.poll(() => listStoredFiles(author)).toEqual([]);
+  });
+
+  it('deletes a cancelled story whose post commits after its deletion', async () => {
+    const author = await createSignedInDevice(server);
+    const heldPost = author.proxy.holdNextPacket('request', /^POST \/stories$/);
+    await postStories(author.client, [createPhoto(author)], EVERYONE);
+    await heldPost;
+    const [story] = await listStories(author, author);
+    await deleteStory(author.client, story.id);
+    await author.restartClient();
+    await expectEmptyOutbox(author);
+    const { api } = author.client;
+
+    // The restart aborted the held request, so an equal request stands in for its late commit.
+    await api.sendRequest(storyEndpoints.postStory, {
+      body: { mediaKey: story.attachment.key, audience: EVERYONE },
+    });
+
+    await expect.poll(() => api.sendRequest(storyEndpoints.listStories, {})).toMatchObject({ stories: [] });
   });
 });
 

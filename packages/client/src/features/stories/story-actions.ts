@@ -20,7 +20,7 @@ import { buildTextMessages, enqueueMessages } from '../messages/send-message';
 import { markExpired } from './story-cleanup';
 
 // Two queues, so that a view or like does not wait for an upload.
-const AUTHOR_QUEUE_ID = 'story-author';
+export const AUTHOR_QUEUE_ID = 'story-author';
 const VIEWER_QUEUE_ID = 'story-viewer';
 
 function updateStories(
@@ -72,17 +72,6 @@ export async function executePostStory(
     for (const story of stories) {
       if (!(await database.stories.findById(story.id))) transaction.saveValue(database.stories, story);
     }
-  });
-}
-
-/** Also cancels an unsent story. The server is asked in that case too, because the post can have reached it. */
-export function deleteStory(context: ClientContext, storyId: string): Promise<void> {
-  const { database, createUuid } = context;
-  return database.runTransaction(async (transaction) => {
-    transaction.deleteValue(database.outbox, storyId);
-    await appendOutboxItems(context, transaction, [
-      { id: createUuid(), queueId: AUTHOR_QUEUE_ID, action: { type: 'deleteStory', storyId } },
-    ]);
   });
 }
 

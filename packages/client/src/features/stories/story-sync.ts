@@ -4,6 +4,7 @@ import { filter, merge } from 'rxjs';
 import { BackgroundTask } from '../../background-task';
 import type { ClientContext } from '../../client';
 import { processInBatches } from '../../process-in-batches';
+import { startCancelledStoryCleanup } from './delete-story';
 import { saveServerTime } from './server-time';
 import { markExpired, startStoryCleanup } from './story-cleanup';
 
@@ -26,6 +27,7 @@ export class StorySync {
       }),
     );
     startStoryCleanup(context);
+    startCancelledStoryCleanup(context);
   }
 
   /** Fetches the stories of authorId, who need not be in the strip, as soon as the server is reachable. */
