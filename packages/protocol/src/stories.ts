@@ -13,8 +13,8 @@ export const MAX_LIVE_STORY_COUNT = 100;
 export const STORY_VIEW_PAGE_SIZE = 100;
 /** The storyId of a reply whose sender could not see the story when it reached the server. No story has it. */
 export const UNAVAILABLE_STORY_ID = NIL_UUID;
-/** A camera that stops at the limit writes a slightly longer file. */
-const DURATION_TOLERANCE_MS = 1500;
+/** A camera that stops at MAX_SHORT_VIDEO_DURATION_MS writes a slightly longer file. */
+export const DURATION_TOLERANCE_MS = 1500;
 
 export const storySchema = z
   .object({

@@ -1,7 +1,7 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
-import { ApiError, MAX_SHORT_VIDEO_DURATION_MS, type VideoEdits } from '@messenger/protocol';
+import { ApiError, DURATION_TOLERANCE_MS, MAX_SHORT_VIDEO_DURATION_MS, type VideoEdits } from '@messenger/protocol';
 import { assertOwnPhoto, resolveAttachmentsOfKind } from '../attachments';
 import { readVariant } from '../downloads';
 import { readParts } from '../parts';
@@ -17,8 +17,6 @@ import {
 import { readDurationMs, readVideoDimensions, remuxToMp4 } from './remux';
 import type { ConvertedMedia, ProcessingTask } from './task';
 
-/** A camera stops slightly after its time limit. */
-export const DURATION_TOLERANCE_MS = 1500;
 const MAX_EDITED_FRAME_PIXEL_COUNT = 8192 * 4320;
 
 /** Returns the path of the MP4. */
