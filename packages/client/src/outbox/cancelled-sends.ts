@@ -2,20 +2,10 @@ import type { Message } from '@messenger/protocol';
 import { BackgroundTask } from '../background-task';
 import type { ClientContext } from '../client';
 import type { LocalDatabase, Transaction } from '../database/local-database';
+import { queryCancelledIds, stageCancelledIds } from './cancelled-ids';
 import { appendOutboxItems } from './outbox-items';
 
 const CANCELLED_IDS_KEY = 'cancelledMessageIds';
-const MAX_CANCELLED_ID_COUNT = 100;
-
-async function queryCancelledIds(database: LocalDatabase): Promise<string[]> {
-  const entry = await database.metadata.findById(CANCELLED_IDS_KEY);
-  return entry?.value ? entry.value.split(',') : [];
-}
-
-function stageCancelledIds(database: LocalDatabase, transaction: Transaction, messageIds: string[]): void {
-  const value = messageIds.slice(-MAX_CANCELLED_ID_COUNT).join(',');
-  transaction.saveValue(database.metadata, { id: CANCELLED_IDS_KEY, value });
-}
 
 /** Removes the outbox item of an unsent message, and records its id. Does nothing for a stored message. */
 export async function stageSendCancellation(
@@ -25,12 +15,13 @@ export async function stageSendCancellation(
 ): Promise<void> {
   if (!(await database.outbox.findById(messageId))) return;
   transaction.deleteValue(database.outbox, messageId);
-  stageCancelledIds(database, transaction, [...(await queryCancelledIds(database)), messageId]);
+  const cancelledIds = await queryCancelledIds(database, CANCELLED_IDS_KEY);
+  stageCancelledIds(database, transaction, CANCELLED_IDS_KEY, [...cancelledIds, messageId]);
 }
 
 /** Returns the messages that the server stored although the user had cancelled them. */
 async function queryCancelledMessages(database: LocalDatabase): Promise<Message[]> {
-  const cancelledIds = await queryCancelledIds(database);
+  const cancelledIds = await queryCancelledIds(database, CANCELLED_IDS_KEY);
   if (cancelledIds.length === 0) return [];
   return (await database.messages.findByIds(cancelledIds)).filter((message) => !message.isDeleted);
 }
@@ -49,8 +40,9 @@ function deleteCancelledMessages(context: ClientContext): Promise<void> {
       })),
     );
     const deletedIds = messages.map((message) => message.id);
-    const remainingIds = (await queryCancelledIds(database)).filter((id) => !deletedIds.includes(id));
-    stageCancelledIds(database, transaction, remainingIds);
+    const cancelledIds = await queryCancelledIds(database, CANCELLED_IDS_KEY);
+    const remainingIds = cancelledIds.filter((id) => !deletedIds.includes(id));
+    stageCancelledIds(database, transaction, CANCELLED_IDS_KEY, remainingIds);
   });
 }
 
