@@ -74,10 +74,15 @@ export interface TemporaryDatabase {
 }
 
 /** Creates an empty database, for a test or a benchmark, on the PostgreSQL server of DATABASE_URL. */
-export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+export async function createTemporaryDatabase({ isDurable = true } = {}): Promise<TemporaryDatabase> {
   const name = `messenger_temporary_${randomUUID().replaceAll('-', '')}`;
   const url = replaceDatabaseName(getDevelopmentDatabaseUrl(), name);
   await ensureDatabaseExists(url);
+  if (!isDurable) {
+    await withMaintenancePool(url, (pool) =>
+      pool.query(`alter database ${name} set synchronous_commit = off`),
+    );
+  }
   return {
     url,
     dropDatabase: () => dropDatabase(url),

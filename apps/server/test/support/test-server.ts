@@ -18,7 +18,7 @@ export type TestServer = Awaited<ReturnType<typeof createTestServer>>;
 
 /** Starts the real server on a free port, with a temporary database, a local mailbox and a clock that can be advanced. */
 export async function createTestServer(environment: Record<string, string> = {}) {
-  const temporaryDatabase = await createTemporaryDatabase();
+  const temporaryDatabase = await createTemporaryDatabase({ isDurable: false });
   const mails: ReceivedMail[] = [];
   const mailbox = await startMailbox((mail) => mails.push(mail));
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'messenger-media-'));

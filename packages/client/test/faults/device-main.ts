@@ -1,7 +1,6 @@
 // The entry point of a device's child process. It runs the real client, and executes the commands of DeviceProcess.
 import { createHash, randomUUID } from 'node:crypto';
 import { existsSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { inspect } from 'node:util';
@@ -9,7 +8,6 @@ import { chatEndpoints } from '@messenger/protocol';
 import { Q } from '@nozbe/watermelondb';
 import { BehaviorSubject, filter, firstValueFrom } from 'rxjs';
 import {
-  databaseAdapterOptions,
   downloadMedia,
   observeOutboxItems,
   queryOutboxItems,
@@ -21,13 +19,10 @@ import {
 } from '../../src';
 import { readUri } from '../support/media-files';
 import { createNodeFiles } from '../support/node-files';
+import { createSqliteAdapter } from '../support/sqlite-adapter';
 
 /** Keeps the senders from running ahead of the server, so that every fault meets messages in flight. */
 const MAX_OUTBOX_ITEM_COUNT = 8;
-
-const requireModule = createRequire(import.meta.url);
-const SQLiteAdapter = requireModule('@nozbe/watermelondb/adapters/sqlite').default;
-requireModule('@nozbe/watermelondb/utils/common/logger').default.silence();
 
 const [serverUrl, directory] = process.argv.slice(2);
 const getValuePath = (key) => join(directory, `${key}.json`);
@@ -46,7 +41,7 @@ const sessionManager = new SessionManager({
     },
     remove: (key) => rmSync(getValuePath(key), { force: true }),
   },
-  databaseAdapter: new SQLiteAdapter({ ...databaseAdapterOptions, dbName: join(directory, 'messenger.db') }),
+  databaseAdapter: createSqliteAdapter(directory),
   hasNetwork: new BehaviorSubject(true),
   isForeground: new BehaviorSubject(true),
   files: createNodeFiles(join(directory, 'media')),

@@ -124,8 +124,9 @@ export class NetworkProxy {
   private forwardFrames(type: Packet['type'], source: WebSocket, destination: WebSocket) {
     source.on('message', async (data) => {
       const text = data.toString();
-      if (!(await this.isDropped({ type, text })) && destination.readyState === WebSocket.OPEN)
-        {destination.send(text);}
+      if (!(await this.isDropped({ type, text })) && destination.readyState === WebSocket.OPEN) {
+        destination.send(text);
+      }
     });
     source.on('close', () => destination.close());
     source.on('error', () => destination.terminate());

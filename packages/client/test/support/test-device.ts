@@ -1,24 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { BehaviorSubject } from 'rxjs';
-import {
-  type ClientDependencies,
-  databaseAdapterOptions,
-  SessionManager,
-  signIn,
-  signUp,
-  updateAccount,
-} from '../../src';
+import { type ClientDependencies, SessionManager, signIn, signUp, updateAccount } from '../../src';
 import { FakeClock } from './fake-clock';
 import { NetworkProxy } from './network-proxy';
 import { createNodeFiles } from './node-files';
-
-const requireModule = createRequire(import.meta.url);
-const SQLiteAdapter = requireModule('@nozbe/watermelondb/adapters/sqlite').default;
-requireModule('@nozbe/watermelondb/utils/common/logger').default.silence();
+import { createSqliteAdapter } from './sqlite-adapter';
 
 export const TEST_PASSWORD = 'correct horse battery';
 
@@ -59,10 +48,7 @@ export class TestDevice {
         set: (key, value) => this.storedValues.set(key, value),
         remove: (key) => this.storedValues.delete(key),
       },
-      databaseAdapter: new SQLiteAdapter({
-        ...databaseAdapterOptions,
-        dbName: join(this.directory, 'messenger.db'),
-      }),
+      databaseAdapter: createSqliteAdapter(this.directory),
       hasNetwork: this.hasNetwork,
       isForeground: this.isForeground,
       files: this.files,
