@@ -2,6 +2,7 @@ export * from './api/errors';
 export type { ConnectionState } from './api/gateway-connection';
 export * from './client';
 export * from './clock';
+export { DatabaseClosedError } from './database/local-database';
 export { databaseAdapterOptions } from './database/schema';
 export * from './dependencies';
 export * from './features/auth/session-manager';

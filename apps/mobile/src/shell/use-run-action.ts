@@ -1,3 +1,4 @@
+import { DatabaseClosedError } from '@messenger/client';
 import { useCallback } from 'react';
 import { getErrorText, isExpectedError } from '../i18n/error-text';
 import { useServices } from './app-services';
@@ -8,6 +9,7 @@ export function useRunAction(): (action: Promise<unknown>) => void {
   return useCallback(
     (action) => {
       action.catch((error: unknown) => {
+        if (error instanceof DatabaseClosedError) return;
         if (!isExpectedError(error)) reportError(error);
         showToast(getErrorText(error), 'error');
       });

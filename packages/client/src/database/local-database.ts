@@ -21,6 +21,9 @@ export interface Transaction {
   deleteValue: (store: TableStore<Entity>, id: string) => void;
 }
 
+/** The session ended while an operation was in progress. */
+export class DatabaseClosedError extends Error {}
+
 function createModelClass({ name }: Table<Entity>): typeof Model {
   return class extends Model {
     static override table = name;
@@ -57,7 +60,7 @@ export class LocalDatabase {
   /** Runs operation with exclusive access, and commits its changes as one batch. It must not wait for the network. */
   runTransaction<Result>(operation: (transaction: Transaction) => Promise<Result> | Result): Promise<Result> {
     return this.database.write(async () => {
-      if (this.isClosed) throw new Error('cannot write: the database is closed');
+      if (this.isClosed) throw new DatabaseClosedError('cannot write: the database is closed');
       const stores = new Set<TableStore<Entity>>();
       const stageChange = (store: TableStore<Entity>, id: string, value: Entity | null): void => {
         stores.add(store);

@@ -89,7 +89,8 @@ describe('race 9: the sender is removed', () => {
   it('fails the message at once with the code of the rejection', async () => {
     const { sender, recipient: owner } = await createDirectChat(server);
     const groupId = await createGroup(owner, [sender]);
-    dropPackets(sender, 'serverFrame', /chatChanged/);
+    // Any fetch of the chat would find the removal and delete the chat.
+    dropPackets(sender, 'response', /GET \/chats/);
     await removeMember(owner, groupId, sender);
 
     await sendText(sender.client, groupId, 'hello');
