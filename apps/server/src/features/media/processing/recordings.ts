@@ -1,7 +1,12 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
-import { ApiError, DURATION_TOLERANCE_MS, MAX_SHORT_VIDEO_DURATION_MS, type VideoEdits } from '@messenger/protocol';
+import {
+  ApiError,
+  DURATION_TOLERANCE_MS,
+  MAX_SHORT_VIDEO_DURATION_MS,
+  type VideoEdits,
+} from '@messenger/protocol';
 import { assertOwnPhoto, resolveAttachmentsOfKind } from '../attachments';
 import { readVariant } from '../downloads';
 import { readParts } from '../parts';
