@@ -252,3 +252,15 @@ it('shows "Story expired" in a reply once the story is gone', async () => {
 
   await expectText('Story expired');
 });
+
+it("shows the author's name on a first story that is queued offline", async () => {
+  const author = await createSignedInDevice(server);
+  await updateAccount(author.client, { displayName: 'Carol' });
+  author.disableNetwork();
+  await postStories(author.client, [createPhoto(author)], EVERYONE);
+  await launchApp(author);
+
+  act(() => router.push(`/stories/${author.account.id}`));
+
+  await expectText('Carol');
+});

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../i18n/translate';
 import { Gradient } from '../../ui/Gradient';
-import { Text } from '../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE, palette, SCREEN_PADDING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useCallStatusText } from './use-call-status-text';
@@ -21,10 +21,20 @@ export function CallBar({ view, onPress }: { view: CallView; onPress: () => void
       <StatusBar style="light" />
       <Touchable aria-label={t('calls.returnToCall')} onPress={onPress} style={styles.button}>
         <Phone size={16} color={palette.white} fill={palette.white} />
-        <Text variant="label" numberOfLines={1} style={[styles.text, styles.title]}>
+        <Text
+          variant="label"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={[styles.text, styles.title]}
+        >
           {t('calls.returnToCall')}
         </Text>
-        <Text variant="label" numberOfLines={1} style={styles.text}>
+        <Text
+          variant="label"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.text}
+        >
           {statusText}
         </Text>
       </Touchable>
@@ -40,6 +50,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: SCREEN_PADDING,
   },
-  title: { flexGrow: 1 },
+  title: { flex: 1 },
   text: { flexShrink: 1, color: palette.white, fontVariant: ['tabular-nums'] },
 });

@@ -7,7 +7,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n/translate';
-import { Text } from '../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../ui/Text';
 import { lightTheme, palette } from '../../ui/theme';
 import { Touchable, type TouchableProps } from '../../ui/Touchable';
 
@@ -29,7 +29,7 @@ function RoundButton({ label, color, children, ...props }: RoundButtonProps): Re
   return (
     <Touchable aria-label={label} {...props} style={styles.button}>
       <View style={[styles.disc, { backgroundColor: color }]}>{children}</View>
-      <Text variant="subhead" maxFontSizeMultiplier={1.4} style={styles.label}>
+      <Text variant="subhead" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.label}>
         {label}
       </Text>
     </Touchable>

@@ -16,6 +16,7 @@ import { PermissionNotice } from '../../ui/PermissionNotice';
 import { Text } from '../../ui/Text';
 import { darkTheme, type GradientColors, palette, SCREEN_PADDING, ThemeContext } from '../../ui/theme';
 import { useBackButton } from '../../ui/use-back-button';
+import { useIsShortWindow } from '../../ui/use-is-short-window';
 import { getUserAvatar, getUserName } from '../users/user-display';
 import { CallControls, type CallProps } from './CallControls';
 import { useCallStatusText } from './use-call-status-text';
@@ -23,6 +24,7 @@ import { useCallStatusText } from './use-call-status-text';
 const BACKGROUND_COLORS: GradientColors = ['#2347C5', '#4B29A6', '#1A1340'];
 const HALO_COLOR = 'rgba(255, 255, 255, 0.08)';
 const AVATAR_SIZE = 140;
+const SHORT_WINDOW_AVATAR_SIZE = 80;
 
 export function isMicrophoneDenied({ status }: CallView): boolean {
   return status.phase === 'ended' && status.reason === 'microphoneDenied';
@@ -34,15 +36,16 @@ function CallHeading({ view }: { view: CallView }): ReactNode {
   const { areHiddenChatsLocked } = useSubjectValue(useServices().appLock.state);
   const peer = view.isChatHidden && areHiddenChatsLocked ? null : view.peer;
   const statusText = useCallStatusText(view);
+  const avatarSize = useIsShortWindow() ? SHORT_WINDOW_AVATAR_SIZE : AVATAR_SIZE;
   return (
     <View style={styles.heading}>
       <View style={[styles.halo, styles.outerHalo]}>
         <View style={styles.halo}>
           {peer ? (
-            <Avatar subject={getUserAvatar(peer)} size={AVATAR_SIZE} />
+            <Avatar subject={getUserAvatar(peer)} size={avatarSize} />
           ) : (
-            <View style={[styles.halo, styles.unnamedAvatar]}>
-              <UserRound size={AVATAR_SIZE / 2} color={palette.white} />
+            <View style={[styles.halo, { padding: avatarSize / 4 }]}>
+              <UserRound size={avatarSize / 2} color={palette.white} />
             </View>
           )}
         </View>
@@ -102,7 +105,6 @@ const styles = StyleSheet.create({
   },
   halo: { padding: 16, borderRadius: AVATAR_SIZE, backgroundColor: HALO_COLOR },
   outerHalo: { padding: 20, marginBottom: 18 },
-  unnamedAvatar: { padding: AVATAR_SIZE / 4 },
   text: { textAlign: 'center' },
   status: { color: palette.dimWhite, fontSize: 18, fontVariant: ['tabular-nums'] },
 });

@@ -11,7 +11,7 @@ import { ActionSheet, type MenuActions, useWithConfirmation } from '../../ui/Act
 import { Header } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
 import { useOverlay } from '../../ui/OverlayProvider';
-import { Text } from '../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../ui/Text';
 import { findOwnBoard, getStatusDetail, getStatusTitle } from './game-status';
 import type { GameProps } from './use-game';
 
@@ -55,10 +55,10 @@ export function GameHeader({ chat, game }: GameProps): ReactNode {
         )
       }
     >
-      <Text role="heading" variant="title" numberOfLines={1}>
+      <Text role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit>
         {getStatusTitle(game)}
       </Text>
-      <Text variant="footnote" numberOfLines={1}>
+      <Text variant="footnote" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {getStatusDetail(game)}
       </Text>
     </Header>

@@ -89,5 +89,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderStyle: 'dashed',
   },
-  name: { flex: 1 },
+  name: { flexShrink: 1 },
 });

@@ -3,7 +3,7 @@ import { isEliminated } from '@messenger/sea-battle';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../ui/Avatar';
-import { Text } from '../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { getUserAvatar } from '../users/user-display';
@@ -25,6 +25,7 @@ function PlayerChip({ game, board, isSelected }: BoardProps & { isSelected?: boo
       <PlayerAvatar game={game} board={board} size={26} />
       <Text
         variant="label"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         color={isSelected ? 'onAccent' : 'accent'}
         style={[styles.label, isEliminated(board) && styles.eliminated]}
       >
@@ -83,6 +84,6 @@ const styles = StyleSheet.create({
     borderRadius: 19,
     borderWidth: 1,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   eliminated: { textDecorationLine: 'line-through' },
 });

@@ -2,8 +2,7 @@ import type { GameView } from '@messenger/client';
 import type { Board, User } from '@messenger/protocol';
 import { isEliminated, MAX_PLAYER_COUNT } from '@messenger/sea-battle';
 import { t } from '../../i18n/translate';
-import { getFirstName } from '../users/user-display';
-import { formatMove, formatPlayerNames } from './game-text';
+import { formatMove, formatPlayerNames, formatShortName } from './game-text';
 
 export function findOwnBoard(game: GameView): Board | undefined {
   return game.boards.find((board) => board.userId === game.viewerId);
@@ -26,14 +25,14 @@ export function canJoinGame(game: GameView): boolean {
 }
 
 export function formatWinner(winner: User | undefined, isViewer: boolean): string {
-  return isViewer ? t('games.status.ownWin') : t('games.status.otherWin', { name: getFirstName(winner) });
+  return isViewer ? t('games.status.ownWin') : t('games.status.otherWin', { name: formatShortName(winner) });
 }
 
 export function getStatusTitle(game: GameView): string {
   const { phase, turnUserId, winnerId, userById } = game;
   if (winnerId) return formatWinner(userById[winnerId], winnerId === game.viewerId);
   if (isOwnTurn(game)) return t('games.status.ownTurn');
-  if (turnUserId) return t('games.status.otherTurn', { name: getFirstName(userById[turnUserId]) });
+  if (turnUserId) return t('games.status.otherTurn', { name: formatShortName(userById[turnUserId]) });
   if (phase === 'placing') return t(needsOwnFleet(game) ? 'games.status.placeFleet' : 'games.status.placing');
   return t(phase === 'lobby' ? 'games.status.lobby' : 'games.status.cancelled');
 }

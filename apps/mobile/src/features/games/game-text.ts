@@ -1,18 +1,28 @@
 import type { GameView } from '@messenger/client';
-import type { Board, Move, Ship } from '@messenger/protocol';
+import type { Board, Move, Ship, User } from '@messenger/protocol';
 import { getPosition, listShipCells } from '@messenger/sea-battle';
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { t } from '../../i18n/translate';
+import { isolateDirection } from '../messages/bubble/text-format';
 import { getFirstName } from '../users/user-display';
 
 export const COLUMN_LETTERS = ['A', 'B', 'C', 'D', 'E', 'F', 'G', 'H', 'I', 'J'];
+const MAX_NAME_GRAPHEME_COUNT = 12;
 
 export function formatCell(cell: number): string {
   const { row, column } = getPosition(cell);
   return `${COLUMN_LETTERS[column]}${row + 1}`;
 }
 
+/** Returns the first name for use in a sentence, truncated so that the rest of the sentence stays visible. */
+export function formatShortName(user: User | undefined): string {
+  const graphemes = [...splitGraphemes(getFirstName(user))];
+  const ellipsis = graphemes.length > MAX_NAME_GRAPHEME_COUNT ? '…' : '';
+  return isolateDirection(graphemes.slice(0, MAX_NAME_GRAPHEME_COUNT).join('') + ellipsis);
+}
+
 export function getPlayerName(game: GameView, userId: string): string {
-  return userId === game.viewerId ? t('games.you') : getFirstName(game.userById[userId]);
+  return userId === game.viewerId ? t('games.you') : formatShortName(game.userById[userId]);
 }
 
 function getMidSentenceName(game: GameView, userId: string): string {

@@ -7,9 +7,10 @@ import { t } from '../../i18n/translate';
 import { useClient, useServices } from '../../shell/app-services';
 import { useObservable } from '../../store/use-observable';
 import { Sheet } from '../../ui/Sheet';
-import { Text } from '../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../ui/Text';
 import { createThemedStyles, SCREEN_PADDING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useIsShortWindow } from '../../ui/use-is-short-window';
 import { PremiumStar } from './PremiumStar';
 import { getStickerLabel, type Sticker, type StickerPack } from './sticker-store';
 
@@ -43,7 +44,7 @@ function RecentStickers({ onSelect }: StickerPanelProps): ReactNode {
   return (
     <>
       <View style={styles.heading}>
-        <Text role="heading" variant="headline">
+        <Text role="heading" variant="headline" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {t('stickers.recent')}
         </Text>
       </View>
@@ -88,15 +89,16 @@ export function StickerPanel({ onSelect }: StickerPanelProps): ReactNode {
   const styles = useStyles();
   const { packs } = useServices().stickerStore;
   const [selectedPack, setSelectedPack] = useState(packs[0]);
+  const isShortWindow = useIsShortWindow();
   return (
     <Sheet>
       <RecentStickers onSelect={onSelect} />
       <View style={styles.heading}>
-        <Text role="heading" variant="headline">
+        <Text role="heading" variant="headline" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {selectedPack.title}
         </Text>
         {selectedPack.isPremium && (
-          <Text variant="footnote" color="secondaryText">
+          <Text variant="footnote" color="secondaryText" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {t('stickers.premiumDescription')}
           </Text>
         )}
@@ -104,7 +106,7 @@ export function StickerPanel({ onSelect }: StickerPanelProps): ReactNode {
       <ScrollView
         key={selectedPack.id}
         nestedScrollEnabled
-        style={styles.gridViewport}
+        style={[styles.gridViewport, isShortWindow && styles.shortGridViewport]}
         contentContainerStyle={styles.grid}
       >
         {selectedPack.stickers.map((sticker) => (
@@ -143,6 +145,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: { gap: 4, paddingHorizontal: 10, paddingVertical: 6 },
   // A constant height keeps the sheet still when a pack of another size is selected.
   gridViewport: { flexGrow: 0, aspectRatio: 4 / 3 },
+  shortGridViewport: { aspectRatio: 16 / 9 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: 8 },
   gridOption: { width: '25%', padding: 8 },
   recentOption: { width: 68, padding: 6 },

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Avatar, type AvatarSubject } from '../../ui/Avatar';
-import { Text } from '../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../ui/Text';
 import { createThemedStyles, storyRingGradient } from '../../ui/theme';
 import { Touchable, type TouchableProps } from '../../ui/Touchable';
 
@@ -38,7 +38,7 @@ export function StoryCircle({ subject, caption, ring, children, ...props }: Stor
         </View>
         {children}
       </View>
-      <Text variant="caption" numberOfLines={1}>
+      <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {caption}
       </Text>
     </Touchable>

@@ -60,7 +60,10 @@ function GameControls({ game, colors }: { game: GameView; colors: BubbleColors }
           onPress={onPress}
           style={[styles.button, { backgroundColor: index === 0 ? colors.accent : colors.accentTint }]}
         >
-          <Text variant="label" style={{ color: index === 0 ? colors.onAccent : colors.accent }}>
+          <Text
+            variant="label"
+            style={[styles.buttonLabel, { color: index === 0 ? colors.onAccent : colors.accent }]}
+          >
             {label}
           </Text>
         </BubbleButton>
@@ -117,4 +120,5 @@ const styles = StyleSheet.create({
     padding: 6,
     borderRadius: 12,
   },
+  buttonLabel: { textAlign: 'center' },
 });

@@ -67,9 +67,12 @@ function FileButton({ message, attachment }: { message: MessageView; attachment:
         <Text numberOfLines={1} ellipsizeMode="middle" style={{ color: colors.text }}>
           {name}
         </Text>
-        <Text variant="footnote" style={[styles.detail, { color: colors.secondaryText }]}>
-          {error && !isTransferring ? getErrorText(error) : formatProgress(attachment.sizeBytes, progress)}
-        </Text>
+        <View style={styles.detailRow}>
+          <Text variant="footnote" style={[styles.detail, { color: colors.secondaryText }]}>
+            {error && !isTransferring ? getErrorText(error) : formatProgress(attachment.sizeBytes, progress)}
+          </Text>
+          <View style={styles.metadataSpacer} />
+        </View>
       </View>
     </BubbleButton>
   );
@@ -91,6 +94,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   labels: { flexShrink: 1, gap: 2 },
-  // The padding leaves room for the message's time and status.
-  detail: { paddingRight: 84, fontVariant: ['tabular-nums'] },
+  detailRow: { flexDirection: 'row', flexWrap: 'wrap' },
+  detail: { fontVariant: ['tabular-nums'] },
+  // Reserves the corner for the message's time and status. It wraps below a detail that fills the row.
+  metadataSpacer: { width: 84, height: 14 },
 });

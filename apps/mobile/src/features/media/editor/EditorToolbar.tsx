@@ -76,7 +76,7 @@ export function EditorToolbar({ tool, quality, ...handlers }: EditorToolbarProps
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', gap: 2, paddingHorizontal: 8, paddingVertical: 4 },
   button: {
-    flex: 1,
+    flexGrow: 1,
     minHeight: 54,
     alignItems: 'center',
     justifyContent: 'center',

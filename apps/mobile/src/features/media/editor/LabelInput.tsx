@@ -36,6 +36,8 @@ export function LabelInput({ content, onChange, onSubmit }: LabelInputProps): Re
         <TextInput
           autoFocus
           multiline
+          // The label is drawn on the media at a fixed font size.
+          allowFontScaling={false}
           aria-label={t('mediaEditor.labelText')}
           value={content.text}
           maxLength={MAX_LABEL_LENGTH}

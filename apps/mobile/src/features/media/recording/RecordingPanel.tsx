@@ -7,7 +7,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { formatDuration } from '../../../i18n/format-media';
 import { t } from '../../../i18n/translate';
 import { useSubjectValue } from '../../../store/use-observable';
-import { Text } from '../../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../../ui/Text';
 import { createThemedStyles, MIN_TOUCH_SIZE, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { CirclePreview } from './CirclePreview';
@@ -25,7 +25,13 @@ function SlideHint({ dragOffset }: { dragOffset: DragOffset }): ReactNode {
   return (
     <Animated.View style={[styles.center, dragStyle]}>
       <ChevronLeft size={18} color={colors.secondaryText} />
-      <Text variant="subhead" color="secondaryText" numberOfLines={1} style={styles.hint}>
+      <Text
+        variant="subhead"
+        color="secondaryText"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.hint}
+      >
         {t('recording.slideToCancel')}
       </Text>
     </Animated.View>
@@ -53,7 +59,7 @@ export function RecordingPanel({ recorder, dragOffset }: RecordingPanelProps): R
       )}
       <View style={styles.panel}>
         {!isAtLimit && <View style={styles.dot} />}
-        <Text role="timer" style={styles.timer}>
+        <Text role="timer" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.timer}>
           {isAtLimit
             ? t('recording.limitReached')
             : formatDuration(Math.floor(state.durationMs / 1000) * 1000)}
@@ -64,7 +70,7 @@ export function RecordingPanel({ recorder, dragOffset }: RecordingPanelProps): R
             onPress={() => recorder.stopRecording('cancel')}
             style={styles.center}
           >
-            <Text variant="headline" color="accent">
+            <Text variant="headline" color="accent" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
               {t('recording.cancel')}
             </Text>
           </Touchable>

@@ -6,7 +6,7 @@ import { formatListTime } from '../../../i18n/format-time';
 import { t } from '../../../i18n/translate';
 import { useClient } from '../../../shell/app-services';
 import { IconButton } from '../../../ui/IconButton';
-import { Text } from '../../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../../ui/Text';
 import { createThemedStyles, SCREEN_PADDING } from '../../../ui/theme';
 import { MessageContent } from '../../messages/bubble/MessageContent';
 import type { StoredMessageView } from '../../messages/chat-controls';
@@ -21,14 +21,16 @@ export function SharedMessageRow({ message }: { message: StoredMessageView }): R
         {/* A null status selects the colors of an incoming message, which suit the screen's background. */}
         <MessageContent message={{ ...message, status: null }} />
       </View>
-      <Text variant="footnote" color="secondaryText">
-        {formatListTime(message.createdAt, clock.now())}
-      </Text>
-      <IconButton
-        icon={MessageCircle}
-        label={t('media.showInChat')}
-        onPress={() => router.push(`/chats/${message.chatId}?seq=${message.seq}`)}
-      />
+      <View style={styles.accessory}>
+        <IconButton
+          icon={MessageCircle}
+          label={t('media.showInChat')}
+          onPress={() => router.push(`/chats/${message.chatId}?seq=${message.seq}`)}
+        />
+        <Text variant="caption" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} color="secondaryText">
+          {formatListTime(message.createdAt, clock.now())}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -45,4 +47,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomColor: colors.separator,
   },
   content: { flex: 1 },
+  accessory: { alignItems: 'center' },
 }));

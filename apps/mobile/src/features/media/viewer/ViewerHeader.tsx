@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../../i18n/translate';
 import { Header } from '../../../ui/Header';
 import { IconButton } from '../../../ui/IconButton';
-import { Text } from '../../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../../ui/Text';
 import { palette } from '../../../ui/theme';
 import { useMediaExport } from '../use-media-export';
 import type { MediaItem } from './media-items';
@@ -52,10 +52,12 @@ export function ViewerHeader({
             onSelectIndex(index + (nativeEvent.actionName === 'increment' ? 1 : -1))
           }
         >
-          <Text variant="headline" numberOfLines={1}>
+          <Text variant="headline" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {title}
           </Text>
-          <Text variant="footnote">{positionText}</Text>
+          <Text variant="footnote" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+            {positionText}
+          </Text>
         </View>
       </Header>
     </View>

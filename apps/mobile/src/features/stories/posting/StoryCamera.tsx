@@ -16,7 +16,7 @@ import { navigateBack } from '../../../ui/Header';
 import { IconButton } from '../../../ui/IconButton';
 import { PermissionNotice } from '../../../ui/PermissionNotice';
 import { Text } from '../../../ui/Text';
-import { MIN_TOUCH_SIZE, palette } from '../../../ui/theme';
+import { MIN_TOUCH_SIZE, palette, SCREEN_PADDING } from '../../../ui/theme';
 import { useRunOutsideCall } from '../../calls/use-run-outside-call';
 import { StoryFrame } from '../StoryScreen';
 import { ShutterButton } from './ShutterButton';
@@ -107,5 +107,5 @@ const styles = StyleSheet.create({
   },
   button: { borderRadius: MIN_TOUCH_SIZE / 2, backgroundColor: palette.scrim },
   controls: { height: 100, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-around' },
-  hint: { textAlign: 'center', paddingBottom: 10 },
+  hint: { textAlign: 'center', paddingHorizontal: SCREEN_PADDING, paddingBottom: 10 },
 });

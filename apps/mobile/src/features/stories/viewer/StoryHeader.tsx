@@ -57,7 +57,7 @@ export function StoryHeader({ story, author, children }: StoryHeaderProps): Reac
   const ageText = useAgeText(story.createdAt);
   return (
     <View style={styles.header}>
-      <LinearGradient colors={[palette.scrim, 'transparent']} style={styles.scrim} />
+      <LinearGradient colors={[palette.scrim, 'transparent']} style={styles.scrimFade} />
       {children}
       <View style={styles.row}>
         {author && <Avatar subject={getUserAvatar(author)} size={38} />}
@@ -66,7 +66,7 @@ export function StoryHeader({ story, author, children }: StoryHeaderProps): Reac
             {author && getUserName(author)}
           </Text>
           {story.status === 'live' && (
-            <Text variant="footnote" numberOfLines={1} style={styles.age}>
+            <Text variant="footnote" numberOfLines={1}>
               {ageText}
             </Text>
           )}
@@ -84,9 +84,9 @@ export function StoryHeader({ story, author, children }: StoryHeaderProps): Reac
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 9 },
-  scrim: { position: 'absolute', width: '100%', height: '200%', pointerEvents: 'none' },
+  // The scrim fades only below the text, which keeps a contrast of 4.5:1 on a white photo.
+  header: { gap: 9, backgroundColor: palette.scrim },
+  scrimFade: { position: 'absolute', top: '100%', width: '100%', height: 90, pointerEvents: 'none' },
   row: { flexDirection: 'row', alignItems: 'center', paddingLeft: 14, paddingRight: 4 },
   labels: { flex: 1, gap: 1, marginLeft: 10 },
-  age: { color: palette.dimWhite },
 });

@@ -14,6 +14,7 @@ import { useWithConfirmation } from '../../../ui/ActionSheet';
 import { IsOverlayVisibleContext } from '../../../ui/OverlayProvider';
 import { palette } from '../../../ui/theme';
 import { useHasCall } from '../../calls/use-has-call';
+import { useAccount } from '../../users/use-account';
 import { useUser } from '../../users/use-user';
 import { StoryFrame } from '../StoryScreen';
 import { AuthorFooter } from './AuthorFooter';
@@ -51,6 +52,7 @@ export function StoryPage({
   const navigation = useNavigation();
   const withConfirmation = useWithConfirmation();
   const { bottom } = useSafeAreaInsets();
+  const account = useAccount();
   const author = useUser(story.authorId);
   const isScreenVisible = useIsScreenVisible();
   const hasCall = useHasCall();
@@ -107,7 +109,7 @@ export function StoryPage({
               onStep={requestStep}
             />
           </StoryMedia>
-          <StoryHeader story={story} author={author}>
+          <StoryHeader story={story} author={isOwn ? account : author}>
             {/* A video starts again after a call, so its progress does too. */}
             <StoryProgress
               key={String(hasCall)}
