@@ -7,13 +7,13 @@ interface IdentityColors {
   darkThemeText: string;
 }
 
-const IDENTITY_COLORS: [IdentityColors, ...IdentityColors[]] = [
-  { gradient: ['#4DB3FF', '#2F5BEA'], lightThemeText: '#2F5BEA', darkThemeText: '#7DBBFF' },
-  { gradient: ['#FF9A62', '#F04D6B'], lightThemeText: '#C9344F', darkThemeText: '#FF9C85' },
-  { gradient: ['#4BD6A0', '#0E9384'], lightThemeText: '#0B7C6F', darkThemeText: '#4BD6A0' },
-  { gradient: ['#FF85B8', '#D6337F'], lightThemeText: '#C22770', darkThemeText: '#FF8FBF' },
-  { gradient: ['#FFBE4D', '#F07D1C'], lightThemeText: '#AD5305', darkThemeText: '#FFBE4D' },
-  { gradient: ['#B985FF', '#7A3FE0'], lightThemeText: '#7A3FE0', darkThemeText: '#C49BFF' },
+export const IDENTITY_COLORS: [IdentityColors, ...IdentityColors[]] = [
+  { gradient: ['#2B95F0', '#2F5BEA'], lightThemeText: '#2F5BEA', darkThemeText: '#7DBBFF' },
+  { gradient: ['#F0682E', '#E0355A'], lightThemeText: '#C9344F', darkThemeText: '#FF9C85' },
+  { gradient: ['#17A673', '#0B7C6F'], lightThemeText: '#0B7C6F', darkThemeText: '#4BD6A0' },
+  { gradient: ['#F25A9B', '#C22770'], lightThemeText: '#C22770', darkThemeText: '#FF8FBF' },
+  { gradient: ['#D47F00', '#D35A0A'], lightThemeText: '#AD5305', darkThemeText: '#FFBE4D' },
+  { gradient: ['#A970F7', '#7A3FE0'], lightThemeText: '#7A3FE0', darkThemeText: '#C49BFF' },
 ];
 
 /** Returns the same colors for the same id on every device. */

@@ -63,6 +63,7 @@ export const palette = {
   dimWhite: 'rgba(255, 255, 255, 0.88)',
   whiteTint: 'rgba(255, 255, 255, 0.18)',
   black: '#000000',
+  blackTint: 'rgba(0, 0, 0, 0.18)',
   scrim: 'rgba(8, 9, 14, 0.55)',
   readTick: '#8CF5D2',
   like: '#FF4D6D',

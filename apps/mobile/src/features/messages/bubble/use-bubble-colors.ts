@@ -9,12 +9,12 @@ export interface BubbleColors {
   accentTint: string;
 }
 
-const OUTGOING_COLORS: BubbleColors = {
+export const OUTGOING_COLORS: BubbleColors = {
   text: palette.white,
   secondaryText: palette.dimWhite,
   accent: palette.white,
   onAccent: palette.blue,
-  accentTint: palette.whiteTint,
+  accentTint: palette.blackTint,
 };
 
 export function isOutgoing(message: MessageView): boolean {
