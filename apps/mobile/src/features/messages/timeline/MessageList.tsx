@@ -15,6 +15,9 @@ import { useHighlightedSeq } from './use-highlighted-seq';
 import { getScrollKey, type ScrollTarget, useTimeline } from './use-timeline';
 
 const SCROLL_BUTTON_DISTANCE = 240;
+// The distance from the top of the list to a row that it scrolls to, which clears two capsules.
+// A viewPosition would hide the start of a row that is taller than the list.
+const TARGET_ROW_OFFSET = 112;
 
 export interface MessageListHandle {
   scrollToEnd: () => void;
@@ -24,12 +27,12 @@ export interface MessageListHandle {
 function getInitialScrollIndex(
   rows: TimelineRow[],
   target: ScrollTarget,
-): { index: number; viewPosition: number } | undefined {
+): { index: number; viewOffset: number } | undefined {
   if (target.type === 'end') return undefined;
   const index = rows.findIndex((row) =>
     target.type === 'unread' ? row.startsUnread : (row.message.seq ?? 0) >= target.seq,
   );
-  return index === -1 ? undefined : { index, viewPosition: target.type === 'unread' ? 0.1 : 0.5 };
+  return index === -1 ? undefined : { index, viewOffset: TARGET_ROW_OFFSET };
 }
 
 function getInitialTarget(chat: ChatView, initialSeq?: number): ScrollTarget {
@@ -77,13 +80,21 @@ export function MessageList({ ref, chat, initialSeq, topInset, bottomInset }: Me
     setHighlightedSeq(seq);
     const index = rows.findIndex((row) => row.message.seq === seq);
     if (index === -1) openWindowAt({ type: 'message', seq });
-    else void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+    else void listRef.current?.scrollToIndex({ index, viewOffset: TARGET_ROW_OFFSET });
+  }
+
+  function updateLastSeenSeq(distanceFromEnd: number): void {
+    setLastSeenSeq((seq) => (distanceFromEnd > SCROLL_BUTTON_DISTANCE ? (seq ?? chat.lastSeq) : null));
   }
 
   function handleScroll({ contentSize, contentOffset, layoutMeasurement }: NativeScrollEvent): void {
-    const isAwayFromEnd =
-      contentSize.height - contentOffset.y - layoutMeasurement.height > SCROLL_BUTTON_DISTANCE;
-    setLastSeenSeq((seq) => (isAwayFromEnd ? (seq ?? chat.lastSeq) : null));
+    updateLastSeenSeq(contentSize.height - contentOffset.y - layoutMeasurement.height);
+  }
+
+  // A list that opens at offset 0 emits no scroll event.
+  function handleLoad(): void {
+    const state = listRef.current?.getState();
+    if (state) updateLastSeenSeq(state.contentLength - state.scroll - state.scrollLength);
   }
 
   useImperativeHandle(ref, () => ({ scrollToEnd, jumpToMessage }));
@@ -129,6 +140,7 @@ export function MessageList({ ref, chat, initialSeq, topInset, bottomInset }: Me
         onStartReached={loadOlder}
         onStartReachedThreshold={1.5}
         onEndReached={loadNewer}
+        onLoad={handleLoad}
         onScroll={(event) => handleScroll(event.nativeEvent)}
         ListHeaderComponent={timeline.hasOlder ? LoadingState : null}
         contentContainerStyle={{ paddingTop: topInset, paddingBottom: 8 + bottomInset }}
