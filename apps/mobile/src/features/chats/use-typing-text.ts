@@ -2,6 +2,7 @@ import type { ChatView } from '@messenger/client';
 import { shallowEqual } from 'react-redux';
 import { t } from '../../i18n/translate';
 import { useAppSelector } from '../../store/store';
+import { isolateDirection } from '../messages/bubble/text-format';
 import { useUser } from '../users/use-user';
 import { getFirstName } from '../users/user-display';
 
@@ -15,7 +16,7 @@ export function useTypingText(chat: ChatView): string | null {
         .sort(),
     shallowEqual,
   );
-  const name = getFirstName(useUser(userIds[0]));
+  const name = isolateDirection(getFirstName(useUser(userIds[0])));
   if (userIds.length === 0) return null;
   if (chat.type === 'direct') return t('chats.typing');
   return userIds.length === 1

@@ -3,6 +3,7 @@ import { type SystemEvent, truncateText } from '@messenger/protocol';
 import { t } from '../../i18n/translate';
 import { describeCall } from '../calls/call-summary';
 import { getUserName } from '../users/user-display';
+import { isolateDirection } from './bubble/text-format';
 
 const MAX_LISTED_USER_COUNT = 4;
 const MAX_SUMMARY_LENGTH = 200;
@@ -17,12 +18,12 @@ function describeEvent(
 ): string {
   const names = userIds
     .slice(0, MAX_LISTED_USER_COUNT)
-    .map((userId) => getUserName(userById[userId]))
+    .map((userId) => isolateDirection(getUserName(userById[userId])))
     .join(', ');
   const count = userIds.length - MAX_LISTED_USER_COUNT;
   const users = count > 0 ? t('messages.moreUsers', { names, count }) : names;
   const actor = senderId === chatId ? t('messages.channelAdmin') : getUserName(userById[senderId]);
-  return t(`messages.event.${type}`, { actor, title, users });
+  return t(`messages.event.${type}`, { actor: isolateDirection(actor), title, users });
 }
 
 /** A whole message, or the quote of one. */

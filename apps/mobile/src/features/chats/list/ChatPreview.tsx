@@ -1,9 +1,11 @@
 import type { ChatView, MessageView } from '@messenger/client';
-import { hasUserContent } from '@messenger/protocol';
+import { hasUserContent, isCallMissed } from '@messenger/protocol';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { t } from '../../../i18n/translate';
 import { Text } from '../../../ui/Text';
+import { isolateDirection } from '../../messages/bubble/text-format';
+import { isOutgoing } from '../../messages/bubble/use-bubble-colors';
 import { summarizeMessage, toSingleLine } from '../../messages/message-summary';
 import { getFirstName } from '../../users/user-display';
 import type { ChatProps } from '../ChatRoute';
@@ -11,9 +13,8 @@ import { useTypingText } from '../use-typing-text';
 
 function getSenderPrefix(chat: ChatView, message: MessageView): string {
   if (chat.type !== 'group' || !hasUserContent(message)) return '';
-  return t('chats.senderPrefix', {
-    name: message.status ? t('users.you') : getFirstName(message.userById[message.senderId]),
-  });
+  const name = isOutgoing(message) ? t('users.you') : getFirstName(message.userById[message.senderId]);
+  return t('chats.senderPrefix', { name: isolateDirection(name) });
 }
 
 function PreviewContent({ chat }: ChatProps): ReactNode {
@@ -29,6 +30,13 @@ function PreviewContent({ chat }: ChatProps): ReactNode {
     );
   }
   if (!previewMessage) return null;
+  if (isCallMissed(previewMessage.call) && !isOutgoing(previewMessage)) {
+    return (
+      <Text variant="subhead" color="danger">
+        {summarizeMessage(previewMessage)}
+      </Text>
+    );
+  }
   return (
     <>
       <Text variant="subhead">{getSenderPrefix(chat, previewMessage)}</Text>

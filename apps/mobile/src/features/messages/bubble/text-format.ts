@@ -34,3 +34,8 @@ export function splitLinks(text: string): TextSegment[] {
 export function isRightToLeft(text: string): boolean {
   return RIGHT_TO_LEFT_LETTER.test(/\p{L}/u.exec(text)?.[0] ?? '');
 }
+
+/** Wraps a right-to-left name in left-to-right marks, so that it does not reverse the sentence that it starts. */
+export function isolateDirection(name: string): string {
+  return isRightToLeft(name) ? `\u200e${name}\u200e` : name;
+}
