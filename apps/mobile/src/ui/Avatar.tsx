@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMediaUri } from '../features/media/use-media';
@@ -30,9 +31,13 @@ export function Avatar({ subject, size }: { subject: AvatarSubject; size: number
       colors={getIdentityColors(subject.id).gradient}
       style={[styles.circle, { width: size, height: size, borderRadius: size / 2 }]}
     >
-      <Text allowFontScaling={false} style={[styles.initials, { fontSize: size * 0.37 }]}>
-        {getInitials(subject.name)}
-      </Text>
+      {subject.name === '' ? (
+        <User size={size / 2} color={palette.white} />
+      ) : (
+        <Text allowFontScaling={false} style={[styles.initials, { fontSize: size * 0.37 }]}>
+          {getInitials(subject.name)}
+        </Text>
+      )}
       {subject.avatarKey && <AvatarPicture avatarKey={subject.avatarKey} />}
     </Gradient>
   );

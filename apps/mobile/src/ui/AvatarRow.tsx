@@ -19,11 +19,11 @@ export function AvatarRow({ subject, subtitle, accessory, ...props }: AvatarRowP
     <Touchable feedback="highlight" {...props} style={styles.row}>
       <Avatar subject={subject} size={44} />
       <View style={styles.labels}>
-        <Text variant="headline" numberOfLines={1}>
+        <Text variant="headline" numberOfLines={1} style={styles.label}>
           {subject.name}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="footnote" color="secondaryText" numberOfLines={1}>
+          <Text variant="footnote" color="secondaryText" numberOfLines={1} style={styles.label}>
             {subtitle}
           </Text>
         )}
@@ -43,4 +43,5 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
   },
   labels: { flex: 1, gap: 2 },
+  label: { textAlign: 'left' },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Text } from './Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from './Text';
 import { createThemedStyles } from './theme';
 
 const MAX_SHOWN_COUNT = 999;
@@ -10,7 +10,7 @@ export function Badge({ count, isMuted = false }: { count: number; isMuted?: boo
   if (count === 0) return null;
   return (
     <View style={[styles.badge, isMuted && styles.muted]}>
-      <Text variant="label" color="onAccent" maxFontSizeMultiplier={1.4}>
+      <Text variant="label" color="onAccent" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
       </Text>
     </View>

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../i18n/translate';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from './Text';
 
 /** A screen that a link opened can be the only one on the stack. */
 export function navigateBack(): void {
@@ -26,7 +26,12 @@ export function Header({ title, children, actions, onBack = navigateBack }: Head
       <IconButton icon={ChevronLeft} label={t('general.back')} onPress={onBack} />
       <View style={styles.title}>
         {title && (
-          <Text role="heading" variant="headline" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="headline"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {title}
           </Text>
         )}

@@ -16,7 +16,7 @@ export function ProfileHeading({
       <Text role="heading" variant="title" style={styles.name}>
         {subject.name}
       </Text>
-      <Text variant="subhead" color="secondaryText">
+      <Text variant="subhead" color="secondaryText" style={styles.subtitle}>
         {subtitle}
       </Text>
     </View>
@@ -25,5 +25,6 @@ export function ProfileHeading({
 
 const styles = StyleSheet.create({
   heading: { alignItems: 'center', gap: 4 },
-  name: { marginTop: 8, textAlign: 'center' },
+  name: { alignSelf: 'stretch', marginTop: 8, textAlign: 'center' },
+  subtitle: { alignSelf: 'stretch', textAlign: 'center' },
 });

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 import { t } from '../i18n/translate';
 import { IconButton } from './IconButton';
-import { Text, typography } from './Text';
+import { MAX_FONT_SCALE, Text, typography } from './Text';
 import { createThemedStyles, MIN_TOUCH_SIZE, useTheme } from './theme';
 import { Touchable } from './Touchable';
 
@@ -30,6 +30,7 @@ export function SearchField(props: SearchFieldProps): ReactNode {
         maxLength={128}
         enterKeyHint="search"
         placeholderTextColor={colors.secondaryText}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.input}
       />
       {props.value !== '' && (

@@ -10,40 +10,48 @@ interface RowLabelProps {
   icon: LucideIcon;
   iconColor?: string;
   label: string;
+  /** Follows the label, or wraps below it when both do not fit on one line. */
+  value?: string;
   isDestructive?: boolean;
 }
 
-function RowLabel({ icon: Icon, iconColor = palette.blue, label, isDestructive }: RowLabelProps): ReactNode {
+function RowLabel({
+  icon: Icon,
+  iconColor = palette.blue,
+  label,
+  value,
+  isDestructive,
+}: RowLabelProps): ReactNode {
   return (
     <>
       <View style={[styles.iconTile, { backgroundColor: isDestructive ? palette.red : iconColor }]}>
         <Icon size={18} color={palette.white} />
       </View>
-      <Text color={isDestructive ? 'danger' : 'text'} style={styles.label}>
-        {label}
-      </Text>
+      <View style={styles.labels}>
+        <Text color={isDestructive ? 'danger' : 'text'} style={styles.label}>
+          {label}
+        </Text>
+        {Boolean(value) && (
+          <Text color="secondaryText" numberOfLines={1} style={styles.value}>
+            {value}
+          </Text>
+        )}
+      </View>
     </>
   );
 }
 
-export function SectionRow({
-  value,
-  onPress,
-  ...labelProps
-}: RowLabelProps & { value?: string; onPress: () => void }): ReactNode {
+export function SectionRow({ onPress, ...labelProps }: RowLabelProps & { onPress: () => void }): ReactNode {
   const { colors } = useTheme();
   return (
     <Touchable
       feedback="highlight"
       aria-label={labelProps.label}
-      aria-valuetext={value}
+      aria-valuetext={labelProps.value}
       onPress={onPress}
       style={styles.row}
     >
       <RowLabel {...labelProps} />
-      <Text color="secondaryText" numberOfLines={1} style={styles.value}>
-        {value}
-      </Text>
       {!labelProps.isDestructive && (
         <ChevronRight size={18} color={colors.secondaryText} style={styles.chevron} />
       )}
@@ -102,7 +110,8 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   iconTile: { padding: 6, borderRadius: 8 },
+  labels: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
   label: { flexGrow: 1, flexShrink: 1 },
-  value: { maxWidth: '45%' },
+  value: { flexShrink: 1 },
   chevron: { marginLeft: -8, marginRight: -4, flexShrink: 0 },
 });

@@ -41,14 +41,16 @@ export function Sheet({ title, description, children }: SheetProps): ReactNode {
                 {title}
               </Text>
             )}
-            {description && (
-              <Text variant="subhead" color="secondaryText">
-                {description}
-              </Text>
-            )}
           </View>
         </GestureDetector>
-        <ScrollView bounces={false}>{children}</ScrollView>
+        <ScrollView bounces={false}>
+          {description && (
+            <Text variant="subhead" color="secondaryText" style={styles.description}>
+              {description}
+            </Text>
+          )}
+          {children}
+        </ScrollView>
       </Animated.View>
     </Animated.View>
   );
@@ -58,6 +60,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   container: { position: 'absolute', left: 0, right: 0, bottom: 0, maxHeight: '88%' },
   sheet: { flexShrink: 1, borderTopLeftRadius: 22, borderTopRightRadius: 22, backgroundColor: colors.card },
   header: { gap: 6, paddingHorizontal: 20, paddingVertical: 8 },
+  description: { paddingHorizontal: 20, paddingBottom: 8 },
   handle: {
     alignSelf: 'center',
     width: 36,

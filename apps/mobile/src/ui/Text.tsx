@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet,Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { type Theme, useTheme } from './theme';
+
+export const MAX_FONT_SCALE = 2;
+/** The limit for text that is already large, or that has no room to wrap. */
+export const MAX_COMPACT_FONT_SCALE = 1.4;
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -9,9 +13,10 @@ interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', color = 'text', style, ...props }: TextProps): ReactNode {
   const { colors } = useTheme();
+  const isTitle = variant === 'largeTitle' || variant === 'title';
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={isTitle ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
       {...props}
       style={[typography[variant], { color: colors[color] }, style]}
     />

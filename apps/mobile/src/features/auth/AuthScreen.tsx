@@ -10,6 +10,7 @@ import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { palette } from '../../ui/theme';
+import { useIsShortWindow } from '../../ui/use-is-short-window';
 
 interface AuthScreenProps {
   title: string;
@@ -29,6 +30,7 @@ export function AuthScreen({
   children,
   footer,
 }: AuthScreenProps): ReactNode {
+  const isShortWindow = useIsShortWindow();
   const hasNetwork = useSubjectValue(useServices().hasNetwork);
   return (
     <Screen>
@@ -38,7 +40,7 @@ export function AuthScreen({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, !hasBackButton && styles.withoutHeader]}
       >
-        {hasLogo && (
+        {hasLogo && !isShortWindow && (
           <Gradient style={styles.logo}>
             <MessageCircle size={46} color={palette.white} fill={palette.white} />
           </Gradient>

@@ -5,7 +5,7 @@ import { Button } from '../../ui/Button';
 import { Gradient } from '../../ui/Gradient';
 import { useOverlay } from '../../ui/OverlayProvider';
 import { Sheet } from '../../ui/Sheet';
-import { Text } from '../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../ui/Text';
 import { createThemedStyles, MIN_TOUCH_SIZE, palette, SCREEN_PADDING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { EFFECTS, getEffectIcon, getEffectName } from './effect-catalog';
@@ -31,7 +31,13 @@ function EffectOption({ effect, isSelected, onPress }: EffectOptionProps): React
       style={[styles.option, isSelected && styles.selectedOption]}
     >
       {createElement(getEffectIcon(effect), { size: 24, color: colors[color] })}
-      <Text variant="caption" color={color} numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant="caption"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {name}
       </Text>
     </Touchable>

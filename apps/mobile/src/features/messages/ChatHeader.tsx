@@ -33,7 +33,7 @@ export function ChatHeader({ chat }: ChatProps): ReactNode {
           <PresenceMarker userId={chat.peerId} />
         </View>
         <View style={styles.labels}>
-          <Text variant="headline" numberOfLines={1}>
+          <Text variant="headline" numberOfLines={1} style={styles.name}>
             {avatar.name}
           </Text>
           <Text
@@ -53,5 +53,6 @@ export function ChatHeader({ chat }: ChatProps): ReactNode {
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: MIN_TOUCH_SIZE },
   labels: { flex: 1 },
+  name: { textAlign: 'left' },
   subtitle: { minHeight: 16 },
 });

@@ -46,6 +46,11 @@ export function LicensesScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SCREEN_PADDING },
+  row: {
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: SCREEN_PADDING,
+    paddingVertical: 8,
+  },
   licenseText: { paddingHorizontal: 20, paddingBottom: 12 },
 });

@@ -5,24 +5,29 @@ import { Screen } from '../Screen';
 import { Text } from '../Text';
 import { SCREEN_PADDING } from '../theme';
 
-interface FormScreenProps {
-  title: string;
+interface FormBodyProps {
   description?: string;
   children: ReactNode;
 }
 
-export function FormScreen({ title, description, children }: FormScreenProps): ReactNode {
+export function FormBody({ description, children }: FormBodyProps): ReactNode {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      {description && (
+        <Text variant="subhead" color="secondaryText">
+          {description}
+        </Text>
+      )}
+      {children}
+    </ScrollView>
+  );
+}
+
+export function FormScreen({ title, ...bodyProps }: FormBodyProps & { title: string }): ReactNode {
   return (
     <Screen>
       <Header title={title} />
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {description && (
-          <Text variant="subhead" color="secondaryText">
-            {description}
-          </Text>
-        )}
-        {children}
-      </ScrollView>
+      <FormBody {...bodyProps} />
     </Screen>
   );
 }

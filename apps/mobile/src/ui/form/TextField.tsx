@@ -6,7 +6,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { t } from '../../i18n/translate';
 import { IconButton } from '../IconButton';
-import { Text, typography } from '../Text';
+import { MAX_FONT_SCALE, Text, typography } from '../Text';
 import { createThemedStyles, useTheme } from '../theme';
 import { ErrorText } from './ErrorText';
 import { type AppForm, SERVER_ERROR_TYPE } from './use-app-form';
@@ -75,6 +75,7 @@ export function TextField<Input extends FieldValues, Output>({
           enterKeyHint={isLast ? 'done' : 'next'}
           submitBehavior="submit"
           onSubmitEditing={isLast ? form.submitForm : () => KeyboardController.setFocusTo('next')}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.input}
           {...INPUT_PROPS_BY_KIND[kind]}
         />

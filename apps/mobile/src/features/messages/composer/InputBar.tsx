@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { t } from '../../../i18n/translate';
-import { typography } from '../../../ui/Text';
+import { MAX_FONT_SCALE, typography } from '../../../ui/Text';
 import { createThemedStyles, MIN_TOUCH_SIZE, useTheme } from '../../../ui/theme';
 
 export interface InputBarProps extends TextInputProps {
@@ -33,6 +33,7 @@ export function InputBar({
             aria-label={t('messages.placeholder')}
             placeholder={t('messages.placeholder')}
             placeholderTextColor={colors.secondaryText}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={styles.input}
             {...inputProps}
           />

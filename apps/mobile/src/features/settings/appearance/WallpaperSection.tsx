@@ -56,7 +56,13 @@ export function WallpaperSection({ colorScheme }: { colorScheme: ColorScheme }):
             <Gradient colors={WALLPAPERS[id]} style={styles.swatch}>
               {id === selectedId && <Checkmark isChecked />}
             </Gradient>
-            <Text variant="caption" color="secondaryText" numberOfLines={1} style={styles.name}>
+            <Text
+              variant="caption"
+              color="secondaryText"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={styles.name}
+            >
               {t(`settings.wallpapers.${id}`)}
             </Text>
           </Touchable>

@@ -5,10 +5,9 @@ import { z } from 'zod';
 import { t } from '../../../i18n/translate';
 import { useClient } from '../../../shell/app-services';
 import { EmptyState } from '../../../ui/EmptyState';
+import { FormBody } from '../../../ui/form/FormScreen';
 import { SubmitButton } from '../../../ui/form/SubmitButton';
 import { useAppForm } from '../../../ui/form/use-app-form';
-import { SectionScrollView } from '../../../ui/Section';
-import { Text } from '../../../ui/Text';
 import { useAccount } from '../../users/use-account';
 import { PasswordField } from '../account/PasswordField';
 
@@ -25,12 +24,9 @@ export function PasswordPrompt({ onVerified }: { onVerified: () => void }): Reac
 
   if (!hasPassword) return <EmptyState icon={KeyRound} title={t('lock.passwordMissing')} />;
   return (
-    <SectionScrollView>
-      <Text variant="subhead" color="secondaryText">
-        {t('lock.passwordDescription')}
-      </Text>
+    <FormBody description={t('lock.passwordDescription')}>
       <PasswordField form={form} name="password" />
       <SubmitButton form={form} label={t('lock.continue')} />
-    </SectionScrollView>
+    </FormBody>
   );
 }

@@ -8,6 +8,7 @@ import type { MenuAction } from '../../../ui/ActionSheet';
 import { Gradient } from '../../../ui/Gradient';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles, palette, SCREEN_PADDING } from '../../../ui/theme';
+import { useIsShortWindow } from '../../../ui/use-is-short-window';
 import { PinKeypad } from './PinKeypad';
 
 interface PinEntryProps {
@@ -33,6 +34,7 @@ export function PinEntry({
   onSubmit,
 }: PinEntryProps): ReactNode {
   const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
   const runAction = useRunAction();
   const [digits, setDigits] = useState('');
   const [isSubmitting, setIsSubmitting] = useState(false);
@@ -61,9 +63,11 @@ export function PinEntry({
   };
   return (
     <ScrollView bounces={false} contentContainerStyle={styles.content}>
-      <Gradient style={styles.iconTile}>
-        <Lock size={26} color={palette.white} />
-      </Gradient>
+      {!isShortWindow && (
+        <Gradient style={styles.iconTile}>
+          <Lock size={26} color={palette.white} />
+        </Gradient>
+      )}
       <Text role="heading" variant="title" style={styles.text}>
         {title}
       </Text>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { t } from '../../../i18n/translate';
 import type { MenuAction } from '../../../ui/ActionSheet';
 import { IconButton } from '../../../ui/IconButton';
-import { Text } from '../../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../../ui/Text';
 import { createThemedStyles } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 
@@ -24,7 +24,7 @@ export function PinKeypad({ onDigit, onDelete, extraKey }: PinKeypadProps): Reac
   function renderDigitKey(digit: string): ReactNode {
     return (
       <Touchable key={digit} onPress={() => onDigit(digit)} style={[styles.key, styles.digitKey]}>
-        <Text maxFontSizeMultiplier={1.4} style={styles.digit}>
+        <Text maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.digit}>
           {digit}
         </Text>
       </Touchable>
