@@ -1,7 +1,7 @@
 import { markChatRead, setReaction } from '@messenger/client';
 import { screen } from '@testing-library/react-native';
 import * as bubbleModule from '../../src/features/messages/bubble/MessageBubble';
-import { enterText, expectText, setUpServer } from '../support/app';
+import { enterText, expectText, setUpServer, waitUntil } from '../support/app';
 import { openConversation, sendFromComposer, sendFromDevice } from '../support/chats';
 
 const server = setUpServer();
@@ -18,11 +18,16 @@ function listRenderedTexts() {
   return [...new Set(bubbleSpy.mock.calls.map(([{ row }]) => row.message.text))];
 }
 
+function listRenderedSenderNames() {
+  return bubbleSpy.mock.calls.map(([{ row }]) => row.message.userById[row.message.senderId]?.displayName);
+}
+
 /** Opens a chat with "Hi Alice" and "Hi Bob", and starts counting renders once both rows are final. */
 async function openChatWithTwoRows() {
   const conversation = await openConversation(server);
   await sendFromComposer('Hi Bob');
   await screen.findByLabelText('Delivered');
+  await waitUntil(() => expect(listRenderedSenderNames()).toContain('Alice'));
   bubbleSpy.mockClear();
   return conversation;
 }
