@@ -5,19 +5,19 @@ import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
 import { randomUUID } from 'expo-crypto';
 import { createMMKV } from 'react-native-mmkv';
 import { observeForeground, observeNetwork } from '../src/platform/device-state';
+import { systemMediaPicker } from '../src/platform/media-picker';
 import { getServerUrl } from '../src/platform/server-url';
 import { startApp } from '../src/shell/start-app';
+import { browserCallTransport, browserCallUi } from './browser-calls';
 import { browserFiles } from './browser-files';
+import { browserMediaExporter } from './browser-media-exporter';
+import { browserMediaProcessor } from './browser-media-processor';
 import { browserNotifications } from './browser-notifications';
 import { browserAudio, browserCamera } from './browser-recording';
 import { browserSecurity } from './browser-security';
-import { browserCallTransport, browserCallUi } from './browser-calls';
 import { showBrowserToast } from './browser-toast';
-import { browserMediaExporter } from './browser-media-exporter';
 import { enableVideoStreaming } from './browser-video-streaming';
 import { fakeStickerStore } from './fake-sticker-store';
-import { systemMediaPicker } from '../src/platform/media-picker';
-import { browserMediaProcessor } from './browser-media-processor';
 import { sampleAddressBook } from './sample-address-book';
 
 // The browser tests store the address of their own server.

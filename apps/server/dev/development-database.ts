@@ -11,8 +11,9 @@ loadEnvironmentFile({ path: new URL('../../../.env', import.meta.url), quiet: tr
 export function getDevelopmentDatabaseUrl(): string {
   const defaultUrl = `postgres://${encodeURIComponent(userInfo().username)}@localhost:5432/messenger_dev`;
   const result = databaseUrlSchema.safeParse(process.env.DATABASE_URL ?? defaultUrl);
-  if (!result.success)
+  if (!result.success) {
     throw new ConfigError('DATABASE_URL must have the form postgres://USER:PASSWORD@HOST:PORT/DATABASE.');
+  }
   return result.data;
 }
 

@@ -7,11 +7,11 @@ export { databaseAdapterOptions } from './database/schema';
 export * from './dependencies';
 export * from './features/auth/session-manager';
 export * from './features/auth/sign-in';
+export * from './features/blocks/blocks';
 export type * from './features/calls/call-dependencies';
 export { CallManager } from './features/calls/call-manager';
 export type { CallSession } from './features/calls/call-session';
 export type * from './features/calls/call-view';
-export * from './features/blocks/blocks';
 export { clearChat, setPinnedMessage, updateChatSettings } from './features/chats/chat-actions';
 export * from './features/chats/chat-administration';
 export * from './features/chats/chat-list';
@@ -36,11 +36,12 @@ export type { Typist } from './features/messages/typing-tracker';
 export * from './features/notifications/push-token-sync';
 export * from './features/notifications/read-chats';
 export type { PresenceByUserId } from './features/presence/presence-watcher';
+export * from './features/recording/voice-drafts';
 export * from './features/settings/change-login';
 export * from './features/settings/download-export';
-export { changePassword, updateAccount, verifyEmail } from './features/users/account';
 export * from './features/stickers/send-sticker';
 export * from './features/stories';
+export { changePassword, updateAccount, verifyEmail } from './features/users/account';
 export { observeUsers, type UserById } from './features/users/user-queries';
 export {
   listActionMedia,
@@ -49,5 +50,4 @@ export {
   requeueOutboxItem,
 } from './outbox/outbox-items';
 export { RETRY_TIMEOUT_CODE } from './outbox/retry-policy';
-export * from './features/recording/voice-drafts';
 export * from './stored-value';

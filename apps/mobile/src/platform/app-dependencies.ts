@@ -1,16 +1,16 @@
 import type { CallDependencies, ClientDependencies } from '@messenger/client';
-import type { StickerStore } from '../features/stickers/sticker-store';
 import type { ColorSchemeName } from 'react-native';
+import type { StickerStore } from '../features/stickers/sticker-store';
 import type { AddressBook } from './address-book';
+import type { BackgroundWork } from './background-work';
 import type { DeviceAudio } from './device-audio';
 import type { DeviceCamera } from './device-camera';
-import type { IncomingShare } from './incoming-share';
-import type { MediaPicker } from './media-picker';
-import type { MediaProcessor } from './media-processor';
-import type { MediaExporter } from './media-exporter';
-import type { BackgroundWork } from './background-work';
 import type { DeviceNotifications } from './device-notifications';
 import type { DeviceSecurity } from './device-security';
+import type { IncomingShare } from './incoming-share';
+import type { MediaExporter } from './media-exporter';
+import type { MediaPicker } from './media-picker';
+import type { MediaProcessor } from './media-processor';
 
 export type ToastKind = 'success' | 'error';
 

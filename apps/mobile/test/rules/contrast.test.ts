@@ -1,6 +1,6 @@
 import { processColor } from 'react-native';
 import { OUTGOING_COLORS } from '../../src/features/messages/bubble/use-bubble-colors';
-import { WALLPAPERS, wallpaperIdsSchema } from '../../src/features/settings/appearance/appearance';
+import { wallpaperIdsSchema, WALLPAPERS } from '../../src/features/settings/appearance/appearance';
 import { IDENTITY_COLORS } from '../../src/ui/avatar-appearance';
 import { darkTheme, lightTheme, palette, primaryGradient } from '../../src/ui/theme';
 

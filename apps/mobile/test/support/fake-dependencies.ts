@@ -1,15 +1,15 @@
-import { createFakeBackgroundWork } from './fake-background-work';
+import { FakeCallTransport, FakeSystemCallUi } from '@messenger/client/test/support/fake-calls';
 import { bundledStickerStore } from '../../src/features/stickers/bundled-sticker-store';
+import { createFakeBackgroundWork } from './fake-background-work';
 import { createFakeMediaExporter } from './fake-media-exporter';
 import {
   createFakeIncomingShare,
   createFakeMediaPicker,
   createFakeMediaProcessor,
 } from './fake-media-sources';
-import { FakeCallTransport, FakeSystemCallUi } from '@messenger/client/test/support/fake-calls';
 import { createFakeNotifications } from './fake-notifications';
-import { createFakeSecurity } from './fake-security';
 import { createFakeAudio, createFakeCamera } from './fake-recording';
+import { createFakeSecurity } from './fake-security';
 
 /** The device services of AppDependencies. A test sets their state before the launch, and inspects it afterwards. */
 export function createFakeDependencies() {

@@ -1,7 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
-import { configure } from '@testing-library/react-native';
 // It installs Reanimated's mock. Loading it here gives a test the same modules alone and in a suite.
 import 'expo-router/testing-library';
+import { configure } from '@testing-library/react-native';
 import { failOnConsoleError } from './console-errors';
 import { simulateNativeLayout } from './native-layout';
 

@@ -1,8 +1,6 @@
 import { type Migration, Migrator, sql } from 'kysely';
 import type { Pool } from 'pg';
 import { createDatabase } from './connection';
-import { callsMigration } from './migrations/009-calls';
-import { notificationsMigration } from './migrations/010-notifications';
 import { accountsMigration } from './migrations/001-accounts';
 import { chatsMigration } from './migrations/002-chats';
 import { contactsMigration } from './migrations/003-contacts';
@@ -10,6 +8,8 @@ import { presenceMigration } from './migrations/004-presence';
 import { mediaMigration } from './migrations/005-media';
 import { reportsMigration } from './migrations/006-reports';
 import { storiesMigration } from './migrations/007-stories';
+import { callsMigration } from './migrations/009-calls';
+import { notificationsMigration } from './migrations/010-notifications';
 import { gamesMigration } from './migrations/011-games';
 
 // A released migration never changes. Add a new one instead.

@@ -64,10 +64,18 @@ async function reconcileRooms(context: ServerContext, socket: GatewaySocket): Pr
   }
 }
 
+/** Engine.IO writes each buffered packet separately. Corking makes them one system call. */
+function combineBufferedWrites(connection: GatewaySocket['conn']): void {
+  const tcpSocket = connection.request.socket;
+  connection.on('flush', () => tcpSocket.cork());
+  connection.on('drain', () => tcpSocket.uncork());
+}
+
 export function acceptConnections(context: ServerContext, handlers: EventHandlers<ClientEvents>): void {
-  context.gateway.engine.on('connection', (connection: GatewaySocket['conn']) =>
-    enforceConnectionLimits(context, connection),
-  );
+  context.gateway.engine.on('connection', (connection: GatewaySocket['conn']) => {
+    enforceConnectionLimits(context, connection);
+    combineBufferedWrites(connection);
+  });
 
   context.gateway.use((socket, next) => {
     authenticateSocket(context, socket).then(

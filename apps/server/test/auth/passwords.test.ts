@@ -10,8 +10,8 @@ import {
   createUniqueEmail,
   issueCode,
   sendSignInRequest,
-  TEST_PASSWORD,
   setUpServer,
+  TEST_PASSWORD,
   waitForBlockedQueries,
 } from '../support';
 

@@ -6,8 +6,8 @@ import {
   createTestSession,
   createTestUser,
   issueCode,
-  TEST_PASSWORD,
   setUpServer,
+  TEST_PASSWORD,
 } from '../support';
 
 const server = setUpServer();

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createDirectChat, getChat, sendMessages, updateChatSettings, setUpServer } from '../support';
+import { createDirectChat, getChat, sendMessages, setUpServer, updateChatSettings } from '../support';
 
 const server = setUpServer();
 

@@ -65,8 +65,9 @@ async function sendGeneratedRequest({ endpoint, eventName }, user, request) {
 
 async function buildValidRequest(row, fixture) {
   const request = { ...(await row.buildRequest?.(fixture)) };
-  if (request.querystring instanceof URLSearchParams)
+  if (request.querystring instanceof URLSearchParams) {
     request.querystring = Object.fromEntries(request.querystring);
+  }
   return request;
 }
 

@@ -11,8 +11,8 @@ import {
   getChat,
   setPinnedMessage,
   setReaction,
-  syncChat,
   setUpServer,
+  syncChat,
 } from '../support';
 
 const server = setUpServer();

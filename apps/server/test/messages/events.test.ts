@@ -6,9 +6,9 @@ import {
   getChat,
   removeMember,
   setReaction,
+  setUpServer,
   syncChat,
   updateChatSettings,
-  setUpServer,
 } from '../support';
 
 const server = setUpServer();

@@ -7,8 +7,8 @@ import {
   createTestUser,
   getChat,
   sendMessages,
-  updateReceipts,
   setUpServer,
+  updateReceipts,
 } from '../support';
 
 const server = setUpServer();

@@ -6,8 +6,8 @@ import {
   deleteMessage,
   listMessages,
   sendMessages,
-  syncChat,
   setUpServer,
+  syncChat,
 } from '../support';
 
 const server = setUpServer();

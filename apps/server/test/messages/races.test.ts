@@ -11,9 +11,9 @@ import {
   listMessages,
   removeMember,
   sendMessages,
+  setUpServer,
   syncChat,
   updateReceipts,
-  setUpServer,
   waitForBlockedQueries,
 } from '../support';
 

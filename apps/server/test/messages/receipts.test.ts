@@ -6,8 +6,8 @@ import {
   createGroup,
   getChat,
   sendMessages,
-  updateReceipts,
   setUpServer,
+  updateReceipts,
   waitForBlockedQueries,
 } from '../support';
 

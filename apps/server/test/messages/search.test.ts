@@ -7,8 +7,8 @@ import {
   deleteMessage,
   editMessage,
   sendMessages,
-  updateChatSettings,
   setUpServer,
+  updateChatSettings,
 } from '../support';
 
 const server = setUpServer();

@@ -53,8 +53,9 @@ async function stageSnapshot(
   if (cachedChat) await stageCacheDeletion(context, transaction, snapshot.id);
   if (snapshot.lastMessage) transaction.saveValue(context.database.messages, snapshot.lastMessage);
   const chat = createLocalChat(snapshot, getStartVersion(snapshot, context.clock.now()), cachedChat);
-  if (!cachedChat?.existsOnServer || snapshot.version - cachedChat.version > RESTORED_VERSION_GAP)
+  if (!cachedChat?.existsOnServer || snapshot.version - cachedChat.version > RESTORED_VERSION_GAP) {
     return chat;
+  }
   return { ...chat, ...mergeReceipts(cachedChat, snapshot) };
 }
 
@@ -104,8 +105,9 @@ export function deleteLocalChat(context: ClientContext, chatId: string): Promise
     const outboxItems = await queryOutboxItems(database, chatId);
     for (const item of outboxItems) transaction.deleteValue(database.outbox, item.id);
     const { discardedMessages } = context;
-    if (chat)
+    if (chat) {
       discardedMessages.next([...discardedMessages.value, ...listDiscardedMessages(chat, outboxItems)]);
+    }
     transaction.deleteValue(database.games, chatId);
     transaction.deleteValue(database.chats, chatId);
   });

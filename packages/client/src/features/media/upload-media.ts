@@ -90,8 +90,9 @@ async function uploadFile(
     }
   } catch (error) {
     // The next attempt gets a new list of missing parts and a new uploadToken.
-    if (!hasErrorCode(error, 'upload_incomplete') && !hasErrorCode(error, 'invalid_access_token'))
+    if (!hasErrorCode(error, 'upload_incomplete') && !hasErrorCode(error, 'invalid_access_token')) {
       throw error;
+    }
     throw new NetworkError(`upload ${file.key} has a missing part or an expired uploadToken`, {
       cause: error,
     });

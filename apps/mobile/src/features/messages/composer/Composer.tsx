@@ -9,9 +9,9 @@ import { useRunAction } from '../../../shell/use-run-action';
 import { IconButton } from '../../../ui/IconButton';
 import { useOverlay } from '../../../ui/OverlayProvider';
 import { EffectPicker } from '../../effects/EffectPicker';
-import { StickerButton } from '../../stickers/StickerButton';
 import { AttachButton } from '../../media/picker/AttachButton';
 import { RecordingInputBar } from '../../media/recording/RecordingInputBar';
+import { StickerButton } from '../../stickers/StickerButton';
 import { useDraft } from './use-draft';
 
 export interface ComposerProps {
