@@ -124,11 +124,7 @@ export async function connectToRedis(redisUrl: string, logger: Logger): Promise<
     return cluster;
   } catch (error) {
     cluster.close();
-    throw new ConfigError(
-      `Cannot connect to Redis at ${new URL(redisUrl).host}. Start it, or correct REDIS_URL.`,
-      {
-        cause: error,
-      },
-    );
+    const message = `Cannot connect to Redis at ${new URL(redisUrl).host}. Start it, or correct REDIS_URL.`;
+    throw new ConfigError(message, { cause: error });
   }
 }

@@ -1,4 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { tmpdir } from 'node:os';
 import { Readable } from 'node:stream';
 import { buffer as readBuffer } from 'node:stream/consumers';
 import { afterAll, describe, expect, it } from 'vitest';
@@ -10,7 +11,8 @@ const MULTIPART_SIZE_BYTES = 11 * 1024 ** 2;
 
 const s3Server = await startS3Server();
 afterAll(() => s3Server.close());
-const fileStore = await createConfiguredFileStore(s3Server.variables);
+const config = { ...s3Server.variables, MEDIA_DIRECTORY: tmpdir() };
+const fileStore = await createConfiguredFileStore(config);
 
 describe('the S3 FileStore', () => {
   testFileStoreContract(() => fileStore);
@@ -38,8 +40,8 @@ describe('the S3 FileStore', () => {
   });
 
   it.each(['S3_BUCKET', 'S3_SECRET_ACCESS_KEY'])('refuses to start with an incorrect %s', async (name) => {
-    const variables = { ...s3Server.variables, [name]: 'incorrect' };
+    const incorrectConfig = { ...config, [name]: 'incorrect' };
 
-    await expect(createConfiguredFileStore(variables)).rejects.toThrow('Cannot list S3_BUCKET');
+    await expect(createConfiguredFileStore(incorrectConfig)).rejects.toThrow('Cannot list S3_BUCKET');
   });
 });
