@@ -23,6 +23,9 @@ export type HttpServer = FastifyInstance<
   ZodTypeProvider
 >;
 
+// Fastify has no timeout by default, so a stalled upload would keep its socket and its file open forever.
+export const IDLE_TIMEOUT_MS = 120_000;
+
 // Fastify's own request log holds the URL, whose query string can contain a phone number or search text.
 function logResponse(request: FastifyRequest, reply: FastifyReply, done: () => void): void {
   const { method, routeOptions } = request;
@@ -43,6 +46,7 @@ export async function createHttpServer({
     loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_PAYLOAD_BYTES,
+    connectionTimeout: IDLE_TIMEOUT_MS,
     trustProxy: config.TRUSTED_PROXIES ?? false,
     frameworkErrors: handleRequestError,
     clientErrorHandler: handleConnectionError,
