@@ -1,11 +1,17 @@
 # One node with PostgreSQL, coturn and a TLS proxy. This file has not been run: see docs/deployment.md.
 name: messaging-stories
 
+x-defaults: &defaults
+  restart: unless-stopped
+  # Docker's default driver never rotates a log.
+  logging:
+    driver: local
+
 services:
   server:
+    <<: *defaults
     build: ..
     init: true
-    restart: unless-stopped
     stop_grace_period: 30s
     env_file: .env
     environment:
@@ -23,8 +29,8 @@ services:
         condition: service_healthy
 
   postgres:
+    <<: *defaults
     image: postgres:17
-    restart: unless-stopped
     shm_size: 256mb
     environment:
       POSTGRES_USER: messenger
@@ -36,8 +42,8 @@ services:
       interval: 5s
 
   coturn:
+    <<: *defaults
     image: coturn/coturn:4.6
-    restart: unless-stopped
     # Publishing the 16,384 relay ports one by one is too slow.
     network_mode: host
     command: ['-c', '/etc/coturn/turnserver.conf', '--static-auth-secret=${TURN_SECRET:?}']
@@ -45,8 +51,8 @@ services:
       - ./coturn.conf:/etc/coturn/turnserver.conf:ro
 
   caddy:
+    <<: *defaults
     image: caddy:2
-    restart: unless-stopped
     environment:
       DOMAIN: ${DOMAIN:?}
     # Docker would proxy IPv6 connections into this IPv4 network, which hides their client addresses.
