@@ -40,7 +40,7 @@ it('shows a story a minute before its expiry', async () => {
   expect(await listStripStories(await createTestSession(server, viewer))).toHaveLength(1);
 });
 
-it('hides an expired story before the cleanup job runs', async () => {
+it('hides an expired story from a viewer before the cleanup job runs', async () => {
   const { viewer, story } = await createViewedStory();
 
   server.advanceClock(STORY_LIFETIME_MS);
@@ -48,6 +48,14 @@ it('hides an expired story before the cleanup job runs', async () => {
   const session = await createTestSession(server, viewer);
   expect(await listStripStories(session)).toEqual([]);
   expect((await downloadMedia(server, session, story.attachment.key)).status).toBe(404);
+});
+
+it('hides an expired story from its author before the cleanup job runs', async () => {
+  const { author } = await createViewedStory();
+
+  server.advanceClock(STORY_LIFETIME_MS);
+
+  expect(await listStripStories(await createTestSession(server, author))).toEqual([]);
 });
 
 it('deletes all data of a video story when the job first runs after the deadline', async () => {
