@@ -11,6 +11,7 @@ import { useAppForm } from '../../ui/form/use-app-form';
 import { navigateBack } from '../../ui/Header';
 import { FirstPasswordScreen } from '../settings/account/FirstPasswordScreen';
 import { useAccount } from '../users/use-account';
+import { NewPasswordField } from './NewPasswordField';
 
 export function ChangePasswordScreen(): ReactNode {
   const { showToast } = useServices();
@@ -40,14 +41,7 @@ export function ChangePasswordScreen(): ReactNode {
         label={t('auth.currentPassword')}
         invalidText={t('auth.missingPassword')}
       />
-      <TextField
-        form={form}
-        name="newPassword"
-        kind="newPassword"
-        label={t('auth.newPassword')}
-        invalidText={t('auth.invalidNewPassword')}
-        isLast
-      />
+      <NewPasswordField form={form} name="newPassword" />
       <SubmitButton form={form} label={t('general.save')} />
     </FormScreen>
   );

@@ -6,10 +6,10 @@ import { z } from 'zod';
 import { t } from '../../i18n/translate';
 import { useServices } from '../../shell/app-services';
 import { SubmitButton } from '../../ui/form/SubmitButton';
-import { TextField } from '../../ui/form/TextField';
 import { useAppForm } from '../../ui/form/use-app-form';
 import { AuthScreen } from './AuthScreen';
 import { CodeField } from './CodeField';
+import { NewPasswordField } from './NewPasswordField';
 import { ResendCodeButton } from './ResendCodeButton';
 
 export function ResetPasswordScreen(): ReactNode {
@@ -25,14 +25,7 @@ export function ResetPasswordScreen(): ReactNode {
   return (
     <AuthScreen hasBackButton title={t('auth.codeTitle')} description={t('auth.codeDescription', { email })}>
       <CodeField form={form} name="code" />
-      <TextField
-        form={form}
-        name="newPassword"
-        kind="newPassword"
-        label={t('auth.newPassword')}
-        invalidText={t('auth.invalidNewPassword')}
-        isLast
-      />
+      <NewPasswordField form={form} name="newPassword" />
       <SubmitButton form={form} label={t('auth.resetPassword')} />
       <ResendCodeButton email={email} purpose="resetPassword" />
     </AuthScreen>

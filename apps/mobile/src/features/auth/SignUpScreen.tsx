@@ -9,6 +9,7 @@ import { SubmitButton } from '../../ui/form/SubmitButton';
 import { TextField } from '../../ui/form/TextField';
 import { useAppForm } from '../../ui/form/use-app-form';
 import { AuthScreen } from './AuthScreen';
+import { NewPasswordField } from './NewPasswordField';
 
 export function SignUpScreen(): ReactNode {
   const { sessionManager } = useServices();
@@ -28,14 +29,7 @@ export function SignUpScreen(): ReactNode {
         label={t('auth.login')}
         invalidText={t('auth.invalidLogin')}
       />
-      <TextField
-        form={form}
-        name="password"
-        kind="newPassword"
-        label={t('auth.password')}
-        invalidText={t('auth.invalidNewPassword')}
-        isLast
-      />
+      <NewPasswordField form={form} name="password" label={t('auth.password')} />
       <SubmitButton form={form} label={t('auth.signUp')} />
     </AuthScreen>
   );

@@ -6,8 +6,9 @@ import { t } from '../../../i18n/translate';
 import { useClient, useServices } from '../../../shell/app-services';
 import { FormScreen } from '../../../ui/form/FormScreen';
 import { SubmitButton } from '../../../ui/form/SubmitButton';
-import { TextField } from '../../../ui/form/TextField';
 import { useAppForm } from '../../../ui/form/use-app-form';
+import { CodeField } from '../../auth/CodeField';
+import { NewPasswordField } from '../../auth/NewPasswordField';
 import { ResendCodeButton } from '../../auth/ResendCodeButton';
 import { useAccount } from '../../users/use-account';
 
@@ -37,22 +38,8 @@ function PasswordForm({ email, onSaved }: { email: string; onSaved?: () => void 
 
   return (
     <>
-      <TextField
-        form={form}
-        name="code"
-        kind="code"
-        label={t('auth.code')}
-        invalidText={t('auth.invalidCode')}
-        autoFocus
-      />
-      <TextField
-        form={form}
-        name="newPassword"
-        kind="newPassword"
-        label={t('auth.newPassword')}
-        invalidText={t('auth.invalidNewPassword')}
-        isLast
-      />
+      <CodeField form={form} name="code" />
+      <NewPasswordField form={form} name="newPassword" />
       <SubmitButton form={form} label={t('general.save')} />
       <ResendCodeButton email={email} purpose="resetPassword" />
     </>
