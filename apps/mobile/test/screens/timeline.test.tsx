@@ -179,4 +179,18 @@ describe('a long history', () => {
 
     await expectText('message 1');
   });
+
+  it('names the sender in a search result', async () => {
+    const { alice, chatId } = await createConversation(server);
+    await sendFromDevice(alice, chatId, 'See you at noon');
+    await launchApp(alice);
+    await pressButton('Bob');
+    fireEvent.press(await screen.findByHintText('Show details'));
+    await pressButton('Search messages');
+
+    await enterText('Search', 'noon');
+
+    const result = await findButton('See you at noon');
+    await waitUntil(() => expect(result).toHaveTextContent(/Alice/));
+  });
 });

@@ -24,7 +24,7 @@ export function ChatSearchScreen({ chat }: ChatProps): ReactNode {
         <List
           data={search.results}
           keyExtractor={({ message }) => message.id}
-          renderItem={({ item }) => <MessageSearchRow {...item} />}
+          renderItem={({ item }) => <MessageSearchRow {...item} showsSender={chat.type !== 'channel'} />}
           estimatedItemSize={AVATAR_ROW_HEIGHT}
           onEndReached={search.loadNextPage}
           ListEmptyComponent={

@@ -6,14 +6,25 @@ import { useRelativeTime } from '../../i18n/use-relative-time';
 import { AvatarRow } from '../../ui/AvatarRow';
 import { Text } from '../../ui/Text';
 import { getChatAvatar } from '../chats/chat-display';
+import { useUser } from '../users/use-user';
+import { getUserName } from '../users/user-display';
 import { toSingleLine } from './message-summary';
 
+interface MessageSearchRowProps extends MessageSearchResult {
+  /** Shows the name and avatar of the sender instead of those of the chat. */
+  showsSender?: boolean;
+}
+
 /** Opens the message in its chat, above the search results, so that Back returns to them. */
-export function MessageSearchRow({ message, chat, snippet }: MessageSearchResult): ReactNode {
+export function MessageSearchRow({ message, chat, snippet, showsSender }: MessageSearchRowProps): ReactNode {
+  const sender = useUser(showsSender ? message.senderId : undefined);
+  const subject = showsSender
+    ? { id: message.senderId, name: getUserName(sender), avatarKey: sender?.avatarKey ?? null }
+    : getChatAvatar(chat);
   const time = useRelativeTime((now) => formatListTime(message.createdAt, now));
   return (
     <AvatarRow
-      subject={getChatAvatar(chat)}
+      subject={subject}
       subtitle={toSingleLine(snippet)}
       accessory={
         <Text variant="footnote" color="secondaryText">
