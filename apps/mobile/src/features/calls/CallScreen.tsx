@@ -14,7 +14,14 @@ import { Gradient } from '../../ui/Gradient';
 import { IconButton } from '../../ui/IconButton';
 import { PermissionNotice } from '../../ui/PermissionNotice';
 import { Text } from '../../ui/Text';
-import { darkTheme, type GradientColors, palette, SCREEN_PADDING, ThemeContext } from '../../ui/theme';
+import {
+  darkTheme,
+  type GradientColors,
+  palette,
+  SCREEN_PADDING,
+  type Theme,
+  ThemeContext,
+} from '../../ui/theme';
 import { useBackButton } from '../../ui/use-back-button';
 import { useIsShortWindow } from '../../ui/use-is-short-window';
 import { getUserAvatar, getUserName } from '../users/user-display';
@@ -25,6 +32,9 @@ const BACKGROUND_COLORS: GradientColors = ['#2347C5', '#4B29A6', '#1A1340'];
 const HALO_COLOR = 'rgba(255, 255, 255, 0.08)';
 const AVATAR_SIZE = 140;
 const SHORT_WINDOW_AVATAR_SIZE = 80;
+
+// The secondaryText of darkTheme has a contrast below 4.5:1 on BACKGROUND_COLORS.
+const callTheme: Theme = { ...darkTheme, colors: { ...darkTheme.colors, secondaryText: palette.dimWhite } };
 
 export function isMicrophoneDenied({ status }: CallView): boolean {
   return status.phase === 'ended' && status.reason === 'microphoneDenied';
@@ -66,7 +76,7 @@ export function CallScreen({ session, view, onMinimize }: CallProps & { onMinimi
   useEffect(() => Keyboard.dismiss(), []);
   useBackButton(onMinimize);
   return (
-    <ThemeContext value={darkTheme}>
+    <ThemeContext value={callTheme}>
       <StatusBar style="light" />
       <Gradient
         colors={BACKGROUND_COLORS}
