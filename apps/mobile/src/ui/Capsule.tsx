@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { Text } from './Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from './Text';
 import { createThemedStyles, FLOATING_SHADOW, MIN_TOUCH_SIZE, useTheme } from './theme';
 import { Touchable } from './Touchable';
 
@@ -18,10 +18,22 @@ export function Capsule({ icon: Icon, title, text, onPress }: CapsuleProps): Rea
   return (
     <Touchable feedback="dim" onPress={onPress} style={styles.capsule}>
       <Icon size={17} color={colors.accent} />
-      <Text variant="label" color="accent" numberOfLines={1} style={styles.title}>
+      <Text
+        variant="label"
+        color="accent"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.title}
+      >
         {title}
       </Text>
-      <Text variant="footnote" color="secondaryText" numberOfLines={1} style={styles.text}>
+      <Text
+        variant="footnote"
+        color="secondaryText"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.text}
+      >
         {text}
       </Text>
     </Touchable>

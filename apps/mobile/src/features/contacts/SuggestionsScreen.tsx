@@ -16,7 +16,7 @@ import { Header } from '../../ui/Header';
 import { List } from '../../ui/List';
 import { PermissionNotice } from '../../ui/PermissionNotice';
 import { Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../ui/Text';
 import { SCREEN_PADDING, useTheme } from '../../ui/theme';
 import { useOpenDirectChat } from '../chats/chat-navigation';
 import { useUser } from '../users/use-user';
@@ -32,7 +32,9 @@ function SuggestionRow({ user, name = getUserName(user) }: ContactSuggestion): R
     <AvatarRow
       aria-label={isSaved ? name : t('contacts.addNamed', { name })}
       subject={{ ...getUserAvatar(user), name }}
-      subtitle={[user.displayName, formatUsername(user.username)].filter(Boolean).join(' · ')}
+      subtitle={[user.displayName !== name && user.displayName, formatUsername(user.username)]
+        .filter(Boolean)
+        .join(' · ')}
       accessory={isSaved ? <Checkmark isChecked /> : <UserPlus size={24} color={colors.accent} />}
       onPress={() => (isSaved ? openChat(user) : runAction(setContactName(client, user, name)))}
     />
@@ -67,7 +69,12 @@ export function SuggestionsScreen(): ReactNode {
           ListEmptyComponent={<EmptyState icon={BookUser} title={t('contacts.noSuggestions')} />}
         />
       )}
-      <Text variant="footnote" color="secondaryText" style={styles.note}>
+      <Text
+        variant="footnote"
+        color="secondaryText"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.note}
+      >
         {t('contacts.suggestionsDescription')}
       </Text>
     </Screen>

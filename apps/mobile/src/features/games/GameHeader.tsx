@@ -58,7 +58,12 @@ export function GameHeader({ chat, game }: GameProps): ReactNode {
       <Text role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit>
         {getStatusTitle(game)}
       </Text>
-      <Text variant="footnote" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+      <Text
+        variant="footnote"
+        numberOfLines={2}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {getStatusDetail(game)}
       </Text>
     </Header>

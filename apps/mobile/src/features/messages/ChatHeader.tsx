@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n/translate';
 import { Avatar } from '../../ui/Avatar';
 import { Header } from '../../ui/Header';
-import { Text } from '../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { CallButton } from '../calls/CallButton';
@@ -33,13 +33,19 @@ export function ChatHeader({ chat }: ChatProps): ReactNode {
           <PresenceMarker userId={chat.peerId} />
         </View>
         <View style={styles.labels}>
-          <Text variant="headline" numberOfLines={1} style={styles.name}>
+          <Text
+            variant="headline"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            style={styles.name}
+          >
             {avatar.name}
           </Text>
           <Text
             variant="footnote"
             color={typingText || presence.isOnline ? 'accent' : 'secondaryText'}
             numberOfLines={1}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             style={styles.subtitle}
           >
             {subtitle}

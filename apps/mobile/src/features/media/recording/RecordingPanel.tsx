@@ -29,6 +29,7 @@ function SlideHint({ dragOffset }: { dragOffset: DragOffset }): ReactNode {
         variant="subhead"
         color="secondaryText"
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.hint}
       >

@@ -38,6 +38,7 @@ export function SendAgainButton({ itemId, failureCode }: { itemId: string; failu
 const useStyles = createThemedStyles(({ colors }) => ({
   container: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: 8,

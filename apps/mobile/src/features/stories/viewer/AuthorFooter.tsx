@@ -12,7 +12,7 @@ import { TextButton } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
 import { useOverlay } from '../../../ui/OverlayProvider';
 import { ProgressRing } from '../../../ui/ProgressRing';
-import { Text } from '../../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../../ui/Text';
 import { MIN_TOUCH_SIZE, palette } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { useTransferProgress } from '../../media/use-media';
@@ -39,14 +39,16 @@ function StoryStatus({ story }: { story: StoryItem }): ReactNode {
     return (
       <View style={styles.status}>
         <ProgressRing progress={progress} size={22} color={palette.white} />
-        <Text style={styles.text}>{t('stories.posting')}</Text>
+        <Text maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.text}>
+          {t('stories.posting')}
+        </Text>
       </View>
     );
   }
   return (
     <Touchable onPress={() => showOverlay(<ViewersSheet storyId={id} />)} style={styles.status}>
       <Eye size={22} color={palette.white} />
-      <Text style={styles.text}>
+      <Text maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.text}>
         {`${t('stories.viewCount', { count: viewCount })} · ${t('stories.likeCount', { count: likeCount })}`}
       </Text>
     </Touchable>

@@ -16,7 +16,7 @@ import { Avatar } from '../../../ui/Avatar';
 import { navigateBack } from '../../../ui/Header';
 import { IconButton } from '../../../ui/IconButton';
 import { useOverlay } from '../../../ui/OverlayProvider';
-import { Text } from '../../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../../ui/Text';
 import { palette } from '../../../ui/theme';
 import { useReport } from '../../reports/use-report';
 import { getUserAvatar, getUserName } from '../../users/user-display';
@@ -62,11 +62,11 @@ export function StoryHeader({ story, author, children }: StoryHeaderProps): Reac
       <View style={styles.row}>
         {author && <Avatar subject={getUserAvatar(author)} size={38} />}
         <View style={styles.labels}>
-          <Text variant="headline" numberOfLines={1}>
+          <Text variant="headline" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {author && getUserName(author)}
           </Text>
           {story.status === 'live' && (
-            <Text variant="footnote" numberOfLines={1}>
+            <Text variant="footnote" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
               {ageText}
             </Text>
           )}
