@@ -6,7 +6,7 @@ import { App } from '../../src/shell/App';
 import { createAppServices } from '../../src/shell/app-services';
 import { createFakeDependencies } from './fake-dependencies';
 
-const POLLING = { interval: 15 };
+const POLLING = { interval: 40 };
 
 /** Runs one real server for the calling test file, and closes the app and all devices after each test. */
 export function setUpServer() {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   callRequestSchema,
   endCallRequestSchema,
+  fireShotRequestSchema,
   foregroundRequestSchema,
   sendMessageRequestSchema,
   signalCallRequestSchema,
@@ -35,6 +36,7 @@ const schemaByEventName = {
   signalCall: signalCallRequestSchema,
   syncCall: callRequestSchema,
   endCall: endCallRequestSchema,
+  fireShot: fireShotRequestSchema,
 };
 
 function getRequestSchema({ endpoint, eventName }) {
