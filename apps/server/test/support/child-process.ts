@@ -1,18 +1,22 @@
 import { spawn, type SpawnOptions } from 'node:child_process';
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
-import { type AddressInfo, createServer } from 'node:net';
 import { createInterface } from 'node:readline';
+import getPort, { portNumbers } from 'get-port';
 import retryOperation from 'p-retry';
 
 const START_TIMEOUT_MS = 90_000;
 const MAX_OUTPUT_LINE_COUNT = 1000;
 
-/** Returns portCount different loopback ports that were free a moment ago. */
+// Below the ephemeral range, from which a concurrent test could get the port before the child process binds it.
+const PORT_RANGE = { min: 20_000, max: 32_000 };
+
 export async function findFreePorts(portCount: number) {
-  const listeners = Array.from({ length: portCount }, () => createServer().listen(0, '127.0.0.1'));
-  await Promise.all(listeners.map((listener) => once(listener, 'listening')));
-  const ports = listeners.map((listener) => (listener.address() as AddressInfo).port);
-  await Promise.all(listeners.map((listener) => once(listener.close(), 'close')));
+  const ports: number[] = [];
+  while (ports.length < portCount) {
+    const firstPort = randomInt(PORT_RANGE.min, PORT_RANGE.max);
+    ports.push(await getPort({ host: '127.0.0.1', port: portNumbers(firstPort, PORT_RANGE.max) }));
+  }
   return ports;
 }
 

@@ -1,15 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { authEndpoints, contactEndpoints } from '@messenger/protocol';
-import { hashPassword } from '../../src/features/auth/passwords';
 import { createSession } from '../../src/features/auth/sessions';
 import { getUserRow } from '../../src/features/users/accounts';
 import { createHttpClient } from './http-client';
+import { insertAccount, TEST_PASSWORD } from './test-accounts';
 import { connectSocket } from './test-socket';
 
-export const TEST_PASSWORD = 'correct horse battery';
+export { TEST_PASSWORD };
 
-// Argon2id is slow by design, so all test users share one hash.
-let passwordHash;
 let phoneNumberCount = 0;
 
 export function createUniqueEmail() {
@@ -55,20 +53,8 @@ export function createSessionClient(server, { user, accessToken, refreshToken })
 
 /** Inserts a verified user whose password is TEST_PASSWORD, and signs in. columns overrides the `users` row. */
 export async function createTestUser(server, columns = {}) {
-  passwordHash ??= hashPassword(TEST_PASSWORD);
-  const row = await server.context.database
-    .insertInto('users')
-    .values({
-      email: createUniqueEmail(),
-      isEmailVerified: true,
-      displayName: 'Test User',
-      passwordHash: await passwordHash,
-      createdAt: server.context.clock.now(),
-      ...columns,
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  return createSessionClient(server, await createSession(server.context, row));
+  const defaults = { email: createUniqueEmail(), isEmailVerified: true, displayName: 'Test User' };
+  return createSessionClient(server, await insertAccount(server.context, { ...defaults, ...columns }));
 }
 
 /** Signs user in on another device. */

@@ -2,14 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { BehaviorSubject } from 'rxjs';
-import { type ClientDependencies, SessionManager, signIn, signUp, updateAccount } from '../../src';
+import { insertAccount, TEST_PASSWORD } from '@messenger/server/test/support/test-accounts';
+import type { TestServer } from '@messenger/server/test/support/test-server';
+import { BehaviorSubject, firstValueFrom } from 'rxjs';
+import { type ClientDependencies, SessionManager, signIn } from '../../src';
 import { FakeClock } from './fake-clock';
 import { NetworkProxy } from './network-proxy';
 import { createNodeFiles } from './node-files';
 import { createSqliteAdapter } from './sqlite-adapter';
 
-export const TEST_PASSWORD = 'correct horse battery';
+export { TEST_PASSWORD };
 
 /** One simulated phone: its storage, clock and network outlive each launch of the client. */
 export class TestDevice {
@@ -108,11 +110,16 @@ export async function closeTestDevices() {
 }
 
 /** Returns a running device that is signed in to a new account. */
-export async function createSignedInDevice(server: { url: string }, displayName = 'Test User') {
+export async function createSignedInDevice(server: TestServer, displayName = 'Test User') {
   const device = await createTestDevice(server);
   const username = `user_${randomUUID().slice(0, 8)}`;
-  await signUp(device.launchClient(), { login: `${username}@example.com`, password: TEST_PASSWORD });
-  await updateAccount(device.client, { displayName, username });
+  const columns = { displayName, username, email: `${username}@example.com` };
+  device.storedValues.set(
+    'session',
+    JSON.stringify(await insertAccount(server.context, columns, 'Test phone')),
+  );
+  device.launchClient();
+  await firstValueFrom(device.client.gateway.connected);
   return device;
 }
 
