@@ -18,19 +18,25 @@ const REPLACEMENT_BY_LETTER: Record<string, string> = {
 // Thai, Lao, Burmese, Khmer, Japanese and Chinese are written without spaces, so each character counts as a word.
 const UNSPACED_CHARACTER = /[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3040-\u30ff\u3400-\u9fff]/g;
 const WORD_BOUNDARY = new RegExp(`(?=\\s|${UNSPACED_CHARACTER.source})`);
+const ASCII_TEXT = /^[\n -~]*$/;
 const MAX_WORD_LENGTH = 32;
 const MAX_SNIPPET_PREFIX_LENGTH = 20;
 
-/** Returns the distinct words of text, without case and accents. Indexing and querying both use it. */
-export function extractSearchWords(text: string): string[] {
+function splitFoldedWords(text: string): string[] {
+  // Every sent message passes through here, and ASCII needs none of the Unicode steps.
+  if (ASCII_TEXT.test(text)) return text.toLowerCase().match(/[a-z\d]+/g) ?? [];
   const foldedText = normalizeTypedText(text)
     .toLowerCase()
     .normalize('NFD')
     .replace(OPTIONAL_MARKS, '')
     .replace(/[ßæœøłđıς]/g, (letter) => REPLACEMENT_BY_LETTER[letter] ?? letter)
     .replace(UNSPACED_CHARACTER, ' $& ');
-  const words = foldedText.match(/[\p{L}\p{M}\p{N}]+|\p{Extended_Pictographic}/gu) ?? [];
-  return [...new Set(words.map((word) => truncateText(word, MAX_WORD_LENGTH)))];
+  return foldedText.match(/[\p{L}\p{M}\p{N}]+|\p{Extended_Pictographic}/gu) ?? [];
+}
+
+/** Returns the distinct words of text, without case and accents. Indexing and querying both use it. */
+export function extractSearchWords(text: string): string[] {
+  return [...new Set(splitFoldedWords(text).map((word) => truncateText(word, MAX_WORD_LENGTH)))];
 }
 
 /** Returns text from its first word that matches query, or all of text if that word is near the start. */

@@ -39,21 +39,21 @@ const memberQuoteJson = sql`(
   end || ${buildSubscriberFields(sql`'senderId', messages.chat_id`)}
 )`;
 
-const messageJsonWithMemberQuote = sql`(
+const memberDetails = sql`(
   case when messages.details ? 'replyTo'
-    then jsonb_set(${messageJson}, '{replyTo}', ${memberQuoteJson})
-    else ${messageJson}
-  end
+    then jsonb_set(messages.details, '{replyTo}', ${memberQuoteJson})
+    else messages.details
+  end || jsonb_strip_nulls(jsonb_build_object('ownReaction', (select reaction ${fromMemberState})))
 )`;
 
-/** A message as one member sees it. Every message in a response is built by this expression. */
-export const memberMessageJson = sql<Message>`(
-  case when ${isVisibleToMember}
-    then ${messageJsonWithMemberQuote}
-      || jsonb_strip_nulls(jsonb_build_object('ownReaction', (select reaction ${fromMemberState})))
-    else ${sql.raw(REQUIRED_FIELDS_SQL)} || ${tombstoneFields}
-  end || ${buildSubscriberFields(sql`'senderId', messages.chat_id, 'clientId', messages.id`)}
-)`;
+/**
+ * A message as one member sees it. Every message in a response is built by this expression.
+ * Each || copies its operands, so the small objects are joined first.
+ */
+export const memberMessageJson = sql<Message>`(${sql.raw(REQUIRED_FIELDS_SQL)} || (
+  case when ${isVisibleToMember} then ${memberDetails} else ${tombstoneFields} end
+  || ${buildSubscriberFields(sql`'senderId', messages.chat_id, 'clientId', messages.id`)}
+))`;
 
 /**
  * Returns a channel's message as memberMessageJson builds it for a subscriber: the sender is the channel.
