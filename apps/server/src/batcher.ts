@@ -41,6 +41,7 @@ export class Batcher<Input, Output> {
 
   private async resolveEntries(entries: QueueEntry<Input, Output>[]): Promise<void> {
     const outputs = await this.processBatch(entries.map((entry) => entry.input));
-    outputs.forEach((output, index) => entries[index]?.resolve(output));
+    // Deferring the callers lets the next batch start first, so the database works while they do.
+    setImmediate(() => outputs.forEach((output, index) => entries[index]?.resolve(output)));
   }
 }
