@@ -18,8 +18,8 @@ async function listMemberViews(
   isChannel: boolean,
 ): Promise<MemberView[]> {
   const { rows } = await sql<MemberView>`
-    with state_groups as (
-      select array_agg(user_id) as user_ids
+    with member_states as (
+      select *
       from (select user_id, reaction, is_deleted from message_user_states where message_id = ${id}) own_states
       full join (
         select user_id, true as is_quote_deleted from message_user_states
@@ -33,8 +33,11 @@ async function listMemberViews(
         select user_id, true as is_channel_admin from memberships
         where ${isChannel} and chat_id = ${chatId} and role in ('owner', 'admin')
       ) admin_states using (user_id)
-      join memberships using (user_id)
-      where memberships.chat_id = ${chatId}
+    ),
+    state_groups as (
+      select array_agg(user_id) as user_ids from member_states
+      -- The subquery is one index lookup per row. A join can read all of a channel's memberships.
+      where (select true from memberships where chat_id = ${chatId} and user_id = member_states.user_id)
       group by reaction, is_deleted, is_quote_deleted, is_cleared, is_channel_admin
     )
     select user_ids, ${memberMessageJson} as message
