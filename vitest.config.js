@@ -8,6 +8,7 @@ export default defineConfig({
     isolate: false,
     // Each worker runs a server with up to 10 connections, and PostgreSQL allows 100 by default.
     maxWorkers: 3,
+    execArgv: ['--max-semi-space-size=64'],
     testTimeout: 30_000,
     hookTimeout: 30_000,
     expect: { poll: { timeout: 10_000, interval: 10 } },

@@ -31,7 +31,10 @@ async function sendFromGallery(page: Page, file) {
 async function sendVoiceMessage(page: Page) {
   await page.getByRole('button', { name: 'Record a voice message' }).hover();
   await page.mouse.down();
-  await page.getByRole('timer').filter({ hasText: /^0:0[3-9]/ }).waitFor();
+  await page
+    .getByRole('timer')
+    .filter({ hasText: /^0:0[3-9]/ })
+    .waitFor();
   await page.mouse.up();
 }
 

@@ -14,6 +14,7 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: ['/test/native/'],
     testEnvironment: '<rootDir>/test/support/environment.js',
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },

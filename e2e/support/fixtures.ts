@@ -4,7 +4,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { createTestServer, type TestServer } from '@messenger/server/test/support/test-server';
-import { expect, type Page,test as baseTest } from '@playwright/test';
+import { expect, type Page, test as baseTest } from '@playwright/test';
 import createStaticHandler from 'sirv';
 import { PREVIEW_DIRECTORY } from './export-preview';
 

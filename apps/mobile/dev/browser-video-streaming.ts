@@ -27,7 +27,8 @@ export function enableVideoStreaming({
   // expo-video discards the promise of play(), which rejects if the element is paused or removed before it starts.
   window.addEventListener('unhandledrejection', (event) => {
     const reason: unknown = event.reason;
-    if (reason instanceof DOMException && reason.message.startsWith('The play() request'))
-      {event.preventDefault();}
+    if (reason instanceof DOMException && reason.message.startsWith('The play() request')) {
+      event.preventDefault();
+    }
   });
 }

@@ -21,6 +21,7 @@ self.addEventListener('install', () => self.skipWaiting());
 self.addEventListener('activate', (event) => event.waitUntil(self.clients.claim()));
 self.addEventListener('fetch', (event) => {
   const { destination, url } = event.request;
-  if (destination === 'video' && url.startsWith(mediaUrlPrefix))
-    {event.respondWith(fetchWithAccessToken(event));}
+  if (destination === 'video' && url.startsWith(mediaUrlPrefix)) {
+    event.respondWith(fetchWithAccessToken(event));
+  }
 });

@@ -8,7 +8,8 @@ export function ConnectionBanner(): ReactNode {
   const { gateway } = useClient();
   const connectionState = useAppSelector((state) => state.session.connectionState);
   if (connectionState === 'offline') return <Banner text={t('general.waitingForNetwork')} />;
-  if (connectionState === 'refused')
-    {return <Banner text={t('general.connectionRefused')} onRetry={() => gateway.connect()} />;}
+  if (connectionState === 'refused') {
+    return <Banner text={t('general.connectionRefused')} onRetry={() => gateway.connect()} />;
+  }
   return null;
 }

@@ -43,8 +43,9 @@ describe('splitLinks', () => {
 
   it('links only the allowed schemes', () => {
     const property = fc.property(textArbitrary, (text) => {
-      for (const url of listUrls(text))
-        {expect(['http', 'https', 'mailto', 'tel']).toContain(url.split(':')[0].toLowerCase());}
+      for (const url of listUrls(text)) {
+        expect(['http', 'https', 'mailto', 'tel']).toContain(url.split(':')[0].toLowerCase());
+      }
     });
     fc.assert(property, { seed: 1, numRuns: 500 });
   });

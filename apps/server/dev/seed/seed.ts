@@ -16,6 +16,10 @@ async function createDemoUser(context: ServerContext, name: DemoUser): Promise<s
   const { login, ...profile } = DEMO_ACCOUNTS[name];
   const { user } = await signUp(context, { login, password: DEMO_PASSWORD, deviceName: 'Demo phone' });
   await updateAccount(context, user.id, { ...profile, isEmailVerified: true });
+  await context.database
+    .insertInto('presences')
+    .values({ userId: user.id, lastSeenAt: new Date() })
+    .execute();
   return user.id;
 }
 

@@ -22,9 +22,7 @@ function toChatOption(chat: ChatView): SelectionOption<Recipient> {
 export function ChatPicker({ onSubmit, ...props }: SelectionProps<string>): ReactNode {
   const client = useClient();
   const [query, setQuery] = useState('');
-  const recentChats = useObservable(
-    useMemo(() => observeChatList(client, RECENT_CHAT_COUNT), [client]),
-  );
+  const recentChats = useObservable(useMemo(() => observeChatList(client, RECENT_CHAT_COUNT), [client]));
   const { results, loadMore } = useLocalSearch(query);
 
   function listOptions(): SelectionOption<Recipient>[] | undefined {

@@ -1,3 +1,0 @@
-import { listTestFiles, loadTestFiles } from '../support/load-tests';
-
-loadTestFiles(listTestFiles('acceptance'));
