@@ -1,17 +1,27 @@
-import { chatEndpoints } from '@messenger/protocol';
-import { describe, expect, it } from 'vitest';
+import { CHAT_PAGE_SIZE } from '@messenger/protocol';
+import { beforeAll, describe, expect, it } from 'vitest';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../dev/seed/demo-accounts';
 import { seedEmptyDatabase } from '../dev/seed/seed';
+import { signInWithPassword } from '../src/features/auth/password-auth';
+import { listChats } from '../src/features/chats/chat-queries';
 import { findUserByLogin } from '../src/features/users/accounts';
-import { createSessionClient, sendSignInRequest, setUpServer } from './support';
+import { setUpServer } from './support';
 
-const server = setUpServer();
+/** The dev entry point seeds before the jobs start. A running job can deadlock with the seed's truncate. */
+function setUpStoppedServer() {
+  const testServer = setUpServer();
+  beforeAll(() => testServer.http.close());
+  return testServer;
+}
+
+const server = setUpStoppedServer();
 
 it("seeds the chats of Alex's demo account", async () => {
   await seedEmptyDatabase(server.context);
 
-  const { body } = await sendSignInRequest(server, DEMO_ACCOUNTS.alex.login, DEMO_PASSWORD);
-  const { chats } = await createSessionClient(server, body).callEndpoint(chatEndpoints.listChats);
+  const credentials = { login: DEMO_ACCOUNTS.alex.login, password: DEMO_PASSWORD };
+  const { user } = await signInWithPassword(server.context, credentials);
+  const { chats } = await listChats(server.context.database, user.id, { limit: CHAT_PAGE_SIZE });
   expect(Object.fromEntries(chats.map((chat) => [chat.title ?? chat.peer.contactName, chat]))).toMatchObject({
     'Maya Chen': { unreadCount: 2, pinnedMessage: { kind: 'text' } },
     'Weekend trip': { role: 'owner', memberCount: 4, pinnedMessage: { kind: 'text' } },
@@ -21,7 +31,7 @@ it("seeds the chats of Alex's demo account", async () => {
 });
 
 describe('after a seed that failed halfway', () => {
-  const failedServer = setUpServer();
+  const failedServer = setUpStoppedServer();
 
   it('starts again instead of keeping the incomplete data', async () => {
     const { context } = failedServer;

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import type { ServerContext } from '@messenger/server/src/context';
 import { insertAccount, TEST_PASSWORD } from '@messenger/server/test/support/test-accounts';
-import type { TestServer } from '@messenger/server/test/support/test-server';
 import { BehaviorSubject, firstValueFrom } from 'rxjs';
 import { type ClientDependencies, SessionManager, signIn } from '../../src';
 import { FakeClock } from './fake-clock';
@@ -110,7 +110,10 @@ export async function closeTestDevices() {
 }
 
 /** Returns a running device that is signed in to a new account. */
-export async function createSignedInDevice(server: TestServer, displayName = 'Test User') {
+export async function createSignedInDevice(
+  server: { url: string; context: ServerContext },
+  displayName = 'Test User',
+) {
   const device = await createTestDevice(server);
   const username = `user_${randomUUID().slice(0, 8)}`;
   const columns = { displayName, username, email: `${username}@example.com` };

@@ -15,7 +15,9 @@ export function deleteMessage(
 ): Promise<void> {
   const { database, createUuid } = context;
   return database.runTransaction(async (transaction) => {
-    await stageSendCancellation(database, transaction, messageId);
+    // A recorded cancellation ends in a deletion for everyone.
+    if (scope === 'everyone') await stageSendCancellation(database, transaction, messageId);
+    else transaction.deleteValue(database.outbox, messageId);
     await appendOutboxItems(context, transaction, [
       { id: createUuid(), queueId: chatId, action: { type: 'deleteMessage', chatId, messageId, scope } },
     ]);
