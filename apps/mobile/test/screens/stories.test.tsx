@@ -10,7 +10,6 @@ import { createPhoto } from '@messenger/client/test/support/media-files';
 import { createSignedInDevice } from '@messenger/client/test/support/test-device';
 import { EVERYONE, publishStory, waitForStories } from '@messenger/client/test/support/test-stories';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
 import { PHOTO_DURATION_MS } from '../../src/features/stories/viewer/StoryPage';
 import {
   enterText,
@@ -26,6 +25,7 @@ import {
 import { createConversation, waitForChat } from '../support/chats';
 import { videoPlayers } from '../support/fake-video';
 import { createPickedVideo, performAccessibilityAction } from '../support/media-editor';
+import { openPath } from '../support/privacy';
 import {
   createReceivedStories,
   expectStory,
@@ -260,7 +260,7 @@ it("shows the author's name on a first story that is queued offline", async () =
   await postStories(author.client, [createPhoto(author)], EVERYONE);
   await launchApp(author);
 
-  act(() => router.push(`/stories/${author.account.id}`));
+  await openPath(`/stories/${author.account.id}`);
 
   await expectText('Carol');
 });
