@@ -167,7 +167,7 @@ describe('the story viewer', () => {
     await publishStory(carol);
     await launchApp(alice);
     await expectText('My story');
-    act(() => router.push(`/users/${carol.account.id}`));
+    await openPath(`/users/${carol.account.id}`);
 
     await pressButton('View stories');
 
