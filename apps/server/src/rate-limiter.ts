@@ -19,6 +19,7 @@ export const RATE_LIMITS = {
   exportPerUser: { points: 5, duration: 3600 },
   reportPerUser: { points: 50, duration: 86_400 },
   callPerUser: { points: 30, duration: 600 },
+  uploadMebibytesPerUser: { points: 20_480, duration: 86_400 },
   requestPerSession: { points: 1200, duration: 60 },
   socketEventPerSession: { points: 600, duration: 10 },
 };
@@ -33,6 +34,10 @@ export function getAddressKey(address: string): string {
   return new ipaddr.IPv6([...parsedAddress.parts.slice(0, 4), 0, 0, 0, 0]).toString();
 }
 
+function getLimiterKey(name: RateLimitName, key: string): string {
+  return name.endsWith('PerAddress') ? getAddressKey(key) : key;
+}
+
 export class RateLimiter {
   private readonly limiterByName = new Map<RateLimitName, RateLimiterAbstract>();
 
@@ -44,11 +49,16 @@ export class RateLimiter {
   /** Counts an operation, and throws rate_limited when key is over the limit. */
   async consumePoint(name: RateLimitName, key: string, pointCount = 1): Promise<void> {
     try {
-      await this.getLimiter(name).consume(name.endsWith('PerAddress') ? getAddressKey(key) : key, pointCount);
+      await this.getLimiter(name).consume(getLimiterKey(name, key), pointCount);
     } catch (error) {
       if (!(error instanceof RateLimiterRes)) throw error;
       throw new ApiError('rate_limited', `rate limit ${name} exceeded: retry in ${error.msBeforeNext} ms`);
     }
+  }
+
+  /** Reverts consumePoint, which counts its points even when it throws. */
+  async restorePoints(name: RateLimitName, key: string, pointCount: number): Promise<void> {
+    await this.getLimiter(name).reward(getLimiterKey(name, key), pointCount);
   }
 
   private getLimiter(name: RateLimitName): RateLimiterAbstract {

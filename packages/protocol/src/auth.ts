@@ -4,8 +4,8 @@ import { createLoginSchema, emailSchema, normalizeTypedText } from './login';
 import { countCodePoints, createNameSchema, createTextSchema } from './primitives';
 import { accountResponseSchema, accountSchema } from './users';
 
-export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 256;
+const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_LENGTH = 256;
 export const CODE_LENGTH = 6;
 
 // Keyboards differ in whether they emit composed or decomposed accents.
@@ -24,7 +24,7 @@ export const codeSchema = z
 const codePurposeSchema = z.enum(['verifyEmail', 'signIn', 'resetPassword']);
 export type CodePurpose = z.infer<typeof codePurposeSchema>;
 
-export const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
+const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
 export type Tokens = z.infer<typeof tokensSchema>;
 
 export const sessionSchema = tokensSchema.extend({ user: accountSchema });

@@ -1,14 +1,10 @@
 import { z } from 'zod';
+import { userPageSchema, userResponseSchema } from './contacts';
 import type { Endpoint } from './endpoint';
 import { idSchema } from './primitives';
-import { userParamsSchema, userSchema } from './users';
+import { userParamsSchema } from './users';
 
 export const BLOCK_PAGE_SIZE = 100;
-
-const blockPageSchema = z.object({ users: z.array(userSchema), nextCursor: idSchema.nullable() });
-export type BlockPage = z.infer<typeof blockPageSchema>;
-
-const userResponse = { 200: z.object({ user: userSchema }) };
 
 export const blockEndpoints = {
   listBlockedUsers: {
@@ -17,17 +13,25 @@ export const blockEndpoints = {
     schema: {
       summary: 'List one page of the users that the own account has blocked',
       querystring: z.object({ cursor: idSchema.optional() }),
-      response: { 200: blockPageSchema },
+      response: { 200: userPageSchema },
     },
   },
   blockUser: {
     method: 'PUT',
     url: '/blocks/:userId',
-    schema: { summary: 'Block a user; idempotent', params: userParamsSchema, response: userResponse },
+    schema: {
+      summary: 'Block a user; idempotent',
+      params: userParamsSchema,
+      response: { 200: userResponseSchema },
+    },
   },
   unblockUser: {
     method: 'DELETE',
     url: '/blocks/:userId',
-    schema: { summary: 'Unblock a user; idempotent', params: userParamsSchema, response: userResponse },
+    schema: {
+      summary: 'Unblock a user; idempotent',
+      params: userParamsSchema,
+      response: { 200: userResponseSchema },
+    },
   },
 } as const satisfies Record<string, Endpoint>;

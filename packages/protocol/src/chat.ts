@@ -6,7 +6,7 @@ import { userSchema } from './users';
 
 export const MAX_GROUP_MEMBER_COUNT = 1000;
 export const MAX_TITLE_LENGTH = 128;
-export const MAX_DESCRIPTION_LENGTH = 512;
+const MAX_DESCRIPTION_LENGTH = 512;
 export const CHAT_PAGE_SIZE = 200;
 /** unreadCount stops at this value, which bounds the cost of counting. */
 export const MAX_UNREAD_COUNT = 1000;
@@ -18,7 +18,7 @@ export function getDirectChatId(firstUserId: string, secondUserId: string): stri
   return createNameBasedUuid([firstUserId, secondUserId].sort().join(), DIRECT_CHAT_ID_NAMESPACE);
 }
 
-export const chatTypeSchema = z.enum(['direct', 'group', 'channel']);
+const chatTypeSchema = z.enum(['direct', 'group', 'channel']);
 export type ChatType = z.infer<typeof chatTypeSchema>;
 
 export const roleSchema = z.enum(['owner', 'admin', 'member', 'subscriber']);

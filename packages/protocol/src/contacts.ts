@@ -7,7 +7,10 @@ export const MAX_CONTACT_COUNT = 20_000;
 export const CONTACT_PAGE_SIZE = 1000;
 export const MAX_PHONE_MATCH_COUNT = 1000;
 
-const userResponseSchema = z.object({ user: userSchema });
+export const userResponseSchema = z.object({ user: userSchema });
+
+export const userPageSchema = z.object({ users: z.array(userSchema), nextCursor: idSchema.nullable() });
+export type UserPage = z.infer<typeof userPageSchema>;
 
 export const contactEndpoints = {
   listContacts: {
@@ -16,7 +19,7 @@ export const contactEndpoints = {
     schema: {
       summary: 'List the own contacts in ascending order of id',
       querystring: z.object({ cursor: idSchema.optional() }),
-      response: { 200: z.object({ users: z.array(userSchema), nextCursor: idSchema.nullable() }) },
+      response: { 200: userPageSchema },
     },
   },
   getContactsDigest: {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { attachmentSchema, attachmentTypeSchema } from './attachment';
 import { emptyResponseSchema, type Endpoint } from './endpoint';
+import { ApiError } from './errors';
 import { messageSchema } from './message';
 import { chatParamsSchema } from './messages';
 import { counterParameterSchema, createTextSchema, idSchema } from './primitives';
@@ -36,7 +37,19 @@ export const uploadRequestSchema = z.object({
 });
 export type UploadRequest = z.infer<typeof uploadRequestSchema>;
 
-export const mediaParamsSchema = z.object({ key: idSchema });
+export function assertSizeAllowed({ type, sizeBytes }: Pick<UploadRequest, 'type' | 'sizeBytes'>): void {
+  if (type === 'photo' && sizeBytes > MAX_PHOTO_BYTES) {
+    throw new ApiError('photo_too_large', `sizeBytes ${sizeBytes} exceeds the limit of ${MAX_PHOTO_BYTES}`);
+  }
+  if (sizeBytes > MAX_FILE_BYTES) {
+    throw new ApiError('file_too_large', `sizeBytes ${sizeBytes} exceeds the limit of ${MAX_FILE_BYTES}`);
+  }
+}
+
+export const MEDIA_CATEGORIES = ['media', 'files', 'voice'] as const;
+export type MediaCategory = (typeof MEDIA_CATEGORIES)[number];
+
+const mediaParamsSchema = z.object({ key: idSchema });
 
 const mediaVariantSchema = z.enum(['original', 'thumbnail']);
 export type MediaVariant = z.infer<typeof mediaVariantSchema>;
@@ -90,7 +103,7 @@ export const mediaEndpoints = {
       summary: 'List the messages of a chat that have attachments of one category, newest first',
       params: chatParamsSchema,
       querystring: z.object({
-        category: z.enum(['media', 'files', 'voice']),
+        category: z.enum(MEDIA_CATEGORIES),
         cursor: z
           .string()
           .regex(/^\d{1,9}$/)

@@ -1,6 +1,25 @@
 import { z } from 'zod';
 import { emptyResponseSchema, type Endpoint } from './endpoint';
+import type { MessageKind } from './message';
 import { idSchema } from './primitives';
+
+/** Bounds the number of messages that the server counts for each recipient of a push. */
+export const MAX_BADGE_COUNT = 99;
+
+/** What a push and the app's previews show for a message without text. */
+export const MESSAGE_KIND_LABELS = {
+  text: 'Message',
+  photo: 'Photo',
+  video: 'Video',
+  album: 'Album',
+  voice: 'Voice message',
+  circle: 'Video message',
+  file: 'File',
+  sticker: 'Sticker',
+  call: 'Call',
+  game: 'Sea battle',
+  system: 'Message',
+} as const satisfies Record<MessageKind, string>;
 
 export const notificationSettingsSchema = z.object({
   notifiesDirectChats: z.boolean(),

@@ -51,11 +51,15 @@ export function getStoryId(authorId: string, mediaKey: string): string {
   return createNameBasedUuid(`story:${mediaKey}`, authorId);
 }
 
+export function isTooLongForStory(durationMs: number): boolean {
+  return durationMs > MAX_SHORT_VIDEO_DURATION_MS + DURATION_TOLERANCE_MS;
+}
+
 export function assertStoryMedia({ type, durationMs = 0 }: Pick<Attachment, 'type' | 'durationMs'>): void {
   if (type !== 'photo' && type !== 'video') {
     throw new ApiError('validation_failed', `expected media of type photo or video, received ${type}`);
   }
-  if (durationMs > MAX_SHORT_VIDEO_DURATION_MS + DURATION_TOLERANCE_MS) {
+  if (isTooLongForStory(durationMs)) {
     throw new ApiError('video_too_long', `durationMs ${durationMs} exceeds ${MAX_SHORT_VIDEO_DURATION_MS}`);
   }
 }

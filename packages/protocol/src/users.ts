@@ -5,7 +5,7 @@ import { notificationSettingsSchema } from './notifications';
 import { createNameSchema, idSchema, searchQuerySchema } from './primitives';
 import { storyAudienceSchema } from './story-audience';
 
-export const MAX_NAME_LENGTH = 64;
+const MAX_NAME_LENGTH = 64;
 export const MAX_USER_LOOKUP_COUNT = 200;
 
 export const displayNameSchema = createNameSchema(MAX_NAME_LENGTH);

@@ -3,12 +3,12 @@ import type { Ship } from '@messenger/protocol';
 export const GRID_SIZE = 10;
 export const ALL_CELLS = Array.from({ length: GRID_SIZE * GRID_SIZE }, (_, cell) => cell);
 
-export interface Position {
+interface Position {
   row: number;
   column: number;
 }
 
-export function getCell({ row, column }: Position): number {
+function getCell({ row, column }: Position): number {
   return row * GRID_SIZE + column;
 }
 

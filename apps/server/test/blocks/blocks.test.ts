@@ -1,4 +1,4 @@
-import { blockEndpoints, chatEndpoints } from '@messenger/protocol';
+import { blockEndpoints, chatEndpoints, userEndpoints } from '@messenger/protocol';
 import { expect, it } from 'vitest';
 import {
   buildSendRequest,
@@ -55,11 +55,20 @@ it('prevents the blocked user from adding the blocker to a group', async () => {
   expect(response.errorCode).toBe('blocked');
 });
 
-it("hides the blocker's presence", async () => {
-  const { blocker, blockedUser } = await createBlock();
+it.each(['everyone', 'contacts'])(
+  "hides the blocker's presence when lastSeenVisible is %s",
+  async (lastSeenVisible) => {
+    const { chatId, sender: blocker, recipient: blockedUser } = await createDirectChat(server);
+    await blocker.callEndpoint(userEndpoints.updateAccount, { body: { lastSeenVisible } });
+    await blocker.sendMessage({ chatId });
 
-  expect(await blockedUser.emitEvent('watchPresence', { userIds: [blocker.id] })).toEqual({ presences: [] });
-});
+    await blockUser(blocker, blockedUser);
+
+    expect(await blockedUser.emitEvent('watchPresence', { userIds: [blocker.id] })).toEqual({
+      presences: [],
+    });
+  },
+);
 
 it('hides a phone number that everyone else can see', async () => {
   const blocker = await createTestUser(server, {

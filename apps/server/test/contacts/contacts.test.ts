@@ -1,6 +1,7 @@
 import { contactEndpoints, userEndpoints } from '@messenger/protocol';
 import { describe, expect, it } from 'vitest';
 import { createTestUser, createUniquePhoneNumber, saveContact, setUpServer } from '../support';
+import { getProfile } from '../support/account-settings';
 
 const server = setUpServer();
 
@@ -16,10 +17,6 @@ async function createContact() {
 
 async function listContacts(owner) {
   return (await owner.callEndpoint(contactEndpoints.listContacts)).users;
-}
-
-async function getProfile(viewer, user) {
-  return (await viewer.callEndpoint(userEndpoints.getUser, { params: { userId: user.id } })).user;
 }
 
 describe('a contact', () => {

@@ -101,7 +101,8 @@ async function expectRateLimit(limitName, pointCount, runOperation) {
 it('has a row for every rate limit', () => {
   const limitNames = [...accountRows, ...addressRows, ...eventRows].map(([limitName]) => limitName);
 
-  expect(new Set(limitNames)).toEqual(new Set(Object.keys(RATE_LIMITS)));
+  // uploadMebibytesPerUser has its own error code, and is tested in ../media/upload-limit.test.ts.
+  expect(new Set([...limitNames, 'uploadMebibytesPerUser'])).toEqual(new Set(Object.keys(RATE_LIMITS)));
 });
 
 it.each(Object.entries(RATE_LIMITS))('states %s in docs/limits.md', (limitName, { points, duration }) => {

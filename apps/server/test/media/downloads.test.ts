@@ -152,6 +152,12 @@ describe('a signed thumbnail', () => {
     expect((await user.sendRawRequest('GET', path)).errorCode).toBe('media_not_found');
   });
 
+  it('refuses a malformed token', async () => {
+    expect((await user.sendRawRequest('GET', '/thumbnail.jpg?token=a.b.c')).errorCode).toBe(
+      'media_not_found',
+    );
+  });
+
   it('refuses a token of another secret', async () => {
     const { key } = await uploadMedia(user);
 

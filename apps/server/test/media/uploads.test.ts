@@ -1,5 +1,6 @@
-import { randomBytes } from 'node:crypto';
-import { MAX_FILE_BYTES, MAX_PHOTO_BYTES } from '@messenger/protocol';
+import { randomBytes, randomUUID } from 'node:crypto';
+import { deflateRawSync } from 'node:zlib';
+import { MAX_FILE_BYTES, MAX_PHOTO_BYTES, mediaEndpoints } from '@messenger/protocol';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { PART_SIZE_BYTES } from '../../src/features/media/parts';
 import { MAX_UNFINISHED_UPLOAD_BYTES, MAX_UNFINISHED_UPLOAD_COUNT } from '../../src/features/media/uploads';
@@ -25,6 +26,19 @@ afterEach(() => vi.restoreAllMocks());
 function simulateFullDisk() {
   const error = Object.assign(new Error('no space left on device'), { code: 'ENOSPC', syscall: 'write' });
   vi.spyOn(server.context.fileStore, 'writeFile').mockRejectedValueOnce(error);
+}
+
+/** The compressed data of its only entry has a trailing byte. */
+function createDamagedZip() {
+  const name = Buffer.from('mimetype');
+  const data = Buffer.concat([deflateRawSync('text'), Buffer.from([1])]);
+  const header = Buffer.alloc(30);
+  header.write('PK\x03\x04');
+  const deflateMethod = 8;
+  header.writeUInt16LE(deflateMethod, 8);
+  header.writeUInt32LE(data.length, 18);
+  header.writeUInt16LE(name.length, 26);
+  return Buffer.concat([header, name, data]);
 }
 
 describe('starting an upload', () => {
@@ -61,6 +75,17 @@ describe('starting an upload', () => {
     await completeUpload(user, key);
 
     expect(await uploadMedia(user, { key })).toMatchObject({ key, type: 'photo' });
+  });
+
+  it('gives a key to one of several users who start it concurrently', async () => {
+    const users = await Promise.all(Array.from({ length: 5 }, () => createTestUser(server)));
+    const request = { params: { key: randomUUID() }, body: { type: 'file', sizeBytes: 1 } };
+
+    const responses = await Promise.all(
+      users.map((uploader) => uploader.sendRequest(mediaEndpoints.startUpload, request)),
+    );
+
+    expect(responses.map((response) => response.status).sort()).toEqual([200, 404, 404, 404, 404]);
   });
 
   it.each([
@@ -175,6 +200,12 @@ describe('completing an upload', () => {
     });
 
     expect(attachment.mimeType).toBe('application/pdf');
+  });
+
+  it('accepts a damaged archive as a file', async () => {
+    expect(await uploadMedia(user, { type: 'file', content: createDamagedZip() })).toMatchObject({
+      type: 'file',
+    });
   });
 
   it('returns one attachment to concurrent requests', async () => {

@@ -1,3 +1,5 @@
+import { MESSAGE_KIND_LABELS } from '@messenger/protocol';
+
 export const messages = {
   placeholder: 'Message',
   send: 'Send',
@@ -36,19 +38,7 @@ export const messages = {
   search: 'Search messages',
   searchResults: 'Messages',
   noResults: 'No messages found',
-  kind: {
-    text: 'Message',
-    photo: 'Photo',
-    video: 'Video',
-    album: 'Album',
-    voice: 'Voice message',
-    circle: 'Video message',
-    file: 'File',
-    sticker: 'Sticker',
-    call: 'Call',
-    game: 'Sea battle',
-    system: 'Message',
-  },
+  kind: MESSAGE_KIND_LABELS,
   event: {
     chatCreated: '{{actor}} created “{{title}}”',
     titleChanged: '{{actor}} changed the name to “{{title}}”',

@@ -1,24 +1,13 @@
-import { ApiError, BLOCK_PAGE_SIZE, type BlockPage, getDirectChatId, type User } from '@messenger/protocol';
+import { ApiError, BLOCK_PAGE_SIZE, getDirectChatId, type User, type UserPage } from '@messenger/protocol';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { invalidateRelationship } from '../users/profile-events';
-import { buildUserJson, getUser } from '../users/profiles';
+import { getUser } from '../users/profiles';
+import { listUserPage } from '../users/user-pages';
 
-export async function listBlockedUsers(
-  database: Database,
-  blockerId: string,
-  cursor?: string,
-): Promise<BlockPage> {
-  let query = database
-    .selectFrom('blocks')
-    .innerJoin('users', 'users.id', 'blocks.blockedId')
-    .select(buildUserJson(blockerId).as('user'))
-    .where('blockerId', '=', blockerId)
-    .orderBy('blockedId')
-    .limit(BLOCK_PAGE_SIZE);
-  if (cursor) query = query.where('blockedId', '>', cursor);
-  const users = (await query.execute()).map((row) => row.user);
-  return { users, nextCursor: users[BLOCK_PAGE_SIZE - 1]?.id ?? null };
+export function listBlockedUsers(database: Database, blockerId: string, cursor?: string): Promise<UserPage> {
+  const idQuery = database.selectFrom('blocks').select('blockedId as id').where('blockerId', '=', blockerId);
+  return listUserPage(database, blockerId, idQuery, { cursor, limit: BLOCK_PAGE_SIZE });
 }
 
 export async function blockUser(context: ServerContext, blockerId: string, blockedId: string): Promise<User> {

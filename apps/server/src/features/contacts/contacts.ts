@@ -1,26 +1,21 @@
-import { ApiError, CONTACT_PAGE_SIZE, MAX_CONTACT_COUNT, type User } from '@messenger/protocol';
+import {
+  ApiError,
+  CONTACT_PAGE_SIZE,
+  MAX_CONTACT_COUNT,
+  type User,
+  type UserPage,
+} from '@messenger/protocol';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { invalidateRelationship } from '../users/profile-events';
 import { buildUserJson, getUser } from '../users/profiles';
+import { listUserPage } from '../users/user-pages';
 import { canBeFoundByPhone } from '../users/visibility';
 
-export async function listContacts(
-  database: Database,
-  ownerId: string,
-  cursor?: string,
-): Promise<{ users: User[]; nextCursor: string | null }> {
-  let query = database
-    .selectFrom('contacts')
-    .innerJoin('users', 'users.id', 'contacts.userId')
-    .select(buildUserJson(ownerId).as('user'))
-    .where('ownerId', '=', ownerId)
-    .orderBy('contacts.userId')
-    .limit(CONTACT_PAGE_SIZE);
-  if (cursor) query = query.where('contacts.userId', '>', cursor);
-  const users = (await query.execute()).map((row) => row.user);
-  return { users, nextCursor: users[CONTACT_PAGE_SIZE - 1]?.id ?? null };
+export function listContacts(database: Database, ownerId: string, cursor?: string): Promise<UserPage> {
+  const idQuery = database.selectFrom('contacts').select('userId as id').where('ownerId', '=', ownerId);
+  return listUserPage(database, ownerId, idQuery, { cursor, limit: CONTACT_PAGE_SIZE });
 }
 
 export function getContactsDigest(database: Database, ownerId: string): Promise<{ digest: string }> {

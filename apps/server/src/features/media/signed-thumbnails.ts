@@ -1,5 +1,5 @@
 import { ApiError, mediaTransferRoutes } from '@messenger/protocol';
-import { jwtVerify, SignJWT } from 'jose';
+import { errors, jwtVerify, SignJWT } from 'jose';
 import type { ServerServices } from '../../context';
 import type { Upload } from './tables';
 import { findUpload } from './uploads';
@@ -21,13 +21,20 @@ export async function createSignedThumbnailPath(
   return `${mediaTransferRoutes.downloadSignedThumbnail.url}?token=${token}`;
 }
 
-export async function getSignedUpload(
-  { config, clock, database }: ServerServices,
-  token: string,
-): Promise<Upload> {
+/** Returns undefined if token is malformed, forged or expired. */
+async function findSignedKey({ config, clock }: ServerServices, token: string): Promise<string | undefined> {
   const options = { audience: AUDIENCE, algorithms: ['HS256'], currentDate: clock.now() };
-  const result = await jwtVerify(token, Buffer.from(config.TOKEN_SECRET), options).catch(() => undefined);
-  const upload = result?.payload.sub && (await findUpload(database, result.payload.sub));
+  try {
+    return (await jwtVerify(token, Buffer.from(config.TOKEN_SECRET), options)).payload.sub;
+  } catch (error) {
+    if (error instanceof errors.JOSEError) return undefined;
+    throw error;
+  }
+}
+
+export async function getSignedUpload(services: ServerServices, token: string): Promise<Upload> {
+  const key = await findSignedKey(services, token);
+  const upload = key && (await findUpload(services.database, key));
   if (!upload) throw new ApiError('media_not_found', 'token is invalid or expired, or its media is deleted');
   return upload;
 }

@@ -2,14 +2,15 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import {
   ApiError,
+  assertSizeAllowed,
   type Attachment,
   MAX_FILE_BYTES,
-  MAX_PHOTO_BYTES,
   type UploadRequest,
 } from '@messenger/protocol';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../context';
 import type { Database, Transaction } from '../../database/connection';
+import type { RateLimiter } from '../../rate-limiter';
 import { deleteUnreferencedUpload } from './cleanup';
 import { createMediaNotFoundError } from './media-errors';
 import { listMissingPartIndexes } from './parts';
@@ -31,16 +32,7 @@ export async function getOwnUpload(database: Database, ownerId: string, key: str
   return upload;
 }
 
-export function assertSizeAllowed({ type, sizeBytes }: UploadRequest): void {
-  if (type === 'photo' && sizeBytes > MAX_PHOTO_BYTES) {
-    throw new ApiError('photo_too_large', `sizeBytes ${sizeBytes} exceeds the limit of ${MAX_PHOTO_BYTES}`);
-  }
-  if (sizeBytes > MAX_FILE_BYTES) {
-    throw new ApiError('file_too_large', `sizeBytes ${sizeBytes} exceeds the limit of ${MAX_FILE_BYTES}`);
-  }
-}
-
-async function assertWithinQuota(
+async function assertWithinUnfinishedLimit(
   transaction: Transaction,
   ownerId: string,
   addedBytes: number,
@@ -61,16 +53,32 @@ async function assertWithinQuota(
   }
 }
 
+/** Throws upload_limit_reached in place of rate_limited, which a client would retry without showing a reason. */
+async function consumeDailyLimit(
+  rateLimiter: RateLimiter,
+  ownerId: string,
+  addedBytes: number,
+): Promise<void> {
+  const mebibyteCount = Math.ceil(addedBytes / 1024 ** 2);
+  try {
+    await rateLimiter.consumePoint('uploadMebibytesPerUser', ownerId, mebibyteCount);
+  } catch (error) {
+    if (!(error instanceof ApiError && error.code === 'rate_limited')) throw error;
+    await rateLimiter.restorePoints('uploadMebibytesPerUser', ownerId, mebibyteCount);
+    throw new ApiError('upload_limit_reached', error.message);
+  }
+}
+
 /** Returns the stored upload of key. One that failed, or is unfinished with a different request, starts again. */
 export async function startUpload(
-  { database, clock }: ServerContext,
+  { database, clock, rateLimiter }: ServerContext,
   ownerId: string,
   key: string,
   request: UploadRequest,
 ): Promise<Upload> {
   assertSizeAllowed(request);
   return database.transaction().execute(async (transaction) => {
-    // The lock keeps concurrent requests of one user from exceeding the quota together.
+    // The lock keeps concurrent requests of one user from exceeding the limit on unfinished uploads together.
     await sql`select pg_advisory_xact_lock(hashtext('uploads'), hashtext(${ownerId}))`.execute(transaction);
     // Without this lock, two users who start the same key would both insert it.
     await sql`select pg_advisory_xact_lock(hashtext('upload keys'), hashtext(${key}))`.execute(transaction);
@@ -84,7 +92,10 @@ export async function startUpload(
       if (upload.attachment || (!upload.error && isDeepStrictEqual(upload.request, request))) return upload;
       await deleteUnreferencedUpload(transaction, { key });
     }
-    await assertWithinQuota(transaction, ownerId, request.sizeBytes);
+    await assertWithinUnfinishedLimit(transaction, ownerId, request.sizeBytes);
+    // An upload that starts again has already been counted with its previous size.
+    const addedBytes = request.sizeBytes - (upload?.request.sizeBytes ?? 0);
+    if (addedBytes > 0) await consumeDailyLimit(rateLimiter, ownerId, addedBytes);
     return transaction
       .insertInto('uploads')
       .values({ key, ownerId, request })

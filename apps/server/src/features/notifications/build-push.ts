@@ -1,8 +1,8 @@
-import { type Message, truncateText } from '@messenger/protocol';
+import { type Message, MESSAGE_KIND_LABELS, truncateText } from '@messenger/protocol';
 import type { AlertPush, CallPush, Push } from '../../adapters/push-sender';
 import type { ServerServices } from '../../context';
 import { createSignedThumbnailPath } from '../media/signed-thumbnails';
-import { PUSH_TEXT, TEXT_BY_MESSAGE_KIND } from './push-text';
+import { PUSH_TEXT } from './push-text';
 import type { Recipient } from './recipients';
 
 // A code point takes up to 6 bytes in JSON. These lengths keep a payload under the limit of 4,096 bytes.
@@ -48,9 +48,7 @@ function getMessage({ type, chatId, message }: Recipient): Message {
 async function buildMessageAlert(services: ServerServices, recipient: Recipient): Promise<AlertPush> {
   const { chatType, senderName, showsPreviews } = recipient;
   const message = getMessage(recipient);
-  const text = showsPreviews
-    ? (message.text ?? TEXT_BY_MESSAGE_KIND[message.kind])
-    : PUSH_TEXT.withoutPreview;
+  const text = showsPreviews ? (message.text ?? MESSAGE_KIND_LABELS[message.kind]) : PUSH_TEXT.withoutPreview;
   return buildAlert(recipient, {
     body:
       chatType === 'group' && senderName ? `${truncateText(senderName, MAX_TITLE_LENGTH)}: ${text}` : text,

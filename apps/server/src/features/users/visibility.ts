@@ -6,7 +6,7 @@ export function hasBlocked(viewerId: string): RawBuilder<boolean> {
   return sql`exists (select from blocks where blocker_id = users.id and blocked_id = ${viewerId})`;
 }
 
-export function hasSavedContact(viewerId: string): RawBuilder<boolean> {
+function hasSavedContact(viewerId: string): RawBuilder<boolean> {
   return sql`exists (select from contacts where contacts.owner_id = users.id and contacts.user_id = ${viewerId})`;
 }
 

@@ -1,6 +1,5 @@
 /** `unsent` must survive until it is deleted. The operating system may purge the other two. */
-export const MEDIA_DIRECTORIES = ['unsent', 'cache', 'temporary'] as const;
-export type MediaDirectory = (typeof MEDIA_DIRECTORIES)[number];
+const MEDIA_DIRECTORIES = ['unsent', 'cache', 'temporary'];
 
 export interface StoredFile {
   uri: string;
@@ -26,7 +25,7 @@ export interface TransferResponse {
 }
 
 /**
- * The app's media storage. A path is relative and starts with a MediaDirectory. Only paths are stored,
+ * The app's media storage. A path is relative and is in one of MEDIA_DIRECTORIES. Only paths are stored,
  * because iOS changes the container's URI with each update. A write creates missing directories, replaces
  * an existing file, and throws a DeviceMediaError if the disk is full.
  */

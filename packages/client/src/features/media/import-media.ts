@@ -1,4 +1,4 @@
-import { ApiError, type AttachmentType, MAX_FILE_BYTES, MAX_PHOTO_BYTES } from '@messenger/protocol';
+import { assertSizeAllowed, type AttachmentType } from '@messenger/protocol';
 import type { ClientContext } from '../../client';
 import { DeviceMediaError, getStoredFile, type StoredFile } from './device-files';
 import { findExtension, getMimeTypeExtension } from './file-names';
@@ -26,11 +26,7 @@ export async function validateMedia(
 ): Promise<void> {
   const sizeBytes = await files.findSourceSize(uri);
   if (sizeBytes === null) throw new DeviceMediaError('file_missing', `the uri of a ${type} is not readable`);
-  const maxBytes = type === 'photo' ? MAX_PHOTO_BYTES : MAX_FILE_BYTES;
-  if (sizeBytes > maxBytes) {
-    const code = type === 'photo' ? 'photo_too_large' : 'file_too_large';
-    throw new ApiError(code, `sizeBytes ${sizeBytes} exceeds the limit of ${maxBytes}`);
-  }
+  assertSizeAllowed({ type, sizeBytes });
 }
 
 /** A file appears at path only when it is complete. */

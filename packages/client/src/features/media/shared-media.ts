@@ -1,4 +1,4 @@
-import { mediaEndpoints, type MessageKind } from '@messenger/protocol';
+import { type MediaCategory, mediaEndpoints, type MessageKind } from '@messenger/protocol';
 import { Q } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
 import type { ClientContext } from '../../client';
@@ -12,9 +12,6 @@ import {
   type MessageView,
 } from '../messages/message-view';
 import { queryUsers } from '../users/user-queries';
-
-export const MEDIA_CATEGORIES = ['media', 'files', 'voice'] as const;
-export type MediaCategory = (typeof MEDIA_CATEGORIES)[number];
 
 const KINDS_BY_CATEGORY: Record<MediaCategory, MessageKind[]> = {
   media: ['photo', 'video', 'album'],

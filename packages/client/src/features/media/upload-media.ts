@@ -90,9 +90,7 @@ async function uploadFile(
     }
   } catch (error) {
     // The next attempt gets a new list of missing parts and a new uploadToken.
-    if (!hasErrorCode(error, 'upload_incomplete') && !hasErrorCode(error, 'invalid_access_token')) {
-      throw error;
-    }
+    if (!hasErrorCode(error, 'upload_incomplete', 'invalid_access_token')) throw error;
     throw new NetworkError(`upload ${file.key} has a missing part or an expired uploadToken`, {
       cause: error,
     });

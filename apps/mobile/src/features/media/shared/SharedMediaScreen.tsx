@@ -1,4 +1,5 @@
-import { fetchSharedMediaPage, MEDIA_CATEGORIES, type MediaCategory } from '@messenger/client';
+import { fetchSharedMediaPage } from '@messenger/client';
+import { MEDIA_CATEGORIES, type MediaCategory } from '@messenger/protocol';
 import type { LucideIcon } from 'lucide-react-native';
 import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';

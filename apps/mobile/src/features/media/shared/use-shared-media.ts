@@ -1,4 +1,5 @@
-import { type MediaCategory, type MessageView, observeSharedMedia } from '@messenger/client';
+import { type MessageView, observeSharedMedia } from '@messenger/client';
+import type { MediaCategory } from '@messenger/protocol';
 import { useMemo } from 'react';
 import { useClient } from '../../../shell/app-services';
 import { useObservable } from '../../../store/use-observable';

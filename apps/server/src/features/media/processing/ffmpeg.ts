@@ -76,16 +76,8 @@ export function renderEdits(task: ProcessingTask, options: RenderOptions): Promi
   return runFfmpeg(task, [
     ...buildInputArguments('mp4', options.inputPath),
     ...(options.overlayPath ? buildInputArguments('png_pipe', options.overlayPath) : []),
-    ...[
-      '-filter_complex',
-      buildFilterGraph(options),
-      '-map',
-      '[video]',
-      '-map',
-      '0:a:0?',
-      '-fps_mode',
-      'vfr',
-    ],
+    ...['-filter_complex', buildFilterGraph(options)],
+    ...['-map', '[video]', '-map', '0:a:0?', '-fps_mode', 'vfr'],
     ...['-c:v', 'libx264', '-preset', 'veryfast', '-c:a', 'aac'],
     ...['-map_metadata', '-1', '-movflags', '+faststart', '-f', 'mp4', options.outputPath],
   ]);

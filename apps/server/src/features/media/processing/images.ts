@@ -4,7 +4,7 @@ import { rgbaToThumbHash } from 'thumbhash';
 import { rethrowDecodingError } from '../media-errors';
 import { detectMimeType } from './mime-type';
 
-export const MAX_PIXEL_COUNT = 128_000_000;
+const MAX_PIXEL_COUNT = 128_000_000;
 const MAX_PHOTO_SIDE_PIXELS = 16_384;
 const MAX_THUMBNAIL_SIDE_PIXELS = 800;
 const MAX_THUMBHASH_SIDE_PIXELS = 64;

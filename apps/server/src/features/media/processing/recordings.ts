@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import {
   ApiError,
+  assertSizeAllowed,
   DURATION_TOLERANCE_MS,
   MAX_SHORT_VIDEO_DURATION_MS,
   type VideoEdits,
@@ -10,7 +11,7 @@ import {
 import { assertOwnPhoto, resolveAttachmentsOfKind } from '../attachments';
 import { readVariant } from '../downloads';
 import { readParts } from '../parts';
-import { assertSizeAllowed, getOwnUpload } from '../uploads';
+import { getOwnUpload } from '../uploads';
 import { extractFirstFrame, renderEdits } from './ffmpeg';
 import {
   assertPixelCountAllowed,
