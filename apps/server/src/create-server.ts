@@ -26,12 +26,14 @@ import { PresenceTracker } from './features/presence/presence-tracker';
 import { createPresenceEventHandlers } from './features/presence/socket-handlers';
 import { reportJobs } from './features/reports/jobs';
 import { registerReportRoutes } from './features/reports/routes';
+import { settingsJobs } from './features/settings/jobs';
 import { registerSettingsRoutes } from './features/settings/routes';
 import { storyJobs } from './features/stories/delete-stories';
 import { registerStoryRoutes } from './features/stories/routes';
 import { registerUserRoutes } from './features/users/routes';
 import type { EventHandlers } from './gateway/event-dispatch';
 import { acceptConnections, createGateway } from './gateway/gateway';
+import { gatewayJobs } from './gateway/reconcile-sockets';
 import { createSessionChatsBatcher } from './gateway/session-chats';
 import { registerAuthentication } from './http/authentication';
 import { createHttpServer, type HttpServer } from './http/http-server';
@@ -45,6 +47,7 @@ export interface Server {
 }
 
 export const PERIODIC_JOBS = [
+  ...settingsJobs,
   ...callJobs,
   ...chatJobs,
   ...gameJobs,
@@ -53,6 +56,7 @@ export const PERIODIC_JOBS = [
   ...presenceJobs,
   ...notificationJobs,
   ...reportJobs,
+  ...gatewayJobs,
 ];
 
 export function createEventHandlers(context: ServerContext): EventHandlers<ClientEvents> {
@@ -83,7 +87,7 @@ function createContext(dependencies: ServerDependencies, http: HttpServer): Serv
 }
 
 /** Builds the HTTP API, the gateway and the jobs. The caller starts listening, and owns the dependencies. */
-export async function createServer(dependencies: ServerDependencies): Promise<Server> {
+export async function createServer(dependencies: ServerDependencies, jobs = PERIODIC_JOBS): Promise<Server> {
   const http = await createHttpServer(dependencies);
   const context = createContext(dependencies, http);
 
@@ -103,7 +107,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   registerGameRoutes(http, context);
 
   acceptConnections(context, createEventHandlers(context));
-  schedulePeriodicJobs(http, context, PERIODIC_JOBS);
+  schedulePeriodicJobs(http, context, jobs);
   http.addHook('preClose', () => context.uploadProcessor.stopProcessing());
   http.addHook('onClose', () => context.presenceTracker.flushChanges());
 

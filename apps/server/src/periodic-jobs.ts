@@ -4,7 +4,7 @@ import type { HttpServer } from './http/http-server';
 
 /**
  * A job finds its due work in the tables, by context.clock, so none is lost while the server is down.
- * Every node runs every job. A job claims its rows with `for update skip locked` or one atomic statement.
+ * Every node runs every job, so a job is idempotent, or claims its rows with a lock or one atomic statement.
  */
 export interface PeriodicJob {
   intervalMs: number;
@@ -20,7 +20,8 @@ async function repeatJob(
     await runJob(context).catch((error: unknown) =>
       context.logger.error({ err: error }, `job ${runJob.name} failed`),
     );
-    await Promise.allSettled([sleep(intervalMs, null, { signal })]);
+    // sleep rejects only when signal aborts, which also ends the loop.
+    await sleep(intervalMs, null, { signal }).catch(() => undefined);
   }
 }
 

@@ -1,5 +1,5 @@
 import { CHAT_PAGE_SIZE } from '@messenger/protocol';
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../dev/seed/demo-accounts';
 import { seedEmptyDatabase } from '../dev/seed/seed';
 import { signInWithPassword } from '../src/features/auth/password-auth';
@@ -21,7 +21,7 @@ it("seeds the chats of Alex's demo account", async () => {
 
   const credentials = { login: DEMO_ACCOUNTS.alex.login, password: DEMO_PASSWORD };
   const { user } = await signInWithPassword(server.context, credentials);
-  const { chats } = await listChats(server.context.database, user.id, { limit: CHAT_PAGE_SIZE });
+  const { chats } = await listChats(server.context, user.id, { limit: CHAT_PAGE_SIZE });
   expect(Object.fromEntries(chats.map((chat) => [chat.title ?? chat.peer.contactName, chat]))).toMatchObject({
     'Maya Chen': { unreadCount: 2, pinnedMessage: { kind: 'text' } },
     'Weekend trip': { role: 'owner', memberCount: 4, pinnedMessage: { kind: 'text' } },
@@ -37,6 +37,9 @@ describe('after a seed that failed halfway', () => {
     const { context } = failedServer;
     const getFirstUser = () => findUserByLogin(context.database, DEMO_ACCOUNTS.alex.login);
     await context.databasePool.query('alter table users add constraint no_profile check (username is null)');
+    onTestFinished(() =>
+      context.databasePool.query('alter table users drop constraint no_profile; drop table incomplete_seed'),
+    );
     await expect(seedEmptyDatabase(context)).rejects.toThrow('no_profile');
     const incompleteUser = await getFirstUser();
 

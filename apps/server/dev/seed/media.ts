@@ -1,19 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { Readable } from 'node:stream';
-import {
-  type Message,
-  type SendMessageRequest,
-  type UploadRequest,
-  WAVEFORM_SAMPLE_COUNT,
-} from '@messenger/protocol';
+import { type UploadRequest, WAVEFORM_SAMPLE_COUNT } from '@messenger/protocol';
 import { storePart } from '../../src/features/media/parts';
 import { startUpload } from '../../src/features/media/uploads';
-import { sendMessage } from '../../src/features/messages/send-message';
 import { updateAccount } from '../../src/features/users/accounts';
 import type { DemoUser } from './demo-accounts';
 import { drawLandscape } from './landscapes';
-import { markRead, type Seeder, seedReactions } from './seeder';
+import { type Seeder, seedMessage, seedReactions } from './seeder';
 
 /** Uploads content, which must fit in one part. Returns its key. */
 export async function seedUpload(
@@ -31,21 +25,6 @@ export async function seedUpload(
   return upload.key;
 }
 
-async function seedMediaMessage(
-  seeder: Seeder,
-  chatId: string,
-  sender: DemoUser,
-  content: Pick<SendMessageRequest, 'kind' | 'text' | 'attachmentKeys'>,
-): Promise<Message> {
-  const message = await sendMessage(seeder.context, seeder.userIds[sender], {
-    chatId,
-    clientId: randomUUID(),
-    ...content,
-  });
-  await markRead(seeder, sender, message);
-  return message;
-}
-
 function readRecording(fileName: string): Promise<Buffer> {
   return readFile(new URL(`recordings/${fileName}`, import.meta.url));
 }
@@ -56,7 +35,7 @@ export async function seedAlbum(seeder: Seeder, chatId: string, sender: DemoUser
     await seedUpload(seeder, sender, await drawLandscape('day', 1280, 1080)),
     await seedUpload(seeder, sender, await drawLandscape('desert', 1280, 1080)),
   ];
-  const album = await seedMediaMessage(seeder, chatId, sender, {
+  const album = await seedMessage(seeder, chatId, sender, {
     kind: 'album',
     text: 'The view from the ridge',
     attachmentKeys,
@@ -70,7 +49,7 @@ export async function seedVoice(seeder: Seeder, chatId: string, sender: DemoUser
     (_value, index) => 40 + ((index ** 2 * 37) % 211),
   );
   const key = await seedUpload(seeder, sender, await readRecording('voice.m4a'), { type: 'voice', waveform });
-  await seedMediaMessage(seeder, chatId, sender, { kind: 'voice', attachmentKeys: [key] });
+  await seedMessage(seeder, chatId, sender, { kind: 'voice', attachmentKeys: [key] });
 }
 
 export async function seedVideo(
@@ -84,7 +63,7 @@ export async function seedVideo(
     : drawLandscape('day', 384, 384));
   const posterKey = await seedUpload(seeder, sender, poster);
   const key = await seedUpload(seeder, sender, await readRecording(`${type}.mp4`), { type, posterKey });
-  await seedMediaMessage(seeder, chatId, sender, { kind: type, attachmentKeys: [key] });
+  await seedMessage(seeder, chatId, sender, { kind: type, attachmentKeys: [key] });
 }
 
 export async function seedFile(seeder: Seeder, chatId: string, sender: DemoUser): Promise<void> {
@@ -92,7 +71,7 @@ export async function seedFile(seeder: Seeder, chatId: string, sender: DemoUser)
     'Saturday: Central 07:20, Ridge Foot 08:45\nSunday: Ridge Foot 17:10, Central 18:35\n',
   );
   const key = await seedUpload(seeder, sender, content, { type: 'file', fileName: 'Train times.txt' });
-  await seedMediaMessage(seeder, chatId, sender, { kind: 'file', attachmentKeys: [key] });
+  await seedMessage(seeder, chatId, sender, { kind: 'file', attachmentKeys: [key] });
 }
 
 export async function seedAvatars(seeder: Seeder): Promise<void> {

@@ -1,5 +1,4 @@
 import type { ServerContext, ServerDependencies } from '../../src/context';
-import { createServer } from '../../src/create-server';
 import { signUp } from '../../src/features/auth/password-auth';
 import { updateAccount } from '../../src/features/users/accounts';
 import { seedCalls } from './calls';
@@ -9,7 +8,7 @@ import { DEMO_ACCOUNTS, DEMO_PASSWORD, type DemoUser } from './demo-accounts';
 import { seedDirectChats } from './direct-chats';
 import { seedGroups } from './groups';
 import { seedAvatars } from './media';
-import { MINUTES_PER_DAY, type Seeder } from './seeder';
+import { MINUTES_PER_DAY, type Seeder, withSeedServer } from './seeder';
 import { seedStories } from './stories';
 
 async function createDemoUser(context: ServerContext, name: DemoUser): Promise<string> {
@@ -24,6 +23,7 @@ async function createDemoUser(context: ServerContext, name: DemoUser): Promise<s
 }
 
 async function createDemoData(context: ServerContext, time: Seeder['time']): Promise<void> {
+  time.minutesAgo = 90 * MINUTES_PER_DAY;
   const userIds = {
     alex: await createDemoUser(context, 'alex'),
     maya: await createDemoUser(context, 'maya'),
@@ -54,13 +54,6 @@ export async function seedEmptyDatabase(dependencies: ServerDependencies): Promi
   if (rowCount === 1) return;
 
   await databasePool.query('create table if not exists incomplete_seed (); truncate users, chats cascade');
-  const time = { minutesAgo: 90 * MINUTES_PER_DAY };
-  const clock = { now: () => new Date(Date.now() - time.minutesAgo * 60_000) };
-  const { http, context } = await createServer({ ...dependencies, clock });
-  try {
-    await createDemoData(context, time);
-  } finally {
-    await http.close();
-  }
+  await withSeedServer(dependencies, createDemoData);
   await databasePool.query('drop table incomplete_seed');
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Message, SendMessageRequest } from '@messenger/protocol';
-import type { ServerContext } from '../../src/context';
+import type { ServerContext, ServerDependencies } from '../../src/context';
+import { createServer } from '../../src/create-server';
 import { setReaction } from '../../src/features/messages/reactions';
 import { updateReceipts } from '../../src/features/messages/receipts';
 import { sendMessage } from '../../src/features/messages/send-message';
@@ -15,6 +16,21 @@ export interface Seeder {
   userIds: Record<DemoUser, string>;
 }
 
+/** Runs operation on a server that does not listen, and whose clock is time.minutesAgo behind. */
+export async function withSeedServer(
+  dependencies: ServerDependencies,
+  operation: (context: ServerContext, time: Seeder['time']) => Promise<void>,
+): Promise<void> {
+  const time = { minutesAgo: 0 };
+  const clock = { now: () => new Date(dependencies.clock.now().getTime() - time.minutesAgo * 60_000) };
+  const { http, context } = await createServer({ ...dependencies, clock });
+  try {
+    await operation(context, time);
+  } finally {
+    await http.close();
+  }
+}
+
 export async function markRead(
   { context, userIds }: Seeder,
   reader: DemoUser,
@@ -23,7 +39,19 @@ export async function markRead(
   await updateReceipts(context, userIds[reader], [{ chatId, lastDeliveredSeq: seq, lastReadSeq: seq }]);
 }
 
-/** Sends one message and advances the seeder's clock by a minute. */
+export async function seedMessage(
+  seeder: Seeder,
+  chatId: string,
+  sender: DemoUser,
+  content: Omit<SendMessageRequest, 'chatId' | 'clientId'>,
+): Promise<Message> {
+  const request = { chatId, clientId: randomUUID(), ...content };
+  const message = await sendMessage(seeder.context, seeder.userIds[sender], request);
+  await markRead(seeder, sender, message);
+  return message;
+}
+
+/** Sends one text and advances the seeder's clock by a minute. */
 export async function seedText(
   seeder: Seeder,
   chatId: string,
@@ -31,14 +59,7 @@ export async function seedText(
   text: string,
   options: Pick<SendMessageRequest, 'effect' | 'replyToId'> = {},
 ): Promise<Message> {
-  const message = await sendMessage(seeder.context, seeder.userIds[sender], {
-    chatId,
-    clientId: randomUUID(),
-    kind: 'text',
-    text,
-    ...options,
-  });
-  await markRead(seeder, sender, message);
+  const message = await seedMessage(seeder, chatId, sender, { kind: 'text', text, ...options });
   seeder.time.minutesAgo -= 1;
   return message;
 }

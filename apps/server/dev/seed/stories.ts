@@ -1,12 +1,11 @@
 import { ApiError, getStoryId } from '@messenger/protocol';
 import type { ServerDependencies } from '../../src/context';
-import { createServer } from '../../src/create-server';
 import { postStory } from '../../src/features/stories/post-story';
 import { viewStory } from '../../src/features/stories/story-views';
 import { DEMO_ACCOUNTS, type DemoUser } from './demo-accounts';
 import { drawLandscape, type LandscapeName } from './landscapes';
 import { seedUpload } from './media';
-import type { Seeder } from './seeder';
+import { type Seeder, withSeedServer } from './seeder';
 
 const STORIES: { author: DemoUser; landscapeName: LandscapeName; minutesAgo: number; likedBy: DemoUser[] }[] =
   [
@@ -56,9 +55,5 @@ export async function reseedExpiredStories(dependencies: ServerDependencies): Pr
   );
   if (rowCount === 1) return;
 
-  const time = { minutesAgo: 0 };
-  const clock = { now: () => new Date(dependencies.clock.now().getTime() - time.minutesAgo * 60_000) };
-  const { http, context } = await createServer({ ...dependencies, clock });
-  await seedStories({ context, time, userIds });
-  await http.close();
+  await withSeedServer(dependencies, (context, time) => seedStories({ context, time, userIds }));
 }

@@ -13,9 +13,9 @@ const PING_INTERVAL_MS = 500;
 const RESPONSE_TIMEOUT_MS = 5000;
 
 /**
- * While Redis is unreachable, a node serves its own sockets and counts rate limits in memory. An event that is
- * lost meanwhile can be a revocation or a member's removal, so every node that may have missed one closes its
- * connections afterwards. The clients then authenticate, join their rooms and sync again.
+ * While Redis is unreachable, a node serves its own sockets and counts rate limits in memory, and gatewayJobs
+ * applies the revocations and membership changes of other nodes. Afterwards, every node that may have missed an
+ * event closes its connections, so that the clients authenticate, join their rooms and sync again.
  */
 class RedisCluster implements Cluster {
   private readonly publisher: RedisPublisher;

@@ -9,8 +9,15 @@ export type Database = Kysely<Tables>;
 export type Transaction = KyselyTransaction<Tables>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
-// Cost estimates grow with the tables, and then enable JIT and workers, which take longer to start than a query runs.
-const PLANNER_OPTIONS = '-c jit=off -c max_parallel_workers_per_gather=0';
+// A new connection has to fill its catalog caches and prepare its statements again.
+const IDLE_TIMEOUT_MS = 5 * 60_000;
+const PLANNER_OPTIONS = [
+  // JIT and parallel workers take longer to start than a query runs.
+  '-c jit=off',
+  '-c max_parallel_workers_per_gather=0',
+  // The default of 4 models a spinning disk, and makes the planner scan a table to join a few dozen of its rows.
+  '-c random_page_cost=1.1',
+].join(' ');
 
 /** Returns a pool that has connected once. Throws a ConfigError if PostgreSQL is unreachable or refuses the login. */
 export async function connectToDatabase(databaseUrl: string, logger: Logger): Promise<Pool> {
@@ -18,6 +25,10 @@ export async function connectToDatabase(databaseUrl: string, logger: Logger): Pr
     connectionString: databaseUrl,
     options: PLANNER_OPTIONS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
+    // Without probes, a query to a host that died without closing the connection never ends.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
   });
   // An 'error' event without a listener ends the process. The pool emits it only for idle connections.
   pool.on('error', (error) => logger.debug({ err: error }, 'idle database connection removed from the pool'));

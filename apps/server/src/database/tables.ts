@@ -8,6 +8,7 @@ import type { MessageTables } from '../features/messages/tables';
 import type { NotificationTables } from '../features/notifications/tables';
 import type { PresenceTables } from '../features/presence/tables';
 import type { ReportTables } from '../features/reports/tables';
+import type { SettingsTables } from '../features/settings/tables';
 import type { StoryTables } from '../features/stories/tables';
 import type { UserTables } from '../features/users/tables';
 
@@ -22,5 +23,6 @@ export type Tables = AuthTables &
   NotificationTables &
   PresenceTables &
   ReportTables &
+  SettingsTables &
   StoryTables &
   UserTables;

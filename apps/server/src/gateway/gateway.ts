@@ -2,14 +2,15 @@ import { ApiError, type ClientEvents, handshakeSchema, MAX_PAYLOAD_BYTES } from 
 import { Server } from 'socket.io';
 import type { Cluster } from '../cluster/cluster';
 import type { ServerContext } from '../context';
+import { createRevokedSessionError } from '../features/auth/sessions';
 import { verifyAccessToken } from '../features/auth/tokens';
 import { toApiError } from '../http/error-handler';
 import type { HttpServer } from '../http/http-server';
 import { enforceConnectionLimits } from './connection-limits';
 import { dispatchEvent, type EventHandlers } from './event-dispatch';
 import type { Gateway, GatewaySocket } from './gateway-types';
-import { getChatRoom, getSessionRoom, getUserRoom, isChatRoom } from './rooms';
-import { listSessionChatIds } from './session-chats';
+import { reconcileSocket } from './reconcile-sockets';
+import { getChatRoom, getSessionRoom, getUserRoom } from './rooms';
 
 // Both sides detect a connection that died without closing within the sum of these two values.
 const PING_INTERVAL_MS = 15_000;
@@ -37,7 +38,8 @@ async function authenticateSocket(context: ServerContext, socket: GatewaySocket)
   const handshake = handshakeSchema.safeParse(socket.handshake.auth);
   if (!handshake.success) throw new ApiError('invalid_access_token', 'auth.accessToken must be a string');
   const identity = await verifyAccessToken(context, handshake.data.accessToken);
-  const chatIds = await listSessionChatIds(context, identity.sessionId);
+  const chatIds = await context.sessionChatsBatcher.processInput(identity.sessionId);
+  if (!chatIds) throw createRevokedSessionError(identity.sessionId);
   socket.data = {
     ...identity,
     deviceKind: handshake.data.deviceKind,
@@ -48,20 +50,6 @@ async function authenticateSocket(context: ServerContext, socket: GatewaySocket)
     getSessionRoom(identity.sessionId),
     ...chatIds.map(getChatRoom),
   ]);
-}
-
-/**
- * socketsJoin, socketsLeave and disconnectSockets skip a socket that is still in its handshake.
- * This applies a membership change or revocation that committed during the handshake.
- */
-async function reconcileRooms(context: ServerContext, socket: GatewaySocket): Promise<void> {
-  const joinedRooms = new Set([...socket.rooms].filter(isChatRoom));
-  const chatIds = await listSessionChatIds(context, socket.data.sessionId);
-  const expectedRooms = new Set(chatIds.map(getChatRoom));
-  await socket.join([...expectedRooms].filter((room) => !joinedRooms.has(room)));
-  for (const room of joinedRooms) {
-    if (!expectedRooms.has(room)) await socket.leave(room);
-  }
 }
 
 /** Engine.IO writes each buffered packet separately. Corking makes them one system call. */
@@ -91,7 +79,8 @@ export function acceptConnections(context: ServerContext, handlers: EventHandler
     socket.onAny((eventName: unknown, ...eventArguments: unknown[]) => {
       void dispatchEvent(context, handlers, socket, String(eventName), eventArguments);
     });
-    reconcileRooms(context, socket).catch((error: unknown) => {
+    // socketsJoin, socketsLeave and disconnectSockets skip a socket that is still in its handshake.
+    reconcileSocket(context, socket).catch((error: unknown) => {
       context.logger.warn({ err: error }, 'closing a socket whose rooms could not be reconciled');
       socket.conn.close();
     });

@@ -10,10 +10,11 @@ import fastify, {
   type RawRequestDefaultExpression,
   type RawServerDefault,
 } from 'fastify';
-import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { ServerDependencies } from '../context';
 import { handleConnectionError, handleRequestError } from './error-handler';
 import { openApiOptions } from './openapi';
+import { createResponseSerializer } from './response-serializer';
 
 export type HttpServer = FastifyInstance<
   RawServerDefault,
@@ -36,6 +37,12 @@ function logResponse(request: FastifyRequest, reply: FastifyReply, done: () => v
   done();
 }
 
+// iOS would keep responses in its URL cache, where they outlive a sign-out. A route can replace the header.
+function disableCaching(_request: FastifyRequest, reply: FastifyReply, done: () => void): void {
+  reply.header('cache-control', 'no-store');
+  done();
+}
+
 export async function createHttpServer({
   config,
   databasePool,
@@ -53,11 +60,12 @@ export async function createHttpServer({
   }).withTypeProvider<ZodTypeProvider>();
 
   http.setValidatorCompiler(validatorCompiler);
-  http.setSerializerCompiler(serializerCompiler);
+  http.setSerializerCompiler(createResponseSerializer);
   http.setErrorHandler(handleRequestError);
   http.setNotFoundHandler((request) => {
     throw new ApiError('route_not_found', `no route matches ${request.method} ${request.url}`);
   });
+  http.addHook('onRequest', disableCaching);
   http.addHook('onResponse', logResponse);
   await http.register(swagger, openApiOptions);
 

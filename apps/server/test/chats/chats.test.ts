@@ -118,6 +118,13 @@ describe('chat list', () => {
 });
 
 describe('chat snapshot', () => {
+  it('is refused to a user who is only in a chat with a greater id', async () => {
+    const groups = await Promise.all([createGroup(server), createGroup(server)]);
+    const [firstGroup, secondGroup] = groups.sort((left, right) => (left.chatId < right.chatId ? -1 : 1));
+
+    await expect(getChat(secondGroup.member, firstGroup.chatId)).rejects.toThrow('not_a_member');
+  });
+
   it("has the peer's public profile", async () => {
     const { chatId, sender, recipient } = await createDirectChat(server);
 

@@ -91,6 +91,7 @@ it.each([
   const fixture = await createGroupWithGame(server);
 
   await removePlayer(fixture);
+  await server.runJobs();
 
   expect((await getGame(fixture.spectator, fixture.chatId)).winnerId).toBe(fixture.players[0].id);
 });

@@ -1,7 +1,8 @@
-import { gameEndpoints } from '@messenger/protocol';
+import { gameEndpoints, userEndpoints } from '@messenger/protocol';
 import { FIRST_EMPTY_CELL } from '@messenger/sea-battle/test/support/sample-fleet';
 import { expect, it } from 'vitest';
 import { REMINDER_DELAY_MS } from '../../src/features/games/game-update-query';
+import { gameJobs } from '../../src/features/games/jobs';
 import { PUSH_TEXT } from '../../src/features/notifications/push-text';
 import { createTestSession, setUpServer } from '../support';
 import { createGroupWithGame, fireShots } from '../support/test-games';
@@ -10,8 +11,9 @@ import { flushPushes, registerToken } from '../support/test-pushes';
 const server = setUpServer();
 
 /** players[1], who owns token, has just received the turn. */
-async function createNotifiedTurn() {
+async function createNotifiedTurn({ notifiesGames = true } = {}) {
   const { params, players } = await createGroupWithGame(server);
+  await players[1].callEndpoint(userEndpoints.updateAccount, { body: { notifiesGames } });
   const token = await registerToken(players[1]);
   // A shot connects its session in the foreground, where that session receives no pushes.
   await fireShots(await createTestSession(server, players[0]), params, players[1], [FIRST_EMPTY_CELL]);
@@ -27,6 +29,33 @@ async function runJobsAfter(durationMs) {
   server.advanceClock(durationMs);
   await server.runJobs();
 }
+
+it("sends a push with the group's title that opens the game", async () => {
+  const { params, token } = await createNotifiedTurn();
+
+  const push = (await flushPushes(server, token)).find(({ body }) => body === PUSH_TEXT.gameTurn);
+
+  expect(push).toMatchObject({
+    title: 'Test group',
+    channelId: 'games',
+    data: { topic: 'game', chatId: params.chatId },
+  });
+});
+
+it('sends no push to a player who does not have the turn', async () => {
+  const { params, players } = await createGroupWithGame(server, 3);
+  const token = await registerToken(players[2]);
+
+  await fireShots(players[0], params, players[2], [FIRST_EMPTY_CELL]);
+
+  expect(await countPushes(token, PUSH_TEXT.gameTurn)).toBe(0);
+});
+
+it('sends no push when notifiesGames is off', async () => {
+  const { token } = await createNotifiedTurn({ notifiesGames: false });
+
+  expect(await countPushes(token, PUSH_TEXT.gameTurn)).toBe(0);
+});
 
 it('sends one push for a turn with several shots', async () => {
   const { params, players, token } = await createNotifiedTurn();
@@ -49,6 +78,15 @@ it('sends one reminder per turn', async () => {
 
   await runJobsAfter(REMINDER_DELAY_MS);
   await runJobsAfter(REMINDER_DELAY_MS);
+
+  expect(await countPushes(token, PUSH_TEXT.gameReminder)).toBe(1);
+});
+
+it('sends one reminder when several nodes run the job together', async () => {
+  const { token } = await createNotifiedTurn();
+  server.advanceClock(REMINDER_DELAY_MS);
+
+  await Promise.all([...gameJobs, ...gameJobs].map((job) => job.runJob(server.context)));
 
   expect(await countPushes(token, PUSH_TEXT.gameReminder)).toBe(1);
 });

@@ -2,16 +2,12 @@ import { messageEndpoints, SEARCH_PAGE_SIZE } from '@messenger/protocol';
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
-import {
-  FREQUENT_MATCH_COUNT,
-  SCAN_ROW_COUNTS,
-  searchMessages,
-} from '../../src/features/messages/search-messages';
+import { SCAN_ROW_COUNT, searchMessages } from '../../src/features/messages/search-messages';
 import { buildSearchVector } from '../../src/features/messages/search-words';
 import { createTestUser, createTitledChat, deleteMessage, setUpServer } from '../support';
 import { countReadRows } from '../support/read-counts';
 
-const server = setUpServer();
+const server = setUpServer({}, { reusesDatabase: false });
 
 /** Creates a group with a message every intervalSeconds until now. Every matchInterval-th message is "hello". */
 async function createHistory(
@@ -48,14 +44,14 @@ function fetchPage(user, options = {}) {
 
 it('pages through the newest matches, however they are spread over the chats', async () => {
   const history = fc.record({
-    messageCount: fc.integer({ min: 1, max: 800 }),
+    messageCount: fc.integer({ min: 1, max: 2 * SCAN_ROW_COUNT }),
     matchInterval: fc.constantFrom(1, 20, 300),
     intervalSeconds: fc.constantFrom(0, 1, 100),
   });
   await fc.assert(
     fc.asyncProperty(fc.array(history, { minLength: 1, maxLength: 4 }), async (histories) => {
       const user = await createTestUser(server);
-      await createHistory(user, { messageCount: FREQUENT_MATCH_COUNT, intervalSeconds: 1000 });
+      await createHistory(user, { messageCount: SEARCH_PAGE_SIZE, intervalSeconds: 10_000 });
       for (const options of histories) await createHistory(user, options);
 
       const firstPage = await fetchPage(user);
@@ -68,10 +64,9 @@ it('pages through the newest matches, however they are spread over the chats', a
   );
 });
 
-it('finds a word that was frequent only before the longest scan', async () => {
+it('finds a word that was frequent only before the scanned messages', async () => {
   const user = await createTestUser(server);
-  const messageCount = FREQUENT_MATCH_COUNT + Math.max(...SCAN_ROW_COUNTS);
-  await createHistory(user, { messageCount, maxMatchNumber: FREQUENT_MATCH_COUNT });
+  await createHistory(user, { messageCount: SCAN_ROW_COUNT + 100, maxMatchNumber: 100 });
 
   const { messages } = await fetchPage(user);
 
@@ -80,7 +75,7 @@ it('finds a word that was frequent only before the longest scan', async () => {
 
 it('fills the page without a match that is deleted for oneself', async () => {
   const user = await createTestUser(server);
-  await createHistory(user, { messageCount: FREQUENT_MATCH_COUNT + 1 });
+  await createHistory(user, { messageCount: SEARCH_PAGE_SIZE + 1 });
   await deleteMessage(user, (await fetchPage(user)).messages[0], 'self');
 
   const { messages } = await fetchPage(user);
@@ -91,7 +86,7 @@ it('fills the page without a match that is deleted for oneself', async () => {
 
 it('reads fewer rows than the word has matches', async () => {
   const user = await createTestUser(server);
-  const matchCount = 5 * FREQUENT_MATCH_COUNT;
+  const matchCount = 5 * SCAN_ROW_COUNT;
   await createHistory(user, { messageCount: matchCount });
 
   const readRowCount = await countReadRows(server, 'messages', (database) =>

@@ -1,8 +1,10 @@
 import { blockEndpoints, userEndpoints } from '@messenger/protocol';
 import { describe, expect, it } from 'vitest';
 import { CHAT_READ_DELAY_MS } from '../../src/features/notifications/enqueue-push';
+import { createMessageJobs } from '../../src/features/notifications/push-queue';
 import {
   acquireRowLock,
+  createDirectChat,
   createGroup,
   createTestSession,
   deleteMessage,
@@ -34,6 +36,16 @@ async function suspendPushes(chatId) {
   const { rowCount } = await databasePool.query('select from unpushed_chats where chat_id = $1', [chatId]);
   return rowCount === 1 ? lock : suspendPushes(chatId);
 }
+
+it('creates no job for a direct chat in which no device can receive a push', async () => {
+  const { chatId, sender } = await createDirectChat(server);
+  await sender.sendMessage({ chatId });
+
+  await createMessageJobs(server.context);
+
+  const jobs = server.context.database.selectFrom('pushJobs').selectAll().where('chatId', '=', chatId);
+  expect(await jobs.execute()).toEqual([]);
+});
 
 describe('the content of a push', () => {
   it("has the text under the recipient's name for the sender", async () => {

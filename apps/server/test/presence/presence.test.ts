@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { chatEndpoints } from '@messenger/protocol';
 import { Server } from 'socket.io';
 import { describe, expect, it } from 'vitest';
-import { OFFLINE_DELAY_MS, presenceJobs } from '../../src/features/presence/jobs';
+import { EXPIRY_BATCH_SIZE, OFFLINE_DELAY_MS, presenceJobs } from '../../src/features/presence/jobs';
 import { PresenceTracker } from '../../src/features/presence/presence-tracker';
 import { createTestUser, createTitledChat, saveContact, setUpServer } from '../support';
 
@@ -138,6 +138,22 @@ describe('a node', () => {
   it('leaves no one online when it crashes before its first heartbeat', async () => {
     const { user, watchPresence } = await createWatchedUser();
     await trackConnection(createSecondNode(), user);
+
+    await runJobsAfter(OFFLINE_DELAY_MS);
+
+    expect((await watchPresence()).status).toBe('offline');
+  });
+
+  it('expires more than one batch of connections in one run', async () => {
+    const { user, watchPresence } = await createWatchedUser();
+    const connection = await connectDevice(user);
+    await server.context.databasePool.query(
+      `insert into connections (id, node_id, user_id, session_id, device_kind, left_at)
+      select id || copy_index, node_id, user_id, session_id, device_kind, $2
+      from connections, generate_series(1, $3) copy_index where user_id = $1`,
+      [user.id, server.context.clock.now(), 3 * EXPIRY_BATCH_SIZE],
+    );
+    await disconnectDevice(connection);
 
     await runJobsAfter(OFFLINE_DELAY_MS);
 

@@ -2,7 +2,7 @@ import { authEndpoints } from '@messenger/protocol';
 import { Redis } from 'ioredis';
 import { afterAll, afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { RATE_LIMITS } from '../../src/rate-limiter';
-import { createDirectChat, createGroup, createTestUser, removeMember } from '../support';
+import { createDirectChat, createGroup, createTestSession, createTestUser, removeMember } from '../support';
 import { findFreePorts } from '../support/child-process';
 import { createDeployment } from '../support/deployment';
 import { startRedisServer } from '../support/redis-server';
@@ -36,6 +36,11 @@ async function isConnectedToRedis(metricsPort) {
   return /^messenger_cluster_connected 1$/m.test(await response.text());
 }
 
+async function isMessageDelivered(sender, chatId, connection) {
+  const { id } = await sender.sendMessage({ chatId });
+  return (await connection.listEvents('messageAdded')).some(({ message }) => message.id === id);
+}
+
 // Each fault returns the function that ends it.
 
 async function killRedis() {
@@ -59,6 +64,27 @@ describe('while Redis is down, a node', () => {
     const message = await sender.sendMessage({ chatId });
 
     expect(await connection.listEvents('messageAdded')).toEqual([{ message }]);
+  });
+
+  it('disconnects a session that another node revoked', async () => {
+    const user = await createTestUser(nodes[0]);
+    const { socket } = await connectToNode(nodes[1], user);
+    await killRedis();
+
+    await user.callEndpoint(authEndpoints.signOut, { body: { refreshToken: user.refreshToken } });
+
+    await expect.poll(() => socket.connected).toBe(false);
+  });
+
+  it('stops the messages to a member whom another node removed', async () => {
+    const { chatId, owner, member } = await createGroup(nodes[0]);
+    const connection = await connectToNode(nodes[1], member);
+    const sender = await createTestSession(nodes[1], owner);
+    await killRedis();
+
+    await removeMember(owner, chatId, member);
+
+    await expect.poll(() => isMessageDelivered(sender, chatId, connection)).toBe(false);
   });
 
   it('still enforces rate limits', async () => {
@@ -87,32 +113,19 @@ describe('while Redis is down, a node', () => {
   });
 });
 
-describe.each([
+it.each([
   ['was down', killRedis],
   ['refused to publish', denyPublishing],
-])('after Redis %s, another node', (_description, startFault) => {
-  it('disconnects a session that was revoked meanwhile', async () => {
-    const user = await createTestUser(nodes[0]);
-    const { socket } = await connectToNode(nodes[1], user);
-    const endFault = await startFault();
-    await user.callEndpoint(authEndpoints.signOut, { body: { refreshToken: user.refreshToken } });
+])('makes a client that missed an event reconnect after Redis %s', async (_description, startFault) => {
+  const { chatId, owner, member } = await createGroup(nodes[0]);
+  const { socket } = await connectToNode(nodes[1], member);
+  const disconnectReason = new Promise((resolve) => socket.once('disconnect', resolve));
+  const endFault = await startFault();
+  await removeMember(owner, chatId, member);
 
-    await endFault();
+  await endFault();
 
-    await expect.poll(() => socket.connected).toBe(false);
-  });
-
-  it('makes a member who was removed meanwhile reconnect', async () => {
-    const { chatId, owner, member } = await createGroup(nodes[0]);
-    const { socket } = await connectToNode(nodes[1], member);
-    const disconnectReason = new Promise((resolve) => socket.once('disconnect', resolve));
-    const endFault = await startFault();
-    await removeMember(owner, chatId, member);
-
-    await endFault();
-
-    expect(await disconnectReason).toBe('transport close');
-  });
+  expect(await disconnectReason).toBe('transport close');
 });
 
 it('closes the connections of a node whose subscriber alone was disconnected', async () => {

@@ -101,16 +101,24 @@ describe.each([
   });
 
   it('is told that a watched user came online', async () => {
-    const sender = await createTestUser(nodes[0], { lastSeenVisible: 'everyone' });
-    const recipient = await createTestUser(nodes[0]);
-    const watcher = await connectToNode(nodes[nodeIndex], recipient);
-    await watcher.emitEvent('watchPresence', { userIds: [sender.id] });
+    const user = await createTestUser(nodes[0], { lastSeenVisible: 'everyone' });
+    const watcher = await connectToNode(nodes[nodeIndex], await createTestUser(nodes[0]));
+    await watcher.emitEvent('watchPresence', { userIds: [user.id] });
 
-    await sender.connectSocket({ isForeground: true });
+    await user.connectSocket({ isForeground: true });
 
-    await expect.poll(() => watcher.listEvents('presenceChanged')).toEqual([{ userId: sender.id }]);
-    const { presences } = await watcher.emitEvent('watchPresence', { userIds: [sender.id] });
-    expect(presences).toMatchObject([{ status: 'online' }]);
+    await expect.poll(() => watcher.listEvents('presenceChanged')).toEqual([{ userId: user.id }]);
+  });
+
+  it('reads the presence of a connected user', async () => {
+    const user = await createTestUser(nodes[0], { lastSeenVisible: 'everyone' });
+    const watcher = await connectToNode(nodes[nodeIndex], await createTestUser(nodes[0]));
+
+    await user.connectSocket({ isForeground: true });
+
+    await expect
+      .poll(() => watcher.emitEvent('watchPresence', { userIds: [user.id] }))
+      .toMatchObject({ presences: [{ status: 'online' }] });
   });
 });
 

@@ -74,11 +74,22 @@ describe('changing the phone number', () => {
 });
 
 describe('changing the e-mail address', () => {
-  it('keeps the old address until the mailed code is confirmed', async () => {
+  function requestEmailChange(user, email) {
+    return user.callEndpoint(settingsEndpoints.requestEmailChange, { body: { email, password } });
+  }
+
+  it('keeps the old address while the code is unconfirmed', async () => {
+    const user = await createTestUser(server);
+
+    await requestEmailChange(user, createUniqueEmail());
+
+    expect((await getAccount(user)).email).toBe(user.email);
+  });
+
+  it('replaces the address when the mailed code is confirmed', async () => {
     const user = await createTestUser(server);
     const email = createUniqueEmail();
-    await user.callEndpoint(settingsEndpoints.requestEmailChange, { body: { email, password } });
-    expect((await getAccount(user)).email).toBe(user.email);
+    await requestEmailChange(user, email);
 
     await user.callEndpoint(settingsEndpoints.confirmEmailChange, {
       body: { email, code: readMailedCode(server, email) },

@@ -42,7 +42,7 @@ async function createViewer(relationship) {
   if (relationship.hasSavedAuthor) await saveContact(viewer, author);
   if (relationship.isBlocked) await blockUser(author, viewer);
   if (relationship.hasBlockedAuthor) await blockUser(viewer, author);
-  return { ...viewer, isListed: relationship.isListed };
+  return viewer;
 }
 
 beforeAll(async () => {
@@ -81,8 +81,8 @@ describe.each(Object.entries(EXPECTED_VIEWERS_BY_AUDIENCE))('the audience %s', (
   beforeAll(async () => {
     for (const name in viewerByName) socketByName[name] = await viewerByName[name].connectSocket();
     const listedUsers = Object.keys(viewerByName)
-      .map((name) => viewerByName[name])
-      .filter((user) => user.isListed);
+      .filter((name) => RELATIONSHIP_BY_VIEWER[name].isListed)
+      .map((name) => viewerByName[name]);
     story = await postStory(author, buildAudience(type, listedUsers));
   });
 
@@ -105,7 +105,7 @@ describe.each(Object.entries(EXPECTED_VIEWERS_BY_AUDIENCE))('the audience %s', (
   });
 });
 
-it('gives an outsider the same responses as for a story that does not exist', async () => {
+it('gives a user outside the audience the same responses as for an unknown story', async () => {
   const nonContact = await createViewer({});
   const story = await postStory(author, buildAudience('contacts'));
   const collectResponses = async () => [

@@ -76,6 +76,13 @@ it('notifies the audience when the author deletes the account', async () => {
   await deleteAccount(author);
 
   expect(await socket.listEvents('storiesChanged')).toEqual([{ userId: author.id }]);
+});
+
+it('removes the stories of a deleted account', async () => {
+  const { author, viewer } = await createViewedStory();
+
+  await deleteAccount(author);
+
   expect(await listStripStories(viewer)).toEqual([]);
 });
 

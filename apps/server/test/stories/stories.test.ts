@@ -5,9 +5,17 @@ import {
   storyEndpoints,
   userEndpoints,
 } from '@messenger/protocol';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { listStripStories as queryStripStories } from '../../src/features/stories/story-queries';
-import { createDirectChat, createGroup, createTestUser, setUpServer, uploadMedia } from '../support';
+import {
+  createDirectChat,
+  createGroup,
+  createTestUser,
+  readMediaFixture,
+  setUpServer,
+  uploadMedia,
+} from '../support';
+import { countQueries } from '../support/query-counts';
 import {
   buildAudience,
   deleteStory,
@@ -95,14 +103,9 @@ describe('posting', () => {
 
   it('refuses a video over 60 seconds', async () => {
     const author = await createTestUser(server);
-    const attachment = { ...(await uploadMedia(author)), type: 'video', durationMs: 62_000 };
-    await server.context.database
-      .updateTable('uploads')
-      .set({ attachment })
-      .where('key', '=', attachment.key)
-      .execute();
+    const { key } = await uploadMedia(author, { type: 'video', content: readMediaFixture('62-seconds.mp4') });
 
-    expect((await sendPostRequest(author, attachment.key)).errorCode).toBe('video_too_long');
+    expect((await sendPostRequest(author, key)).errorCode).toBe('video_too_long');
   });
 
   it('refuses a story above MAX_LIVE_STORY_COUNT', async () => {
@@ -116,7 +119,7 @@ describe('posting', () => {
 });
 
 describe('the strip', () => {
-  it("leaves a group member's public story to the profile", async () => {
+  it("omits a group member's public story, which only the profile lists", async () => {
     const { owner, member } = await createGroup(server);
     await postStory(owner);
 
@@ -132,16 +135,11 @@ describe('the strip', () => {
       .insertInto('contacts')
       .values(userIds.map((userId) => ({ ownerId: viewer.id, userId, name: 'Contact' })))
       .execute();
-    const transformResult = vi.fn(async ({ result }) => result);
-    const database = server.context.database.withPlugin({
-      transformQuery: ({ node }) => node,
-      transformResult,
+    const queryCount = await countQueries(server, async (context) => {
+      expect((await queryStripStories(context, viewer.id)).stories).toHaveLength(contactCount + 1);
     });
 
-    const { stories } = await queryStripStories({ ...server.context, database }, viewer.id);
-
-    expect(stories).toHaveLength(contactCount + 1);
-    expect(transformResult).toHaveBeenCalledTimes(1);
+    expect(queryCount).toBe(1);
   });
 });
 

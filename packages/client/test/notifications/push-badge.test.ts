@@ -1,11 +1,12 @@
-import { notificationEndpoints } from '@messenger/protocol';
+import { MAX_BADGE_COUNT, notificationEndpoints } from '@messenger/protocol';
 import { buildPushToken, flushPushes } from '@messenger/server/test/support/test-pushes';
 import { firstValueFrom } from 'rxjs';
 import { expect, it } from 'vitest';
 import { createChat, observeBadgeCount, queryOutboxItems, updateChatSettings } from '../../src';
 import { expectChat } from '../support/device-state';
+import { runPeriodicSync } from '../support/faults';
 import { setUpServer } from '../support/set-up-server';
-import { createDirectChat, sendTexts } from '../support/test-chats';
+import { createDirectChat, createGroup, insertMessages, sendTexts } from '../support/test-chats';
 
 const server = await setUpServer();
 
@@ -25,8 +26,26 @@ function listForegroundConnections(userId) {
     .execute();
 }
 
-it('pushes the badge count that the client computes', async () => {
-  const { sender, recipient, chatId: directChatId } = await createDirectChat(server);
+/** Sends one direct message to the recipient's app in the background, and returns both of the resulting badge counts. */
+async function pushDirectMessage({ sender, recipient, chatId }) {
+  recipient.client.isForeground.next(false);
+  await expect.poll(() => listForegroundConnections(recipient.account.id)).toEqual([]);
+  const body = buildPushToken();
+  await recipient.client.api.sendRequest(notificationEndpoints.registerPushToken, { body });
+
+  await sendTexts(sender, chatId, ['Hello']);
+  await expectChat(recipient, chatId, { unreadCount: 1 });
+
+  const push = (await flushPushes(server, body.token)).find(({ data }) => data.chatId === chatId);
+  return {
+    pushCount: push.badgeCount,
+    clientCount: await firstValueFrom(observeBadgeCount(recipient.client)),
+  };
+}
+
+it('counts the same chats in a push as on the client', async () => {
+  const directChat = await createDirectChat(server);
+  const { sender, recipient } = directChat;
   for (const [type, settings] of OTHER_CHATS) {
     const chatId = await createChat(sender.client, {
       type,
@@ -38,14 +57,20 @@ it('pushes the badge count that the client computes', async () => {
     await updateChatSettings(recipient.client, chatId, settings);
   }
   await expect.poll(() => queryOutboxItems(recipient.client.database)).toEqual([]);
-  recipient.client.isForeground.next(false);
-  await expect.poll(() => listForegroundConnections(recipient.account.id)).toEqual([]);
-  const body = buildPushToken();
-  await recipient.client.api.sendRequest(notificationEndpoints.registerPushToken, { body });
 
-  await sendTexts(sender, directChatId, ['three']);
-  await expectChat(recipient, directChatId, { unreadCount: 1 });
+  expect(await pushDirectMessage(directChat)).toEqual({ pushCount: 3, clientCount: 3 });
+});
 
-  const push = (await flushPushes(server, body.token)).find(({ data }) => data.chatId === directChatId);
-  expect([push.badgeCount, await firstValueFrom(observeBadgeCount(recipient.client))]).toEqual([3, 3]);
+it('caps the sum of all chats at MAX_BADGE_COUNT', async () => {
+  const directChat = await createDirectChat(server);
+  const { sender, recipient } = directChat;
+  const groupId = await createGroup(sender, [recipient]);
+  await insertMessages(server, sender, groupId, MAX_BADGE_COUNT);
+  await runPeriodicSync(recipient);
+  await expectChat(recipient, groupId, { unreadCount: MAX_BADGE_COUNT });
+
+  expect(await pushDirectMessage(directChat)).toEqual({
+    pushCount: MAX_BADGE_COUNT,
+    clientCount: MAX_BADGE_COUNT,
+  });
 });

@@ -6,8 +6,8 @@ import type { UserRow } from '../users/tables';
 import { buildCodeMail } from './code-mail';
 import type { StoredCodePurpose } from './tables';
 
-export const CODE_LIFETIME_MS = 10 * 60_000;
-export const MAX_CODE_ATTEMPT_COUNT = 5;
+const CODE_LIFETIME_MS = 10 * 60_000;
+const MAX_CODE_ATTEMPT_COUNT = 5;
 
 /** A code is valid only for the account, the address and the purpose for which it was sent. */
 interface CodeScope {

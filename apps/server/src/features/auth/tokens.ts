@@ -1,5 +1,5 @@
 import { ApiError, type Tokens } from '@messenger/protocol';
-import { jwtVerify, SignJWT } from 'jose';
+import { type CryptoKey, jwtVerify, SignJWT } from 'jose';
 import { z } from 'zod';
 import type { ServerContext } from '../../context';
 
@@ -11,8 +11,17 @@ export type Identity = z.infer<typeof identitySchema>;
 const refreshClaimsSchema = identitySchema.extend({ generation: z.int() });
 type RefreshClaims = z.infer<typeof refreshClaimsSchema>;
 
-function getSigningKey(context: ServerContext): Uint8Array {
-  return Buffer.from(context.config.TOKEN_SECRET);
+// Given raw bytes, jose would import the key again for every request.
+const signingKeyBySecret = new Map<string, CryptoKey>();
+
+async function getSigningKey(context: ServerContext): Promise<CryptoKey> {
+  const secret = context.config.TOKEN_SECRET;
+  const cachedKey = signingKeyBySecret.get(secret);
+  if (cachedKey) return cachedKey;
+  const algorithm = { name: 'HMAC', hash: 'SHA-256' };
+  const key = await crypto.subtle.importKey('raw', Buffer.from(secret), algorithm, false, ['sign', 'verify']);
+  signingKeyBySecret.set(secret, key);
+  return key;
 }
 
 /** The refresh token depends only on claims, so a repeated refresh returns the same token. */
@@ -22,16 +31,16 @@ export async function issueTokens(context: ServerContext, claims: RefreshClaims)
     .setProtectedHeader({ alg: 'HS256' })
     .setAudience('access')
     .setExpirationTime(new Date(context.clock.now().getTime() + ACCESS_TOKEN_LIFETIME_MS))
-    .sign(getSigningKey(context));
+    .sign(await getSigningKey(context));
   const refreshToken = await new SignJWT({ userId, sessionId, generation })
     .setProtectedHeader({ alg: 'HS256' })
     .setAudience('refresh')
-    .sign(getSigningKey(context));
+    .sign(await getSigningKey(context));
   return { accessToken, refreshToken };
 }
 
 /** Only routes with config.acceptsUploadToken accept the result, and only while its session exists. */
-export function issueUploadToken(
+export async function issueUploadToken(
   context: ServerContext,
   identity: Identity,
   lifetimeMs: number,
@@ -40,7 +49,7 @@ export function issueUploadToken(
     .setProtectedHeader({ alg: 'HS256' })
     .setAudience('upload')
     .setExpirationTime(new Date(context.clock.now().getTime() + lifetimeMs))
-    .sign(getSigningKey(context));
+    .sign(await getSigningKey(context));
 }
 
 async function verifyToken(
@@ -55,7 +64,7 @@ async function verifyToken(
       algorithms: ['HS256'],
       currentDate: context.clock.now(),
     };
-    return (await jwtVerify(token, getSigningKey(context), options)).payload;
+    return (await jwtVerify(token, await getSigningKey(context), options)).payload;
   } catch (error) {
     throw new ApiError(`invalid_${audience}_token`, `${audience}Token is missing, malformed or expired`, {
       cause: error,

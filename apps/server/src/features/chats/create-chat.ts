@@ -76,5 +76,5 @@ export async function createChat(
     request.type === 'direct'
       ? await createDirectChat(context, creatorId, request.memberIds[0])
       : await createTitledChat(context, creatorId, request);
-  return getChat(context.database, creatorId, chatId);
+  return getChat(context, creatorId, chatId);
 }

@@ -71,7 +71,7 @@ export async function joinChat(context: ServerContext, userId: string, inviteCod
       await announceMembershipChange(change, { userId, type }, { type: 'memberJoined' });
     }
   });
-  return getChat(context.database, userId, chatId);
+  return getChat(context, userId, chatId);
 }
 
 export function searchChannels(database: Database, query: string): Promise<ChatPreview[]> {

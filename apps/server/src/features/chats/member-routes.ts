@@ -63,7 +63,7 @@ export function registerMemberRoutes(http: HttpServer, context: ServerContext): 
     ...memberEndpoints.addMembers,
     handler: async ({ identity: { userId }, params: { chatId }, body }) => {
       await addMembers(context, userId, chatId, body.userIds);
-      return { chat: await getChat(context.database, userId, chatId) };
+      return { chat: await getChat(context, userId, chatId) };
     },
   });
 

@@ -7,8 +7,6 @@ import { deleteChat } from './delete-chat';
 import { setPinnedMessage, updateChatInfo, updateChatSettings } from './update-chat';
 
 export function registerChatRoutes(http: HttpServer, context: ServerContext): void {
-  const { database } = context;
-
   http.route({
     ...chatEndpoints.createChat,
     handler: async ({ identity, body }) => ({ chat: await createChat(context, identity.userId, body) }),
@@ -16,13 +14,13 @@ export function registerChatRoutes(http: HttpServer, context: ServerContext): vo
 
   http.route({
     ...chatEndpoints.listChats,
-    handler: ({ identity, query }) => listChats(database, identity.userId, query),
+    handler: ({ identity, query }) => listChats(context, identity.userId, query),
   });
 
   http.route({
     ...chatEndpoints.getChat,
     handler: async ({ identity, params }) => ({
-      chat: await getChat(database, identity.userId, params.chatId),
+      chat: await getChat(context, identity.userId, params.chatId),
     }),
   });
 
@@ -30,7 +28,7 @@ export function registerChatRoutes(http: HttpServer, context: ServerContext): vo
     ...chatEndpoints.updateChat,
     handler: async ({ identity: { userId }, params: { chatId }, body }) => {
       await updateChatInfo(context, userId, chatId, body);
-      return { chat: await getChat(database, userId, chatId) };
+      return { chat: await getChat(context, userId, chatId) };
     },
   });
 
@@ -46,7 +44,7 @@ export function registerChatRoutes(http: HttpServer, context: ServerContext): vo
     ...chatEndpoints.updateChatSettings,
     handler: async ({ identity: { userId }, params: { chatId }, body }) => {
       await updateChatSettings(context, userId, chatId, body);
-      return { chat: await getChat(database, userId, chatId) };
+      return { chat: await getChat(context, userId, chatId) };
     },
   });
 
@@ -54,7 +52,7 @@ export function registerChatRoutes(http: HttpServer, context: ServerContext): vo
     ...chatEndpoints.setPinnedMessage,
     handler: async ({ identity: { userId }, params: { chatId }, body }) => {
       await setPinnedMessage(context, userId, chatId, body.messageId);
-      return { chat: await getChat(database, userId, chatId) };
+      return { chat: await getChat(context, userId, chatId) };
     },
   });
 }

@@ -1,8 +1,8 @@
 import { type RawBuilder, sql } from 'kysely';
-import { isVisibleToMember } from '../messages/message-json';
+import { isVisibleToMember } from '../messages/message-columns';
 import { isStoryVisibleTo } from '../stories/visibility';
 
-export interface MediaReference {
+interface MediaReference {
   /** Returns `from … where …` for the rows that refer to key. It must use an index. */
   buildSource: (key: string) => RawBuilder<unknown>;
   /** Returns the condition under which viewerId can read such a row. */

@@ -1,9 +1,10 @@
-import type { Message } from '@messenger/protocol';
+import type { MediaCategory, Message } from '@messenger/protocol';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import { requireMembership } from '../chats/memberships';
-import { isVisibleToMember } from '../messages/message-json';
+import { isVisibleToMember } from '../messages/message-columns';
 import { selectMemberMessages } from '../messages/message-queries';
+import { serializeMemberMessage } from '../messages/message-view';
 
 export const SHARED_MEDIA_PAGE_SIZE = 50;
 
@@ -12,7 +13,7 @@ export async function listSharedMedia(
   database: Database,
   viewerId: string,
   chatId: string,
-  { category, cursor }: { category: string; cursor?: string },
+  { category, cursor }: { category: MediaCategory; cursor?: string },
 ): Promise<{ messages: Message[]; nextCursor: string | null }> {
   await requireMembership(database, chatId, viewerId);
   let query = selectMemberMessages(database, viewerId)
@@ -22,6 +23,6 @@ export async function listSharedMedia(
     .orderBy('seq', 'desc')
     .limit(SHARED_MEDIA_PAGE_SIZE);
   if (cursor) query = query.where('seq', '<', Number(cursor));
-  const messages = (await query.execute()).map((row) => row.message);
+  const messages = (await query.execute()).map(serializeMemberMessage);
   return { messages, nextCursor: messages[SHARED_MEDIA_PAGE_SIZE - 1]?.seq.toString() ?? null };
 }

@@ -5,7 +5,8 @@ import type { ChatChange } from '../chats/chat-change';
 import { enqueueMessagePush } from '../notifications/enqueue-push';
 import { broadcastMessage } from './broadcast-message';
 import type { NewMessage } from './insert-messages';
-import { messageJson } from './message-json';
+import { messageColumns } from './message-columns';
+import { serializeMessage } from './message-view';
 import { buildSearchVector } from './search-words';
 
 export type MessageContent = Pick<NewMessage, 'kind' | 'text' | 'details'>;
@@ -40,11 +41,12 @@ export async function addMessage(
     .where('id', '=', chatId)
     .returning(['lastSeq as seq', 'version'])
     .executeTakeFirstOrThrow();
-  const { message } = await transaction
+  const row = await transaction
     .insertInto('messages')
     .values({ ...buildNewMessage(chatId, senderId, clientId, content), ...counters, createdAt: now })
-    .returning(messageJson.as('message'))
+    .returning(messageColumns)
     .executeTakeFirstOrThrow();
+  const message = serializeMessage(row);
   await enqueueMessagePush(change, message);
   await broadcastMessage(change, 'messageAdded', message);
   return message;

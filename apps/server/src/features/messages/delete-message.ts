@@ -3,7 +3,7 @@ import type { ServerContext } from '../../context';
 import { changeChatAsMember, type ChatChange, invalidateChat } from '../chats/chat-change';
 import { assertPermission, type Membership } from '../chats/memberships';
 import { getMessage, type MessageLocation } from './message-queries';
-import { listReplyIds, updateCopies, updateMessage } from './update-message';
+import { updateCopies, updateMessage, updateReplies } from './update-message';
 
 /** Replaces a message with a tombstone. The caller holds the chat's row lock and has authorized the deletion. */
 export async function deleteForEveryone(
@@ -35,7 +35,7 @@ async function deleteForMember(
     .execute();
   // The new versions make the member's other devices fetch the tombstone, and the replies without its text.
   await updateMessage(change, messageId, {});
-  for (const replyId of await listReplyIds(change, messageId)) await updateMessage(change, replyId, {});
+  await updateReplies(change, messageId, {});
   if (messageId === pinnedMessageId) invalidateChat(change, [userId]);
 }
 

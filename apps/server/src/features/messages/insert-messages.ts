@@ -1,13 +1,8 @@
 import type { Message } from '@messenger/protocol';
 import type { Pool } from 'pg';
-import { MESSAGE_JSON_SQL } from './message-json';
-import type { MessageDetails } from './tables';
+import { type MessageRow, serializeMessage } from './message-view';
 
-export interface NewMessage extends Pick<
-  Message,
-  'id' | 'clientId' | 'chatId' | 'senderId' | 'kind' | 'text'
-> {
-  details: MessageDetails;
+export interface NewMessage extends Omit<MessageRow, 'seq' | 'version' | 'createdAt'> {
   searchWords: string | null;
 }
 
@@ -23,8 +18,10 @@ const INSERT_MESSAGES_SQL = `
   ),
   -- The row lock on chats makes seq order equal commit order. Locking in id order prevents deadlocks.
   -- The lock on memberships skips a sender whose removal committed while this statement waited.
-  authorized as (
-    select request.*, chat.last_seq, chat.version
+  accepted as (
+    select request.*,
+      chat.last_seq + row_number() over by_chat as seq, chat.version + row_number() over by_chat as version,
+      row_number() over by_chat = 1 as is_first_of_chat, lead(position) over by_chat is null as is_last_of_chat
     from (
       select distinct on (chat_id, id) * from requests
       where (select true from messages where messages.id = requests.id) is null
@@ -38,28 +35,24 @@ const INSERT_MESSAGES_SQL = `
         and (select true from blocks where direct_chat_id = chats.id limit 1) is null
       for no key update of chats for key share of memberships
     ) chat
+    window by_chat as (partition by chat_id order by position)
   ),
   inserted as (
     insert into messages
-      (id, client_id, chat_id, sender_id, kind, text, details, search_words, created_at, seq, version)
-    select id, client_id, chat_id, sender_id, kind, text, details, search_words, $2,
-      last_seq + row_number() over by_chat, version + row_number() over by_chat
-    from authorized
-    window by_chat as (partition by chat_id order by position)
-    returning *
+      (id, client_id, chat_id, sender_id, kind, text, details, search_words, seq, version, created_at)
+    select id, client_id, chat_id, sender_id, kind, text, details, search_words, seq, version, $2 from accepted
   ),
   queued_pushes as (
     insert into unpushed_chats (chat_id, first_seq)
-    select chat_id, min(seq) from inserted group by chat_id
+    select chat_id, seq from accepted where is_first_of_chat
     on conflict do nothing
   ),
   updated_chats as (
-    update chats set last_seq = counters.seq, version = counters.version
-    from (select chat_id, max(seq) as seq, max(version) as version from inserted group by chat_id) counters
-    where chats.id = counters.chat_id and chats.id = any(array(select chat_id from inserted))
+    update chats set last_seq = accepted.seq, version = accepted.version
+    from accepted
+    where is_last_of_chat and chats.id = accepted.chat_id and chats.id = any(array(select chat_id from accepted))
   )
-  select authorized.position::integer, ${MESSAGE_JSON_SQL} as message
-  from inserted messages join authorized using (id)`;
+  select position::integer, seq::integer, version::integer from accepted`;
 
 /**
  * Stores newMessages with one prepared statement, and returns one result per element, in order.
@@ -72,11 +65,14 @@ export async function insertMessages(
   createdAt: Date,
 ): Promise<(Message | undefined)[]> {
   // Kysely cannot name a prepared statement, and planning this one takes longer than running it.
-  const { rows } = await pool.query<{ position: number; message: Message }>({
+  const { rows } = await pool.query<{ position: number; seq: number; version: number }>({
     name: 'insert_messages',
     text: INSERT_MESSAGES_SQL,
     values: [JSON.stringify(newMessages), createdAt],
   });
-  const messageByPosition = new Map(rows.map((row) => [row.position, row.message]));
-  return newMessages.map((_newMessage, index) => messageByPosition.get(index + 1));
+  const countersByPosition = new Map(rows.map((row) => [row.position, row]));
+  return newMessages.map((newMessage, index) => {
+    const counters = countersByPosition.get(index + 1);
+    return counters && serializeMessage({ createdAt: createdAt.getTime(), ...counters, ...newMessage });
+  });
 }

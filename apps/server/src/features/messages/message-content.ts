@@ -10,8 +10,9 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import { lockAttachments, resolveAttachmentsOfKind } from '../media/attachments';
 import type { MessageContent } from './add-message';
-import { messageJson } from './message-json';
+import { messageColumns } from './message-columns';
 import { createMessageNotFoundError, findMessage } from './message-queries';
+import { serializeMessage } from './message-view';
 
 /** True if request refers to other rows, which must be checked and copied. */
 export function hasReferences({
@@ -61,12 +62,12 @@ async function copyContent(database: Database, senderId: string, sourceId: strin
 
 /** The quote is stored for all members, so it ignores what the sender has deleted with scope self. */
 async function getQuote(database: Database, chatId: string, messageId: string): Promise<Quote> {
-  const { message } = await database
+  const row = await database
     .selectFrom('messages')
-    .select(messageJson.as('message'))
+    .select(messageColumns)
     .where((builder) => builder.and({ id: messageId, chatId }))
     .executeTakeFirstOrThrow(() => createMessageNotFoundError(messageId));
-  return buildQuote(message);
+  return buildQuote(serializeMessage(row));
 }
 
 /** Throws if request refers to anything that senderId cannot read. senderId must be a member of request.chatId. */

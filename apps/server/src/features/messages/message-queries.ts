@@ -1,30 +1,25 @@
-import {
-  ApiError,
-  type ChatChanges,
-  type Message,
-  SYNC_PAGE_SIZE,
-  type SyncCursor,
-} from '@messenger/protocol';
-import { type SelectQueryBuilder, sql } from 'kysely';
+import { ApiError, type Message } from '@messenger/protocol';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { Tables } from '../../database/tables';
 import { requireMembership } from '../chats/memberships';
-import { memberMessageJson } from './message-json';
+import { memberMessageColumns } from './message-columns';
+import { type MemberMessageRow, serializeMemberMessage } from './message-view';
 
 export interface MessageLocation {
   chatId: string;
   messageId: string;
 }
 
-/** Selects the messages of viewerId's chats, as viewerId sees them. */
+/** Selects the messages of viewerId's chats. Pass each row to serializeMemberMessage. */
 export function selectMemberMessages(
   database: Database,
   viewerId: string,
-): SelectQueryBuilder<Tables, 'messages' | 'memberships', { message: Message }> {
+): SelectQueryBuilder<Tables, 'messages' | 'memberships', MemberMessageRow> {
   return database
     .selectFrom('messages')
     .innerJoin('memberships', 'memberships.chatId', 'messages.chatId')
-    .select(memberMessageJson.as('message'))
+    .select(memberMessageColumns)
     .where('memberships.userId', '=', viewerId);
 }
 
@@ -36,7 +31,7 @@ export async function findMessage(
   const row = await selectMemberMessages(database, viewerId)
     .where('messages.id', '=', messageId)
     .executeTakeFirst();
-  return row?.message;
+  return row && serializeMemberMessage(row);
 }
 
 /** The error is the same for a message that is unknown, deleted or in a chat of other users. */
@@ -79,30 +74,5 @@ export async function listMessages(
     .limit(limit);
   if (beforeSeq !== undefined) query = query.where('seq', '<', beforeSeq);
   const rows = await query.execute();
-  return { messages: rows.map((row) => row.message).reverse(), version: chatVersion };
-}
-
-/** Returns one page of changes for each cursor whose chat viewerId is a member of. */
-export async function listChanges(
-  database: Database,
-  viewerId: string,
-  cursors: SyncCursor[],
-): Promise<ChatChanges[]> {
-  const { rows } = await sql<{ chatId: string; chatVersion: number; messages: Message[] }>`
-    select chats.id as chat_id, chats.version as chat_version, to_json(array(
-      select ${memberMessageJson} from messages
-      where messages.chat_id = chats.id and messages.version > cursors."afterVersion"
-      order by messages.version limit ${SYNC_PAGE_SIZE}
-    )) as messages
-    from json_to_recordset(${JSON.stringify(cursors)}) as cursors ("chatId" uuid, "afterVersion" integer)
-    join memberships on memberships.chat_id = cursors."chatId" and memberships.user_id = ${viewerId}
-    join chats on chats.id = memberships.chat_id
-    -- Without this condition, the planner assumes 100 cursors and can scan chats.
-    where chats.id = any(${cursors.map((cursor) => cursor.chatId)})
-  `.execute(database);
-
-  return rows.map(({ chatId, chatVersion, messages }) => {
-    const version = messages[SYNC_PAGE_SIZE - 1]?.version ?? chatVersion;
-    return { chatId, messages, version, hasMore: version < chatVersion };
-  });
+  return { messages: rows.map(serializeMemberMessage).reverse(), version: chatVersion };
 }

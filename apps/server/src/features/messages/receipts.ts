@@ -21,17 +21,18 @@ export async function updateReceipts(
   userId: string,
   receipts: Receipt[],
 ): Promise<void> {
+  const chatIds = receipts.map((receipt) => receipt.chatId);
+  const deliveredSeqs = receipts.map((receipt) => Math.max(receipt.lastDeliveredSeq, receipt.lastReadSeq));
+  const readSeqs = receipts.map((receipt) => receipt.lastReadSeq);
   const readChatIds = sql`select id from locked where is_newly_read`;
   const { rows } = await sql<ReadHorizonEvent & { joinedSeq: number; changesTicks: boolean }>`
     with capped as (
       select chats.id, chats.type,
-        least(max(greatest("lastDeliveredSeq", "lastReadSeq")), chats.last_seq) as delivered_seq,
-        least(max("lastReadSeq"), chats.last_seq) as read_seq
-      from json_to_recordset(${JSON.stringify(receipts)})
-        as receipts ("chatId" uuid, "lastDeliveredSeq" integer, "lastReadSeq" integer)
-      join chats on chats.id = receipts."chatId"
-      -- Without this condition, the planner assumes 100 receipts and scans chats.
-      where chats.id = any(${receipts.map((receipt) => receipt.chatId)})
+        least(max(receipts.delivered_seq), chats.last_seq) as delivered_seq,
+        least(max(receipts.read_seq), chats.last_seq) as read_seq
+      from unnest(${chatIds}::uuid[], ${deliveredSeqs}::integer[], ${readSeqs}::integer[])
+        as receipts (chat_id, delivered_seq, read_seq)
+      join chats on chats.id = receipts.chat_id
       group by chats.id
     ),
     -- Locking in chat_id order prevents a deadlock between two devices of one user.

@@ -1,121 +1,123 @@
 import { extractSearchWords, type Message, SEARCH_PAGE_SIZE } from '@messenger/protocol';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../database/connection';
-import { requireMembership } from '../chats/memberships';
-import { isVisibleToMember, memberMessageJson } from './message-json';
+import { createNotAMemberError } from '../chats/memberships';
+import { isVisibleToMember, memberMessageColumns } from './message-columns';
+import { type MemberMessageRow, serializeMemberMessage } from './message-view';
 import { buildSearchQuery } from './search-words';
 
 const MAX_QUERY_WORD_COUNT = 8;
-/** The index returns matches in no order. From this count on, scanning by recency is cheaper than sorting them. */
-export const FREQUENT_MATCH_COUNT = 1000;
-/** The number of messages that each successive scan reads, divided among the chats. */
-export const SCAN_ROW_COUNTS = [1000, 4000];
+/** The number of messages that one scan reads, divided among the chats. */
+export const SCAN_ROW_COUNT = 1000;
+/** After a scan with fewer matches, reading every match from the index is cheaper than scanning on. */
+const MIN_SCAN_MATCH_COUNT = 5;
+const MAX_SCAN_COUNT = 10;
 
-const newestPageClause = sql`
-  order by messages.created_at desc, messages.seq desc, messages.id desc limit ${SEARCH_PAGE_SIZE}`;
+const newestFirst = sql`messages.created_at desc, messages.seq desc, messages.id desc`;
 
 interface Search {
   database: Database;
   viewerId: string;
   words: string[];
-  isAfterCursor: RawBuilder<unknown>;
+  /** Whether the current row of `messages` can be on the page: it is visible, and follows the cursor. */
+  isCandidate: RawBuilder<unknown>;
 }
 
-interface ChatScan {
+/** The messages of a chat that have not been scanned. */
+interface ChatRange {
   chatId: string;
-  matchIds: string[];
-  /** The createdAt of the newest message that the scan did not reach, or null if it read the whole chat. */
-  nextCreatedAt: number | null;
+  maxSeq: number;
 }
 
-async function listSearchedChatIds(database: Database, viewerId: string, chatId?: string): Promise<string[]> {
-  const memberships = chatId
-    ? [await requireMembership(database, chatId, viewerId)]
-    : await database
-        .selectFrom('memberships')
-        .select('chatId')
-        .where((builder) => builder.and({ userId: viewerId, isHidden: false }))
-        .execute();
-  return memberships.map((membership) => membership.chatId);
+interface Match {
+  id: string;
+  createdAt: number;
+  isCandidate: boolean;
 }
 
-function buildFromSearches({ viewerId, words }: Search, chatIds: string[]): RawBuilder<unknown> {
+interface ScanResult extends ChatRange {
+  matches: Match[];
+  /** The createdAt of the message at maxSeq, or null if the whole chat has been scanned. */
+  maxCreatedAt: number | null;
+}
+
+async function listSearchedChats(
+  database: Database,
+  viewerId: string,
+  chatId?: string,
+): Promise<ChatRange[]> {
+  const ranges = await database
+    .selectFrom('memberships')
+    .innerJoin('chats', 'chats.id', 'memberships.chatId')
+    .select(['chatId', 'lastSeq as maxSeq'])
+    .where('userId', '=', viewerId)
+    .where((builder) => builder.and(chatId ? { chatId } : { isHidden: false }))
+    .execute();
+  if (chatId && ranges.length === 0) throw createNotAMemberError(chatId, viewerId);
+  return ranges;
+}
+
+function buildFromRanges({ viewerId, words }: Search, ranges: ChatRange[]): RawBuilder<unknown> {
+  const chatIds = ranges.map((range) => range.chatId);
+  const maxSeqs = ranges.map((range) => range.maxSeq);
   const queries = chatIds.map((chatId) => buildSearchQuery(chatId, words));
   return sql`
-    from unnest(${chatIds}::uuid[], ${queries}::tsquery[]) as searches (chat_id, query)
-    join memberships on memberships.chat_id = searches.chat_id and memberships.user_id = ${viewerId}`;
+    from unnest(${chatIds}::uuid[], ${maxSeqs}::integer[], ${queries}::tsquery[]) as ranges (chat_id, max_seq, query)
+    join memberships on memberships.chat_id = ranges.chat_id and memberships.user_id = ${viewerId}`;
 }
 
-async function listIndexMatchIds(
-  search: Search,
-  chatIds: string[],
-  limitClause: RawBuilder<unknown>,
-): Promise<string[]> {
-  // `offset 0` forces one index lookup per chat. With one tsquery for all chats, the planner scans the table.
-  const { rows } = await sql<{ id: string }>`
-    select messages.id ${buildFromSearches(search, chatIds)}
-    join lateral (select * from messages where search_words @@ searches.query offset 0) messages
-      on messages.chat_id = searches.chat_id
-    where ${isVisibleToMember} and ${search.isAfterCursor}
-    ${limitClause}
-  `.execute(search.database);
-  return rows.map((row) => row.id);
-}
-
-async function scanNewestMessages(
-  search: Search,
-  chatIds: string[],
-  countPerChat: number,
-): Promise<ChatScan[]> {
+/** Reads the newest messages of each range, and returns their matches with the rest of the range. */
+async function scanRanges(search: Search, ranges: ChatRange[]): Promise<ScanResult[]> {
+  const nextMaxSeq = sql`ranges.max_seq - ${Math.ceil(SCAN_ROW_COUNT / ranges.length)}`;
   // `is true` keeps the planner from using the search index, which would read every match.
-  const { rows } = await sql<ChatScan>`
-    select searches.chat_id,
-      array(
-        select messages.id from messages
-        where messages.chat_id = chats.id and messages.seq > chats.last_seq - ${countPerChat}
-          and (search_words @@ searches.query) is true and ${isVisibleToMember} and ${search.isAfterCursor}
-        ${newestPageClause}
-      ) as match_ids,
-      (
-        select to_epoch_ms(created_at) from messages
-        where chat_id = chats.id and seq <= chats.last_seq - ${countPerChat} order by seq desc limit 1
-      ) as next_created_at
-    ${buildFromSearches(search, chatIds)}
-    join chats on chats.id = searches.chat_id
+  const { rows } = await sql<ScanResult>`
+    select ranges.chat_id, ${nextMaxSeq} as max_seq,
+      (select to_epoch_ms(created_at) from messages where chat_id = ranges.chat_id and seq = ${nextMaxSeq})
+        as max_created_at,
+      to_json(array(
+        select json_build_object('id', id, 'createdAt', to_epoch_ms(created_at), 'isCandidate', ${search.isCandidate})
+        from messages
+        where chat_id = ranges.chat_id and seq > ${nextMaxSeq} and seq <= ranges.max_seq
+          and (search_words @@ ranges.query) is true
+      )) as matches
+    ${buildFromRanges(search, ranges)}
   `.execute(search.database);
   return rows;
 }
 
-async function selectNewestPage({ database, viewerId }: Search, messageIds: string[]): Promise<Message[]> {
-  const { rows } = await sql<{ message: Message }>`
-    select ${memberMessageJson} as message
-    from (select * from messages where id = any(${messageIds}) ${newestPageClause}) messages
-    join memberships on memberships.chat_id = messages.chat_id and memberships.user_id = ${viewerId}
-    ${newestPageClause}
-  `.execute(database);
-  return rows.map((row) => row.message);
+/** Reads every match of the chats from the index, which has no order, and returns the newest page of them. */
+async function listIndexMatchIds(search: Search, ranges: ChatRange[]): Promise<string[]> {
+  if (ranges.length === 0) return [];
+  // `offset 0` forces one index lookup per chat. With one tsquery for all chats, the planner scans the table.
+  const { rows } = await sql<{ id: string }>`
+    select messages.id ${buildFromRanges(search, ranges)}
+    join lateral (select * from messages where search_words @@ ranges.query offset 0) messages
+      on messages.chat_id = ranges.chat_id
+    where ${search.isCandidate}
+    order by ${newestFirst} limit ${SEARCH_PAGE_SIZE}
+  `.execute(search.database);
+  return rows.map((row) => row.id);
 }
 
-/** Scans each chat backward until its remaining messages are older than a full page. The index covers the rest. */
-async function searchFrequentWords(search: Search, chatIds: string[]): Promise<Message[]> {
-  let page: Message[] = [];
-  let remainingChatIds = chatIds;
-  for (const rowCount of SCAN_ROW_COUNTS) {
-    const scans = await scanNewestMessages(
-      search,
-      remainingChatIds,
-      Math.ceil(rowCount / remainingChatIds.length),
-    );
-    const matchIds = scans.flatMap((scan) => scan.matchIds);
-    page = await selectNewestPage(search, [...page.map((message) => message.id), ...matchIds]);
-    const minCreatedAt = page[SEARCH_PAGE_SIZE - 1]?.createdAt ?? 0;
-    remainingChatIds = scans
-      .filter(({ nextCreatedAt }) => nextCreatedAt !== null && nextCreatedAt >= minCreatedAt)
-      .map((scan) => scan.chatId);
-    if (remainingChatIds.length === 0) return page;
+/**
+ * Returns ids that include those of the page. While matches are frequent, it scans each chat backward until the
+ * rest of that chat is older than a full page. The index covers the chats that then remain.
+ */
+async function listCandidateIds(search: Search, allRanges: ChatRange[]): Promise<string[]> {
+  let ranges = allRanges;
+  let candidates: Match[] = [];
+  for (let scanCount = 0; scanCount < MAX_SCAN_COUNT && ranges.length > 0; scanCount += 1) {
+    const results = await scanRanges(search, ranges);
+    const matches = results.flatMap((result) => result.matches);
+    candidates.push(...matches.filter((match) => match.isCandidate));
+    candidates.sort((left, right) => right.createdAt - left.createdAt);
+
+    const minCreatedAt = candidates[SEARCH_PAGE_SIZE - 1]?.createdAt ?? 0;
+    candidates = candidates.filter(({ createdAt }) => createdAt >= minCreatedAt);
+    ranges = results.filter(({ maxCreatedAt }) => maxCreatedAt !== null && maxCreatedAt >= minCreatedAt);
+    if (matches.length < MIN_SCAN_MATCH_COUNT) break;
   }
-  const matchIds = await listIndexMatchIds(search, remainingChatIds, newestPageClause);
-  return selectNewestPage(search, [...page.map((message) => message.id), ...matchIds]);
+  return [...candidates.map((match) => match.id), ...(await listIndexMatchIds(search, ranges))];
 }
 
 /**
@@ -128,18 +130,21 @@ export async function searchMessages(
   { query, chatId, cursor }: { query: string; chatId?: string; cursor?: string },
 ): Promise<{ messages: Message[]; nextCursor: string | null }> {
   const words = extractSearchWords(query).slice(0, MAX_QUERY_WORD_COUNT);
-  const chatIds = await listSearchedChatIds(database, viewerId, chatId);
-  if (words.length === 0 || chatIds.length === 0) return { messages: [], nextCursor: null };
-
-  const isAfterCursor = cursor
-    ? sql`(messages.created_at, messages.seq, messages.id)
+  const ranges = await listSearchedChats(database, viewerId, chatId);
+  const isCandidate = cursor
+    ? sql`${isVisibleToMember} and (messages.created_at, messages.seq, messages.id)
         < (select created_at, seq, id from messages where id = ${cursor})`
-    : sql`true`;
-  const search = { database, viewerId, words, isAfterCursor };
-  const matchIds = await listIndexMatchIds(search, chatIds, sql`limit ${FREQUENT_MATCH_COUNT}`);
-  const messages =
-    matchIds.length < FREQUENT_MATCH_COUNT
-      ? await selectNewestPage(search, matchIds)
-      : await searchFrequentWords(search, chatIds);
-  return { messages, nextCursor: messages[SEARCH_PAGE_SIZE - 1]?.id ?? null };
+    : isVisibleToMember;
+  const ids =
+    words.length > 0 ? await listCandidateIds({ database, viewerId, words, isCandidate }, ranges) : [];
+  if (ids.length === 0) return { messages: [], nextCursor: null };
+
+  // The subquery looks the messages up by id. A plain join can read the whole of each of viewerId's chats.
+  const { rows } = await sql<MemberMessageRow>`
+    select ${sql.join(memberMessageColumns)}
+    from (select * from messages where id = any(${ids}) order by ${newestFirst} limit ${SEARCH_PAGE_SIZE}) messages
+    join memberships on memberships.chat_id = messages.chat_id and memberships.user_id = ${viewerId}
+    order by ${newestFirst}
+  `.execute(database);
+  return { messages: rows.map(serializeMemberMessage), nextCursor: rows[SEARCH_PAGE_SIZE - 1]?.id ?? null };
 }

@@ -10,7 +10,8 @@ import { insertMessages, type NewMessage } from './insert-messages';
 import { getOwnContent, hasReferences, resolveContent } from './message-content';
 import { getMessage } from './message-queries';
 
-const MAX_BATCH_SIZE = 200;
+// With larger batches, Node and PostgreSQL wait for each other instead of working at the same time.
+const MAX_BATCH_SIZE = 64;
 
 export type MessageBatcher = Batcher<NewMessage, Message | undefined>;
 

@@ -3,19 +3,9 @@ import { type RawBuilder, sql } from 'kysely';
 import type { CallRow } from '../calls/tables';
 import type { ChatChange } from '../chats/chat-change';
 import { isSessionInBackground } from './push-tokens';
-import type { GamePushType } from './tables';
 
 /** Reads within this delay share one silent push, because iOS allows few of them. */
 export const CHAT_READ_DELAY_MS = 5000;
-
-/** Queues a "your turn" or reminder push for userId. It is sent only if the transaction commits. */
-export async function enqueueGamePush(
-  { transaction, chatId, now }: Pick<ChatChange, 'transaction' | 'chatId' | 'now'>,
-  userId: string,
-  type: GamePushType,
-): Promise<void> {
-  await transaction.insertInto('pushJobs').values({ type, chatId, userId, dueAt: now }).execute();
-}
 
 /** The caller holds the chat's row lock. insertMessages does the same within its own statement. */
 export async function enqueueMessagePush(

@@ -1,6 +1,7 @@
 import { type Insertable, sql } from 'kysely';
 import type { ServerServices } from '../../context';
 import type { Database } from '../../database/connection';
+import { isSessionInBackground } from './push-tokens';
 import type { NotificationTables, PushJob } from './tables';
 
 export const MEMBER_PAGE_SIZE = 500;
@@ -28,6 +29,16 @@ export const isRemainingMember = sql<boolean>`(
   and memberships.user_id <= coalesce(jobs.user_id, 'ffffffff-ffff-ffff-ffff-ffffffffffff')
 )`;
 
+/** False for a direct chat in which no device can receive a push, as when both members have the app open. */
+const mayNeedPush = sql<boolean>`(
+  chats.type <> 'direct' or (
+    select true from memberships
+    join sessions on sessions.user_id = memberships.user_id
+    join push_tokens on push_tokens.session_id = sessions.id
+    where memberships.chat_id = chats.id and ${isSessionInBackground} limit 1
+  ) is true
+)`;
+
 /**
  * Replaces rows of unpushed_chats with jobs. The chat's lock, held for this statement only, excludes a send in
  * progress: each message is either within last_seq, or finds the row deleted and inserts a new one.
@@ -35,20 +46,21 @@ export const isRemainingMember = sql<boolean>`(
 export async function createMessageJobs({ database, clock }: ServerServices): Promise<void> {
   await sql`
     with locked as (
-      select unpushed_chats.chat_id, chat.last_seq
+      select unpushed_chats.chat_id, chat.last_seq, chat.may_need_push
       from unpushed_chats
       left join lateral (
-        select last_seq from chats where chats.id = unpushed_chats.chat_id for share skip locked
+        select last_seq, ${mayNeedPush} as may_need_push
+        from chats where chats.id = unpushed_chats.chat_id for share skip locked
       ) chat on true
       where chat.last_seq is not null or (select true from chats where chats.id = unpushed_chats.chat_id) is null
       limit ${CHAT_BATCH_SIZE} for update of unpushed_chats skip locked
     ),
     deleted as (
       delete from unpushed_chats using locked where unpushed_chats.chat_id = locked.chat_id
-      returning locked.chat_id, first_seq, last_seq
+      returning locked.chat_id, first_seq, last_seq, may_need_push
     )
     insert into push_jobs (type, chat_id, first_seq, last_seq, due_at)
-    select 'messages', chat_id, first_seq, last_seq, ${clock.now()} from deleted
+    select 'messages', chat_id, first_seq, last_seq, ${clock.now()} from deleted where may_need_push
   `.execute(database);
 }
 

@@ -1,8 +1,15 @@
-import { type Chat, type Message, type PushToken, RING_TIMEOUT_MS } from '@messenger/protocol';
+import {
+  type Chat,
+  MAX_BADGE_COUNT,
+  type Message,
+  type PushToken,
+  RING_TIMEOUT_MS,
+} from '@messenger/protocol';
 import { type RawBuilder, sql } from 'kysely';
 import type { ServerServices } from '../../context';
-import { unreadCount } from '../chats/chat-queries';
-import { isVisibleToMember, messageJson } from '../messages/message-json';
+import { buildUnreadCount, selectUnreadMessages } from '../chats/chat-queries';
+import { isVisibleToMember, messageRowJson } from '../messages/message-columns';
+import { type MessageRow, serializeMessage } from '../messages/message-view';
 import { type ClaimedJob, isRemainingMember } from './push-queue';
 import { isSessionInBackground } from './push-tokens';
 import type { PushJob } from './tables';
@@ -23,16 +30,22 @@ export interface Recipient extends Pick<
   unreadCount: number;
   badgeCount: number;
   message: Message | null;
-  /** The recipient's name for the message's sender or, without a message, for the peer of a direct chat. */
+  /** The recipient's name for the sender of message. */
   senderName: string | null;
 }
 
+const unreadCount = buildUnreadCount(MAX_BADGE_COUNT);
+
 // Equals observeBadgeCount of packages/client. The inner `memberships` and `chats` shadow the outer ones.
 const badgeCount = sql<number>`(
-  select coalesce(sum(${unreadCount}), 0)::integer
-  from memberships join chats on chats.id = memberships.chat_id
-  where memberships.user_id = users.id and chats.type <> 'channel' and chats.last_seq > memberships.last_read_seq
-    and not memberships.is_muted and not memberships.is_hidden
+  select count(*)::integer from (
+    select from memberships
+    join chats on chats.id = memberships.chat_id
+    cross join lateral ${selectUnreadMessages(MAX_BADGE_COUNT)} unread_messages
+    where memberships.user_id = users.id and chats.type <> 'channel' and chats.last_seq > memberships.last_read_seq
+      and not memberships.is_muted and not memberships.is_hidden
+    limit ${MAX_BADGE_COUNT}
+  ) badge_messages
 )`;
 
 const senderName = sql<string | null>`(
@@ -40,18 +53,13 @@ const senderName = sql<string | null>`(
     (select name from contacts where contacts.owner_id = users.id and contacts.user_id = senders.id),
     nullif(senders.display_name, '')
   )
-  from users senders
-  where senders.id = coalesce(newest.sender_id, (
-    select peers.user_id from memberships peers
-    where chats.type = 'direct' and peers.chat_id = chats.id and peers.user_id <> users.id
-  ))
+  from users senders where senders.id = newest.sender_id
 )`;
 
 const isPushRequired = sql<boolean>`(
   case
     when jobs.type = 'chatRead' then ${unreadCount} = 0
-    when jobs.type in ('gameTurn', 'gameReminder')
-      then users.notifies_games and not exists (select from blocks where direct_chat_id = chats.id)
+    when jobs.type in ('gameTurn', 'gameReminder') then users.notifies_games
     when newest.message is null then false
     when jobs.type in ('incomingCall', 'missedCall') then true
     when chats.type = 'direct' then users.notifies_direct_chats
@@ -62,7 +70,7 @@ const isPushRequired = sql<boolean>`(
 
 function selectNewestMessage(now: Date): RawBuilder<unknown> {
   return sql`
-    select ${messageJson} as message, messages.sender_id from messages
+    select ${messageRowJson} as message, messages.sender_id from messages
     where messages.chat_id = jobs.chat_id and messages.seq between jobs.first_seq and jobs.last_seq
       and messages.sender_id <> memberships.user_id and ${isVisibleToMember}
       and (select true from blocks where blocker_id = memberships.user_id and blocked_id = messages.sender_id) is null
@@ -80,7 +88,7 @@ export async function listRecipients(
   { database, clock }: ServerServices,
   jobs: ClaimedJob[],
 ): Promise<Recipient[]> {
-  const { rows } = await sql<Recipient>`
+  const { rows } = await sql<Omit<Recipient, 'message'> & { message: MessageRow | null }>`
     select jobs.type, jobs.chat_id, jobs.first_seq, jobs.last_seq, jobs.attempt_count,
       memberships.user_id, memberships.is_hidden, memberships.session_id, memberships.push_token,
       chats.type as chat_type, chats.title as chat_title, users.shows_previews, newest.message,
@@ -108,5 +116,5 @@ export async function listRecipients(
     left join lateral (${selectNewestMessage(clock.now())}) newest on true
     where ${isPushRequired}
   `.execute(database);
-  return rows;
+  return rows.map((row) => ({ ...row, message: row.message && serializeMessage(row.message) }));
 }

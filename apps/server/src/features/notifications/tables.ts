@@ -1,15 +1,13 @@
 import type { PushToken } from '@messenger/protocol';
 import type { Generated, Selectable } from 'kysely';
 
-export type GamePushType = 'gameTurn' | 'gameReminder';
-
 export interface NotificationTables {
   pushTokens: { sessionId: string; type: PushToken['type']; token: string };
   /** A chat whose messages from firstSeq on have no job yet. */
   unpushedChats: { chatId: string; firstSeq: number };
   pushJobs: {
     id: Generated<string>;
-    type: 'messages' | 'incomingCall' | 'missedCall' | 'chatRead' | GamePushType;
+    type: 'messages' | 'incomingCall' | 'missedCall' | 'chatRead' | 'gameTurn' | 'gameReminder';
     chatId: string;
     /** The range of messages. Each recipient gets the newest one that is unread for them. */
     firstSeq: number | null;

@@ -77,7 +77,7 @@ export function registerSettingsRoutes(http: HttpServer, context: ServerContext)
       return reply
         .type('application/json; charset=utf-8')
         .header('cache-control', 'no-store')
-        .send(Readable.from(serializeExport(database, identity)));
+        .send(Readable.from(serializeExport(context, identity)));
     },
   });
 

@@ -1,3 +1,4 @@
+import { MAX_BADGE_COUNT } from '@messenger/protocol';
 import { Q } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
 import type { ClientContext } from '../../client';
@@ -72,8 +73,9 @@ export function observeBadgeCount(context: ClientContext): Observable<number> {
   const { database } = context;
   return database.observeQuery([database.chats, database.outbox], async () => {
     const chats = await queryCandidateChats(context, Q.where('unread_count', Q.gt(0)));
-    return chats
+    const unreadCount = chats
       .filter(({ type, settings }) => type !== 'channel' && !settings.isMuted && !settings.isHidden)
       .reduce((count, chat) => count + chat.unreadCount, 0);
+    return Math.min(unreadCount, MAX_BADGE_COUNT);
   });
 }

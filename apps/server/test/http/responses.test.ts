@@ -109,3 +109,14 @@ describe('a database error', () => {
     expect(body).toEqual({ error: { code: 'internal_error', message: 'unexpected server error' } });
   });
 });
+
+it('forbids caching of a JSON response', async () => {
+  const { accessToken } = await createTestUser(server);
+
+  const response = await server.http.inject({
+    url: '/chats',
+    headers: { authorization: `Bearer ${accessToken}` },
+  });
+
+  expect(response).toMatchObject({ statusCode: 200, headers: { 'cache-control': 'no-store' } });
+});

@@ -1,0 +1,3 @@
+export const accountDeletionsMigration = `
+  create table account_deletions (user_id uuid primary key references users);
+`;
