@@ -5,7 +5,6 @@ import type { GatewayConnection } from './api/gateway-connection';
 import type { LocalDatabase } from './database/local-database';
 import type { ClientDependencies } from './dependencies';
 import type { MediaState } from './features/media/media-state';
-import type { DiscardedMessage } from './features/messages/discarded-messages';
 import type { TypingTracker } from './features/messages/typing-tracker';
 import type { PresenceWatcher } from './features/presence/presence-watcher';
 import type { StorySync } from './features/stories/story-sync';
@@ -21,8 +20,6 @@ export interface ClientContext extends ClientDependencies {
   media: MediaState;
   /** Receives the id of a chat whose local copy may be out of date. The chat sync then fetches it. */
   chatInvalidated: Subject<string>;
-  /** The unsent messages that were deleted with their chat. The app empties it when it has told the user. */
-  discardedMessages: BehaviorSubject<DiscardedMessage[]>;
   /** Receives the ids of users that stored or displayed data refers to. The user sync then fetches their profiles. */
   usersReferenced: Subject<string[]>;
   /** Receives the ids of users whose cached profiles may be out of date. The user sync then fetches them. */

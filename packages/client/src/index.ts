@@ -24,6 +24,11 @@ export * from './features/contacts/remote-search';
 export * from './features/games/games';
 export * from './features/media';
 export * from './features/media/shared-media';
+export {
+  clearDiscardedMessages,
+  type DiscardedMessage,
+  observeDiscardedMessages,
+} from './features/messages/discarded-messages';
 export * from './features/messages/forward-message';
 export { deleteMessage, editMessage, setReaction } from './features/messages/message-actions';
 export type { MessageStatus, MessageView } from './features/messages/message-view';

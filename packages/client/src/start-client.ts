@@ -9,7 +9,6 @@ import { startContactSync } from './features/contacts/contact-sync';
 import { startGameSync } from './features/games/game-sync';
 import { startMediaCleanup } from './features/media/media-cleanup';
 import { MediaState } from './features/media/media-state';
-import type { DiscardedMessage } from './features/messages/discarded-messages';
 import { startReceiptSync } from './features/messages/receipt-sync';
 import { TypingTracker } from './features/messages/typing-tracker';
 import { PresenceWatcher } from './features/presence/presence-watcher';
@@ -46,7 +45,6 @@ export function startClient(
     gateway: new GatewayConnection(dependencies, api),
     media: new MediaState(),
     chatInvalidated: new Subject(),
-    discardedMessages: new BehaviorSubject<DiscardedMessage[]>([]),
     usersReferenced: new Subject(),
     usersInvalidated: new Subject(),
     // Work that is in progress when the client stops fails on the closed database.

@@ -17,7 +17,7 @@ function encodeEntries(values: unknown): [string, string][] {
     .map(([name, value]) => [name, encodeURIComponent(String(value))]);
 }
 
-export function buildPath(url: string, { params, querystring }: RequestParts): string {
+function buildPath(url: string, { params, querystring }: RequestParts): string {
   const path = encodeEntries(params).reduce(
     (result, [name, value]) => result.replace(`:${name}`, value),
     url,
@@ -27,7 +27,7 @@ export function buildPath(url: string, { params, querystring }: RequestParts): s
 }
 
 async function fetchJson(url: string, init: RequestInit): Promise<{ isSuccess: boolean; json: unknown }> {
-  // React Native's AbortSignal has no timeout().
+  // The timer of AbortSignal.timeout() cannot be cancelled, so it would outlive the request.
   const abortController = new AbortController();
   const timeout = setTimeout(() => abortController.abort(), REQUEST_TIMEOUT_MS);
   try {

@@ -29,8 +29,9 @@ export class TableStore<Value extends Entity> {
     return records.map((record) => this.getValue(record));
   }
 
-  findByIds(ids: string[]): Promise<Value[]> {
-    return this.queryValues(Q.where('id', Q.oneOf(ids)));
+  async findByIds(ids: string[]): Promise<Value[]> {
+    const records = await this.findRecords(ids);
+    return records.map((record) => this.getValue(record));
   }
 
   async findById(id: string): Promise<Value | undefined> {
@@ -47,9 +48,7 @@ export class TableStore<Value extends Entity> {
   }
 
   async prepareChanges(): Promise<PreparedChanges> {
-    const records = await this.collection
-      .query(Q.where('id', Q.oneOf([...this.stagedValueById.keys()])))
-      .fetch();
+    const records = await this.findRecords([...this.stagedValueById.keys()]);
     const recordById = new Map(records.map((record) => [record.id, record]));
     const statusByRecord = new Map(records.map((record) => [record, record.syncStatus]));
     const newValueByRecord = new Map<Model, Value>();
@@ -69,6 +68,10 @@ export class TableStore<Value extends Entity> {
         for (const [record, status] of statusByRecord) record._raw._status = status;
       },
     };
+  }
+
+  private async findRecords(ids: string[]): Promise<Model[]> {
+    return ids.length === 0 ? [] : this.collection.query(Q.where('id', Q.oneOf(ids))).fetch();
   }
 
   private prepareSave(record: Model | undefined, value: Value): Model {

@@ -4,7 +4,7 @@ import type { ClientContext } from '../client';
 import type { Transaction } from '../database/local-database';
 import type { LocalChat } from '../features/chats/chats-table';
 import { buildEmptyDirectChat } from '../features/chats/local-chats';
-import { listDiscardedMessages } from '../features/messages/discarded-messages';
+import { stageDiscardedMessages } from '../features/messages/discarded-messages';
 import { stageUncachedUsers } from '../features/users/store-users';
 import { queryOutboxItems } from '../outbox/outbox-items';
 import { createLocalChat, mergeReceipts, mergeSnapshot } from './chat-state';
@@ -104,10 +104,7 @@ export function deleteLocalChat(context: ClientContext, chatId: string): Promise
     }
     const outboxItems = await queryOutboxItems(database, chatId);
     for (const item of outboxItems) transaction.deleteValue(database.outbox, item.id);
-    const { discardedMessages } = context;
-    if (chat) {
-      discardedMessages.next([...discardedMessages.value, ...listDiscardedMessages(chat, outboxItems)]);
-    }
+    if (chat) await stageDiscardedMessages(database, transaction, chat, outboxItems);
     transaction.deleteValue(database.games, chatId);
     transaction.deleteValue(database.chats, chatId);
   });

@@ -1,13 +1,17 @@
 import { ApiError } from '@messenger/protocol';
-import { describe, expect, it, vi } from 'vitest';
-import { changePassword, sendText } from '../../src';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { changePassword, sendText, signIn } from '../../src';
 import { LocalDatabase } from '../../src/database/local-database';
 import { fetchHistoryPage } from '../../src/features/messages/fetch-history';
 import { countRequests, expectConnectionState, expectTexts, waitForFirstSync } from '../support/device-state';
 import { setUpServer } from '../support/set-up-server';
 import { createDirectChat, sendTexts } from '../support/test-chats';
-import type { TestDevice } from '../support/test-device';
-import { createSecondDevice, createSignedInDevice, TEST_PASSWORD } from '../support/test-device';
+import {
+  createSecondDevice,
+  createSignedInDevice,
+  TEST_PASSWORD,
+  type TestDevice,
+} from '../support/test-device';
 
 const server = await setUpServer();
 const TOKEN_EXPIRY_MS = 16 * 60_000;
@@ -113,6 +117,35 @@ describe('a token refresh', () => {
     });
 
     await expect.poll(() => device.sessionManager?.client.value === null).toBe(true);
+  });
+});
+
+describe('a sign-in after a sign-out', () => {
+  async function createDeviceWithDeletionSpy() {
+    const device = await createSignedInDevice(server);
+    const credentials = { login: device.account.email, password: TEST_PASSWORD };
+    const deleteAllData = vi.spyOn(LocalDatabase.prototype, 'deleteAllData');
+    onTestFinished(() => deleteAllData.mockRestore());
+    return { sessionManager: device.sessionManager, credentials, deleteAllData };
+  }
+
+  it('does not repeat a successful deletion of the local data', async () => {
+    const { sessionManager, credentials, deleteAllData } = await createDeviceWithDeletionSpy();
+    await sessionManager.signOut();
+
+    await signIn(sessionManager, credentials);
+
+    expect(deleteAllData).toHaveBeenCalledTimes(1);
+  });
+
+  it('repeats a failed deletion of the local data', async () => {
+    const { sessionManager, credentials, deleteAllData } = await createDeviceWithDeletionSpy();
+    deleteAllData.mockRejectedValueOnce(new Error('disk I/O error'));
+    await expect(sessionManager.signOut()).rejects.toThrow('disk I/O error');
+
+    await signIn(sessionManager, credentials);
+
+    expect(deleteAllData).toHaveBeenCalledTimes(2);
   });
 });
 

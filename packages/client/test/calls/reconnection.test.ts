@@ -34,14 +34,22 @@ describe('after a change of network', () => {
     expect(caller.transport.connection.offerCount).toBe(3);
   });
 
+  it('keeps reconnecting for up to 30 s without a route', async () => {
+    const { caller } = await createActiveCall(server);
+    caller.transport.hasRoute = false;
+    caller.transport.connection.setConnected(false);
+
+    caller.device.clock.advanceClock(CONNECTION_TIMEOUT_MS - 1);
+
+    expect(caller.session.view.value.status.phase).toBe('reconnecting');
+  });
+
   it('fails on both sides after 30 s without a route', async () => {
     const { caller, callee } = await createActiveCall(server);
     caller.transport.hasRoute = false;
     caller.transport.connection.setConnected(false);
 
-    caller.device.clock.advanceClock(CONNECTION_TIMEOUT_MS - 1);
-    expect(caller.session.view.value.status.phase).toBe('reconnecting');
-    caller.device.clock.advanceClock(1);
+    caller.device.clock.advanceClock(CONNECTION_TIMEOUT_MS);
 
     await expectSystemState(callee, 'failed');
   });

@@ -5,6 +5,7 @@ import {
   deleteChat,
   leaveChat,
   observeChatList,
+  observeDiscardedMessages,
   sendText,
   updateChatInfo,
   updateChatSettings,
@@ -79,7 +80,7 @@ it.each([
   { isHidden: false, expectedMessage: { chatTitle: 'Group', text: 'unsent' } },
   { isHidden: true, expectedMessage: { chatTitle: null, text: null } },
 ])(
-  "reports a removed member's unsent message when isHidden is $isHidden",
+  "reports a removed member's unsent message after a restart when isHidden is $isHidden",
   async ({ isHidden, expectedMessage }) => {
     const { owner, member, groupId } = await createGroupWithMember();
     await updateChatSettings(member.client, groupId, { isHidden });
@@ -87,9 +88,11 @@ it.each([
     member.disableNetwork();
     await sendText(member.client, groupId, 'unsent');
     await removeMember(owner, groupId, member);
-
     member.enableNetwork();
+    await expect.poll(() => getChat(member, groupId)).toBeNull();
 
-    await expect.poll(() => member.client.discardedMessages.value).toEqual([expectedMessage]);
+    await member.restartClient();
+
+    expect(await firstValueFrom(observeDiscardedMessages(member.client))).toEqual([expectedMessage]);
   },
 );

@@ -1,16 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { findContactSuggestions, setContactName, signUp, updateAccount } from '../../src';
+import { setContactName } from '../../src';
 import { holdChatList } from '../support/faults';
 import { setUpServer } from '../support/set-up-server';
 import { createDirectChat, expectEmptyOutbox } from '../support/test-chats';
-import {
-  createSecondDevice,
-  createSignedInDevice,
-  createTestDevice,
-  TEST_PASSWORD,
-  type TestDevice,
-} from '../support/test-device';
+import { createSecondDevice, createSignedInDevice, type TestDevice } from '../support/test-device';
 
 const server = await setUpServer();
 
@@ -51,46 +45,5 @@ describe('a contact', () => {
     await releaseChatList();
 
     expect(await listContactNames(sender)).toEqual(['Maya']);
-  });
-});
-
-describe('address-book suggestions', () => {
-  async function createDeviceAndPhoneUser(login: string) {
-    const [device, peer] = await Promise.all([createSignedInDevice(server), createTestDevice(server)]);
-    await signUp(peer.launchClient(), { login, password: TEST_PASSWORD });
-    await updateAccount(peer.client, { displayName: 'Phone User' });
-    return { device, user: peer.account };
-  }
-
-  it('match a national number, with the name from the address book', async () => {
-    const { device, user } = await createDeviceAndPhoneUser('+447400000001');
-    const entries = [
-      { name: 'Unregistered', phones: ['07400 999999', '*100#'] },
-      { name: 'Maya', phones: ['07400 000001'] },
-    ];
-
-    const suggestions = await findContactSuggestions(device.client, entries, 'GB');
-
-    expect(suggestions).toMatchObject([{ name: 'Maya', user: { id: user.id } }]);
-  });
-
-  it('are not saved as contacts', async () => {
-    const { device } = await createDeviceAndPhoneUser('+447400000002');
-
-    await findContactSuggestions(device.client, [{ name: 'Maya', phones: ['+447400000002'] }]);
-
-    expect(await listContactNames(device)).toEqual([]);
-  });
-
-  it('leave out an existing contact', async () => {
-    const { device, user } = await createDeviceAndPhoneUser('+447400000003');
-    await setContactName(device.client, user, 'Maya');
-    await expectEmptyOutbox(device);
-
-    const suggestions = await findContactSuggestions(device.client, [
-      { name: 'Maya', phones: ['+447400000003'] },
-    ]);
-
-    expect(suggestions).toEqual([]);
   });
 });

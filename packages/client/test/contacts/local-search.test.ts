@@ -76,6 +76,15 @@ it('leaves out the user of a hidden chat', async () => {
   expect((await searchDevice(sender, 'test')).users).toEqual([]);
 });
 
+it('leaves out a hidden group', async () => {
+  const device = await createSignedInDevice(server);
+  const chatId = await createGroup(device, []);
+
+  await updateChatSettings(device.client, chatId, { isHidden: true });
+
+  expect((await searchDevice(device, 'gro')).chats).toEqual([]);
+});
+
 it('sets hasMore when the matching groups reach the limit', async () => {
   const device = await createSignedInDevice(server);
   await Promise.all([createGroup(device, []), createGroup(device, [])]);

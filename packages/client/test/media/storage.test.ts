@@ -44,9 +44,14 @@ it.each(['original', 'thumbnail'] as const)(
   },
 );
 
+it('does not count unsent media in the size of the cache', async () => {
+  const { sender } = await createStoredMedia();
+
+  expect(await getMediaCacheSize(sender.client)).toBe('cached'.length);
+});
+
 it('keeps unsent media when the cache is cleared', async () => {
   const { sender, readUnsentFile } = await createStoredMedia();
-  expect(await getMediaCacheSize(sender.client)).toBe('cached'.length);
 
   await clearMediaCache(sender.client);
 

@@ -74,6 +74,19 @@ describe("another user's deletion", () => {
     await expect.poll(() => getCopiedTexts(recipient, chatId)).toEqual(NO_COPIED_TEXTS);
   });
 
+  it('clears the stored quote of a reply whose change is not broadcast', async () => {
+    const { sender, recipient, chatId, message } = await createChatWithMessage();
+    const replyTexts = ['reply 1', 'reply 2'];
+    for (const text of replyTexts) await sendText(sender.client, chatId, text, { replyTo: message });
+    await expectTexts(recipient, chatId, ['first', 'secret', ...replyTexts]);
+
+    await deleteText(sender, chatId, 'secret');
+
+    await expect
+      .poll(() => Promise.all(replyTexts.map((text) => findCachedMessage(recipient, chatId, text))))
+      .toMatchObject([{ replyTo: { text: null } }, { replyTo: { text: null } }]);
+  });
+
   it('clears the quote of an unsent reply', async () => {
     const { sender, recipient, chatId, message } = await createChatWithMessage();
     dropPackets(recipient, 'clientFrame', /sendMessage/);

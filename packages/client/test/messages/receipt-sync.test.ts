@@ -1,5 +1,5 @@
 import { firstValueFrom, Subject } from 'rxjs';
-import { expect, it, vi } from 'vitest';
+import { it, vi } from 'vitest';
 import { updateLocalChat } from '../../src/features/chats/local-chats';
 import { expectChat } from '../support/device-state';
 import { setUpServer } from '../support/set-up-server';
@@ -12,15 +12,16 @@ it('sends a receipt that is marked as unsent while its confirmation is being sto
   const { client } = sender;
   const markReceiptUnsent = () => updateLocalChat(client, chatId, () => ({ hasPendingReceipt: true }));
   const heldResponse = sender.proxy.holdNextPacket('response', /receipts/);
+  const sendRequest = vi.spyOn(client.api, 'sendRequest');
   await markReceiptUnsent();
   const { releasePacket } = await heldResponse;
-  const runTransaction = vi.spyOn(client.database, 'runTransaction');
+  const requestIndex = sendRequest.mock.calls.findIndex(([endpoint]) => endpoint.url === '/receipts');
 
   // The open transaction makes the confirmation and the second mark commit with no read between them.
   const transactionEnd = new Subject<void>();
   const openTransaction = client.database.runTransaction(() => firstValueFrom(transactionEnd));
   releasePacket();
-  await expect.poll(() => runTransaction.mock.calls).toHaveLength(2);
+  await sendRequest.mock.results[requestIndex].value;
   const secondMark = markReceiptUnsent();
   transactionEnd.next();
   await Promise.all([openTransaction, secondMark]);

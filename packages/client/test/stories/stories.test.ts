@@ -103,7 +103,7 @@ describe('offline actions', () => {
   it.each([
     ['watched', (client, story) => markStoryViewed(client, story.id)],
     ['muted', (client, story) => setStoriesMuted(client, story.authorId, true)],
-  ])('brings the state %s to a second device', async (state, runAction) => {
+  ])('syncs the state %s to a second device', async (state, runAction) => {
     const { viewer, story } = await createReceivedStory();
     const secondDevice = await createSecondDevice(server, viewer);
     await expect.poll(() => getStrip(secondDevice)).toMatchObject([{ state: 'unwatched' }]);
@@ -128,7 +128,7 @@ describe('the strip', () => {
     await expect.poll(() => getStrip(viewer)).toMatchObject([{ state: 'unwatched' }, { state: 'watched' }]);
   });
 
-  it('gains the earlier story of a new chat partner', async () => {
+  it('lists the earlier story of a new chat partner', async () => {
     const [author, viewer] = await Promise.all([createSignedInDevice(server), createSignedInDevice(server)]);
     await publishStory(author);
 

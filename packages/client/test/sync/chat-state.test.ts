@@ -41,3 +41,9 @@ it('never moves the cursor when it merges a snapshot', () => {
     }),
   );
 });
+
+it('keeps the settings when it merges a snapshot with a lower settingsVersion', () => {
+  const chat = { ...EMPTY_CHAT, settings: { ...EMPTY_CHAT.settings, isHidden: true }, settingsVersion: 1 };
+
+  expect(mergeSnapshot(chat, buildChat({ settingsVersion: 0 })).settings).toEqual(chat.settings);
+});

@@ -23,7 +23,8 @@ export class SessionManager {
   private readonly tokensToRevoke: BehaviorSubject<string[]>;
   private readonly revocationTask: BackgroundTask;
   private readonly lifetime = new Subscription();
-  private pendingSignOut: Promise<unknown> = Promise.resolve();
+  /** The latest deletion of the local data. */
+  private deletion = Promise.resolve();
 
   constructor(readonly dependencies: ClientDependencies) {
     const { keyValueStore, hasNetwork, reportError } = dependencies;
@@ -37,7 +38,8 @@ export class SessionManager {
       this.startSession(this.storedSession.value);
     } else {
       // The app can be killed between removing the session and deleting its data.
-      this.pendingSignOut = this.deleteLocalData().catch(reportError);
+      this.deletion = this.deleteLocalData();
+      this.deletion.catch(reportError);
     }
   }
 
@@ -55,16 +57,19 @@ export class SessionManager {
       this.storedSession.next(null);
       this.client.next(null);
       this.revocationTask.requestRun();
+      this.deletion = client.stop().then(() => this.deleteLocalData());
+    } else {
+      // Nothing is stored without a client, so only a failed deletion is repeated.
+      this.deletion = this.deletion.catch(() => this.deleteLocalData());
     }
-    const deletion = Promise.all([client?.stop(), this.pendingSignOut]).then(() => this.deleteLocalData());
-    this.pendingSignOut = Promise.allSettled([deletion]);
-    return deletion;
+    return this.deletion;
   }
 
   /** Stops all background work and keeps the stored data. */
   async stop(): Promise<void> {
     this.lifetime.unsubscribe();
-    await Promise.all([this.client.value?.stop(), this.pendingSignOut]);
+    await this.client.value?.stop();
+    await Promise.allSettled([this.deletion]);
   }
 
   private startSession(session: Session): void {

@@ -22,9 +22,9 @@ export const START_TIMEOUT_MS = 10_000;
 /** Stops the ringing if the server's own timeout cannot reach the device. */
 export const LOCAL_RING_TIMEOUT_MS = RING_TIMEOUT_MS + 5000;
 
-export interface CallSessionListener {
+interface CallSessionListener {
   onSyncNeeded: () => void;
-  /** endRequest is present if the server has to be told. */
+  /** endRequest, if present, must be sent to the server. */
   onEnded: (endRequest?: EndCallRequest) => void;
   onDismissed: () => void;
 }

@@ -5,10 +5,9 @@ export const ICE_RESTART_INTERVAL_MS = 8000;
 
 /** While it runs, audio is expected but does not flow. It requests ICE restarts until the timeout. */
 export class ConnectionMonitor {
-  isRunning = false;
-
   private readonly timeoutTimer: Timer;
   private readonly restartTimer: Timer;
+  private isRunning = false;
 
   constructor(
     clock: Clock,

@@ -19,7 +19,14 @@ export interface ContactSuggestion {
   user: User;
 }
 
-/** Finds the users who claim a number in entries. Only numbers are sent. Numbers are unverified, so nothing is saved. */
+function getSortName({ name, user }: ContactSuggestion): string {
+  return name ?? user.displayName;
+}
+
+/**
+ * Returns the users who claim a number in entries, in order of name. Only numbers are sent.
+ * They are unverified, so nothing is saved.
+ */
 export async function findContactSuggestions(
   { api }: ClientContext,
   entries: AddressBookEntry[],
@@ -40,5 +47,8 @@ export async function findContactSuggestions(
       suggestions.push({ name: displayNameSchema.safeParse(names[phoneIndex]).data, user });
     }
   });
-  return suggestions.filter(({ user }) => user.contactName === undefined);
+  const collator = new Intl.Collator();
+  return suggestions
+    .filter(({ user }) => user.contactName === undefined)
+    .sort((first, second) => collator.compare(getSortName(first), getSortName(second)));
 }

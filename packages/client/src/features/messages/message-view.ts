@@ -18,7 +18,7 @@ export interface MessageView extends Omit<Message, 'seq' | 'version'> {
 }
 
 /** The chat's receipts only increase, so the status of a stored message never moves backward. */
-export function getDeliveryStatus(
+function getDeliveryStatus(
   seq: number,
   chat: Pick<LocalChat, 'peerDeliveredSeq' | 'peerReadSeq'>,
 ): MessageStatus {

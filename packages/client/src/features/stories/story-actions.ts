@@ -17,7 +17,7 @@ import { stageMedia } from '../media/import-media';
 import type { LocalMedia, StagedMedia } from '../media/local-media';
 import { uploadStagedMedia } from '../media/upload-media';
 import { buildTextMessages, enqueueMessages } from '../messages/send-message';
-import { markExpired } from './story-cleanup';
+import { markStoryExpired } from './story-cleanup';
 
 // Two queues, so that a view or like does not wait for an upload.
 export const AUTHOR_QUEUE_ID = 'story-author';
@@ -84,7 +84,7 @@ export async function executeDeleteStory(
   } catch (error) {
     if (!hasErrorCode(error, 'story_not_found')) throw error;
   }
-  await updateStories(context, Q.where('id', storyId), markExpired);
+  await updateStories(context, Q.where('id', storyId), markStoryExpired);
 }
 
 export function markStoryViewed(context: ClientContext, storyId: string): Promise<void> {
@@ -109,7 +109,7 @@ export async function executeViewStory(
     }));
   } catch (error) {
     if (!hasErrorCode(error, 'story_not_found')) throw error;
-    await updateStories(context, clause, markExpired);
+    await updateStories(context, clause, markStoryExpired);
   }
 }
 

@@ -10,7 +10,7 @@ import { estimateServerTime, saveServerTime } from './server-time';
 const MAX_CHECK_INTERVAL_MS = 60_000;
 
 /** A removed story is stored as expired, so that its row remains until its files are deleted. */
-export function markExpired(story: Story): Story {
+export function markStoryExpired(story: Story): Story {
   return { ...story, expiresAt: 0 };
 }
 

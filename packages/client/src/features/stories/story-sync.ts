@@ -6,7 +6,7 @@ import type { ClientContext } from '../../client';
 import { processInBatches } from '../../process-in-batches';
 import { startCancelledStoryCleanup } from './delete-story';
 import { saveServerTime } from './server-time';
-import { markExpired, startStoryCleanup } from './story-cleanup';
+import { markStoryExpired, startStoryCleanup } from './story-cleanup';
 
 /** Keeps the cached stories equal to the server's. Its requests run in sequence, so responses stay in order. */
 export class StorySync {
@@ -80,7 +80,7 @@ export class StorySync {
           newStoryById.delete(story.id);
           this.invalidateAuthor(story.authorId);
         } else if (!newStoryById.has(story.id)) {
-          newStoryById.set(story.id, markExpired(story));
+          newStoryById.set(story.id, markStoryExpired(story));
         }
       }
       for (const story of newStoryById.values()) transaction.saveValue(database.stories, story);

@@ -7,7 +7,7 @@ import { queryOutboxItems } from '../../outbox/outbox-items';
 export const CONTACTS_QUEUE_ID = 'contacts';
 
 /** Stages profiles from the server. Unsent contact changes are applied here, because search reads the table's columns. */
-export async function stageUsers(
+async function stageUsers(
   { database }: ClientContext,
   transaction: Transaction,
   users: User[],
