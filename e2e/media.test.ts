@@ -1,21 +1,43 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import { createChat } from '@messenger/server/src/features/chats/create-chat';
 import { createImage, readCornerColors } from '@messenger/server/test/support/test-media';
 import { expect, type Page } from '@playwright/test';
-import { pressButton, startChat, test as baseTest } from './support/fixtures';
+import { pressButton, test as baseTest } from './support/fixtures';
+import type { BrowserUser } from './support/preview-pages';
 
 // H.264, 5 seconds.
 const VIDEO_PATH = fileURLToPath(new URL('../apps/server/dev/seed/recordings/video.mp4', import.meta.url));
 
+// Starting an app takes longer than a test, so the tests share two apps and each opens a new group in them.
+let alice: BrowserUser;
+let bob: BrowserUser;
+
+/** Closes every screen that an earlier test has opened, without a reload, and opens the chat from the list. */
+async function openChat(page: Page, title: string) {
+  await page.evaluate(() => {
+    history.pushState(null, '', '/');
+    dispatchEvent(new PopStateEvent('popstate'));
+  });
+  await pressButton(page, new RegExp(title));
+}
+
 const test = baseTest.extend<{ chat: { sender: Page; recipient: Page } }>({
-  chat: async ({ createUser }, provide) => {
-    const [alice, bob] = await Promise.all([createUser('Alice'), createUser('Bob')]);
-    await startChat(alice, bob, 'Hello Bob');
-    await pressButton(bob.page, /Hello Bob/);
+  chat: async ({ server, previewPages }, provide) => {
+    const title = randomUUID();
+    await createChat(server.context, alice.id, { type: 'group', title, memberIds: [bob.id] });
+    await Promise.all([openChat(alice.page, title), openChat(bob.page, title)]);
     await provide({ sender: alice.page, recipient: bob.page });
+    await bob.page.context().setOffline(false);
+    previewPages.expectNoErrors();
   },
 });
+
+test.beforeAll(async ({ previewPages }) => {
+  [alice, bob] = await Promise.all([previewPages.createUser('Alice'), previewPages.createUser('Bob')]);
+});
+test.afterAll(({ previewPages }) => previewPages.releasePages());
 
 async function attachFile(page: Page, source: 'Gallery' | 'File', file) {
   await pressButton(page, 'Attach');

@@ -35,7 +35,7 @@ export async function expectIncomingAudio(page: Page) {
   await expect.poll(async () => (await readCallStats(page)).audioEnergy).toBeGreaterThan(audioEnergy + 0.001);
 }
 
-/** Signs up two users, and returns their pages once the second has answered a call from the first. */
+/** Creates two users, and returns their pages once the second has answered a call from the first. */
 export async function connectCall(createUser, overrides: RTCConfiguration = {}): Promise<Page[]> {
   const [alice, bob] = await Promise.all([createUser('Alice'), createUser('Bob')]);
   const pages = [alice.page, bob.page];

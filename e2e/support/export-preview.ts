@@ -4,8 +4,14 @@ import { fileURLToPath } from 'node:url';
 export const PREVIEW_DIRECTORY = fileURLToPath(new URL('../../apps/mobile/dev', import.meta.url));
 
 export default function exportPreview() {
-  execSync('npx expo export --platform web --no-minify', {
+  // The screen tests run at the same time, and each further worker would load and warm up Babel again.
+  execSync('npx expo export --platform web --no-minify --max-workers 1', {
     cwd: PREVIEW_DIRECTORY,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      NODE_OPTIONS: '--max-semi-space-size=64',
+    },
   });
 }

@@ -1,18 +1,12 @@
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { createTestServer, type TestServer } from '@messenger/server/test/support/test-server';
-import { expect, type Page, test as baseTest } from '@playwright/test';
+import { type Page, test as baseTest } from '@playwright/test';
 import createStaticHandler from 'sirv';
 import { PREVIEW_DIRECTORY } from './export-preview';
-
-export interface BrowserUser {
-  page: Page;
-  name: string;
-  username: string;
-}
+import { type BrowserUser, PreviewPages } from './preview-pages';
 
 export function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).click();
@@ -22,22 +16,8 @@ export function enterText(page: Page, label: string, text: string) {
   return page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
 }
 
-async function signUpUser(page: Page, name: string): Promise<BrowserUser> {
-  const username = `user_${randomUUID().slice(0, 8)}`;
-  await pressButton(page, 'Create an account');
-  await page.getByText('Create your account').waitFor();
-  await enterText(page, 'Phone number or e-mail', `${username}@example.com`);
-  await enterText(page, 'Password', 'a long password');
-  await pressButton(page, 'Create account');
-  await enterText(page, 'Name', name);
-  await enterText(page, 'Username (optional)', username);
-  await pressButton(page, 'Continue');
-  await page.getByText('No chats yet — start one').waitFor();
-  return { page, name, username };
-}
-
 /** Finds recipient by username, and sends text from the chat screen, which stays open. */
-export async function startChat({ page }: BrowserUser, recipient: BrowserUser, text: string) {
+export async function startChat({ page }: { page: Page }, recipient: BrowserUser, text: string) {
   await pressButton(page, 'Search');
   await page.getByRole('searchbox').fill(recipient.username);
   await pressButton(page, new RegExp(recipient.name));
@@ -47,7 +27,7 @@ export async function startChat({ page }: BrowserUser, recipient: BrowserUser, t
 
 export const test = baseTest.extend<
   { createUser: (name: string) => Promise<BrowserUser> },
-  { server: TestServer; previewUrl: string }
+  { server: TestServer; previewUrl: string; previewPages: PreviewPages }
 >({
   server: [
     async ({}, provide) => {
@@ -68,17 +48,15 @@ export const test = baseTest.extend<
     { scope: 'worker' },
   ],
 
-  /** Signs up a new account in its own browser profile. An uncaught error in a page fails the test. */
-  createUser: async ({ browser, server, previewUrl }, provide) => {
-    const pageErrors: Error[] = [];
-    await provide(async (name) => {
-      const page = await browser.newPage();
-      page.on('pageerror', (error) => pageErrors.push(error));
-      await page.addInitScript((serverUrl) => localStorage.setItem('serverUrl', serverUrl), server.url);
-      await page.goto(previewUrl);
-      return signUpUser(page, name);
-    });
-    await Promise.all(browser.contexts().map((context) => context.close()));
-    expect(pageErrors).toEqual([]);
+  previewPages: [
+    ({ browser, server, previewUrl }, provide) => provide(new PreviewPages(browser, server, previewUrl)),
+    { scope: 'worker' },
+  ],
+
+  /** All apps stop after the test, and an uncaught error in one fails it. */
+  createUser: async ({ previewPages }, provide) => {
+    await provide((name) => previewPages.createUser(name));
+    previewPages.expectNoErrors();
+    await previewPages.releasePages();
   },
 });

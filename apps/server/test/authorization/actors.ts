@@ -1,12 +1,6 @@
-import {
-  connectSocket,
-  createChannel,
-  createGroup,
-  createHttpClient,
-  createTestUser,
-  removeMember,
-  setMemberRole,
-} from '../support';
+import { insertChat } from '../../../../bench/support/bulk-load';
+import { generateInviteCode } from '../../src/features/chats/invites';
+import { connectSocket, createHttpClient, createTestUser, removeMember, setMemberRole } from '../support';
 
 /** Each function turns a new chat into `{ actor }`, and can replace other fields of the fixture, such as chatId. */
 const actorFactories = {
@@ -50,13 +44,23 @@ export const ACTOR_NAMES = Object.keys(actorFactories);
 
 /** Returns the argument of a row's buildRequest. Neither owner nor otherMember is the actor. */
 export async function createFixture(server, actorName) {
-  const chat = await (actorName === 'subscriber' ? createChannel(server, 2) : createGroup(server, 2));
-  const { chatId, owner, members } = chat;
+  const [owner, member, otherMember] = await Promise.all([0, 1, 2].map(() => createTestUser(server)));
+  // There is one fixture for each row and actor, so the chat is inserted instead of being created through the API.
+  const chatId = await insertChat(server, {
+    type: actorName === 'subscriber' ? 'channel' : 'group',
+    ownerId: owner.id,
+    memberIds: [member.id, otherMember.id],
+  });
+  await server.context.database
+    .updateTable('chats')
+    .set({ inviteCode: generateInviteCode() })
+    .where('id', '=', chatId)
+    .execute();
   return {
     server,
     chatId,
     owner,
-    otherMember: members[1],
-    ...(await actorFactories[actorName](server, chat)),
+    otherMember,
+    ...(await actorFactories[actorName](server, { chatId, owner, member })),
   };
 }

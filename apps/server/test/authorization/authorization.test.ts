@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { createEventHandlers } from '../../src/create-server';
 import { setUpServer } from '../support';
 import { ACTOR_NAMES, createFixture } from './actors';
-import { getOperationName, sendOperation } from './operations';
+import { formatRowTitle, getOperationName, sendOperation } from './operations';
 import { authorizationRows } from './tables';
 
 const server = setUpServer();
@@ -33,8 +33,8 @@ describe('the authorization tables', () => {
 });
 
 for (const row of authorizationRows) {
-  describe(getOperationName(row) + (row.variant ? ` (${row.variant})` : ''), () => {
-    it.each(ACTOR_NAMES.map((actorName) => [actorName, row.policy[actorName]]))(
+  describe(formatRowTitle(row), () => {
+    it.concurrent.each(ACTOR_NAMES.map((actorName) => [actorName, row.policy[actorName]]))(
       'as %s: %s',
       async (actorName, expectedResult) => {
         const fixture = await createFixture(server, actorName);

@@ -8,7 +8,7 @@ import {
   TEST_PASSWORD,
 } from '../support';
 import { createFixture } from './actors';
-import { getOperationName, sendOperation } from './operations';
+import { formatRowTitle, sendOperation } from './operations';
 import { authorizationRows } from './tables';
 
 const server = setUpServer();
@@ -95,7 +95,7 @@ it('detects a phone number that is visible', async () => {
 });
 
 for (const row of authorizationRows) {
-  describe.concurrent(getOperationName(row) + (row.variant ? ` (${row.variant})` : ''), () => {
+  describe.concurrent(formatRowTitle(row), () => {
     let trace;
     beforeAll(async () => {
       trace = await traceOperation(row);

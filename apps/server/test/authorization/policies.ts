@@ -11,6 +11,18 @@ export const EVERYONE = {
 
 export const SIGNED_IN_USERS = { ...EVERYONE, anonymous: 'invalid_access_token' };
 
+/** Expects the same result for every signed-in actor, as for a resource that belongs to none of them. */
+export function createSignedInPolicy(result) {
+  return {
+    ...SIGNED_IN_USERS,
+    nonMember: result,
+    removedMember: result,
+    subscriber: result,
+    member: result,
+    admin: result,
+  };
+}
+
 export const MEMBERS = { ...SIGNED_IN_USERS, nonMember: 'not_a_member', removedMember: 'not_a_member' };
 
 /** For a request that lists several chats, and skips those of which the actor is not a member. */

@@ -15,7 +15,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { z } from 'zod';
 import { createFixture } from '../authorization/actors';
-import { getOperationName } from '../authorization/operations';
+import { formatRowTitle } from '../authorization/operations';
 import { authorizationRows } from '../authorization/tables';
 import { setUpServer } from '../support';
 import { createRequestArbitrary } from './request-arbitraries';
@@ -93,10 +93,8 @@ async function findFailingRequests(row, seed) {
 const rowSeeds = fc.sample(fc.nat(), { numRuns: authorizationRows.length, unbiased: true });
 
 for (const [rowIndex, row] of authorizationRows.entries()) {
-  const operationName = getOperationName(row) + (row.variant ? ` (${row.variant})` : '');
-
   it(
-    `returns no 5xx for generated input to ${operationName}`,
+    `returns no 5xx for generated input to ${formatRowTitle(row)}`,
     { timeout: BATCH_COUNT * 30_000 },
     async () => {
       for (let batchIndex = 0; batchIndex < BATCH_COUNT; batchIndex += 1) {

@@ -1,6 +1,7 @@
 import { spawn, type SpawnOptions } from 'node:child_process';
 import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
+import { connect } from 'node:net';
 import { createInterface } from 'node:readline';
 import getPort, { portNumbers } from 'get-port';
 import retryOperation from 'p-retry';
@@ -18,6 +19,13 @@ export async function findFreePorts(portCount: number) {
     ports.push(await getPort({ host: '127.0.0.1', port: portNumbers(firstPort, PORT_RANGE.max) }));
   }
   return ports;
+}
+
+/** Rejects unless the loopback port accepts a connection. */
+export async function checkPort(port: number) {
+  const socket = connect(port, '127.0.0.1');
+  await once(socket, 'connect');
+  socket.destroy();
 }
 
 /** Starts command, and retries checkReadiness until it resolves. Rejects with the output if the process exits. */

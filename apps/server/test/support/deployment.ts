@@ -74,12 +74,12 @@ export async function createDeployment(sharedVariables = {}) {
     return { ...serverProcess, url, port, context, mails };
   }
 
-  async function close() {
+  async function closeDeployment() {
     await Promise.all(serverProcesses.map((serverProcess) => serverProcess.stopProcess('SIGKILL')));
     await Promise.all([databasePool.end(), mailbox.close()]);
     await temporaryDatabase.dropDatabase();
     await Promise.all([mediaDirectory, buildDirectory].map((path) => rm(path, { recursive: true })));
   }
 
-  return { variables, startNode, close };
+  return { variables, startNode, close: closeDeployment };
 }

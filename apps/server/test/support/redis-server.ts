@@ -1,7 +1,5 @@
-import { once } from 'node:events';
-import { connect } from 'node:net';
 import { tmpdir } from 'node:os';
-import { findFreePorts, startProcess } from './child-process';
+import { checkPort, findFreePorts, startProcess } from './child-process';
 
 /** Starts a Redis instance without persistence. To restart one at the same url, pass its port. */
 export async function startRedisServer(previousPort?) {
@@ -10,11 +8,7 @@ export async function startRedisServer(previousPort?) {
     'redis-server',
     ['--bind', '127.0.0.1', '--port', port, '--save', ''],
     { cwd: tmpdir() },
-    async () => {
-      const socket = connect(port, '127.0.0.1');
-      await once(socket, 'connect');
-      socket.destroy();
-    },
+    () => checkPort(port),
   );
   return { ...redisProcess, port, url: `redis://127.0.0.1:${port}` };
 }

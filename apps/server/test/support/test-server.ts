@@ -1,7 +1,6 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { createTemporaryDatabase } from '../../dev/development-database';
 import { type ReceivedMail, startMailbox } from '../../dev/mailbox';
 import { allowPreviewOrigin } from '../../dev/preview-origin';
 import { createLocalFileStore } from '../../src/adapters/local-file-store';
@@ -9,22 +8,25 @@ import { createSmtpMailer } from '../../src/adapters/smtp-mailer';
 import { singleNodeCluster } from '../../src/cluster/single-node-cluster';
 import { parseConfig } from '../../src/config';
 import { createServer, PERIODIC_JOBS } from '../../src/create-server';
-import { connectToDatabase } from '../../src/database/connection';
-import { migrateDatabase } from '../../src/database/migrate';
+import { notificationJobs } from '../../src/features/notifications/jobs';
 import { createLogger } from '../../src/logger';
 import { FakePushSender } from './fake-push-sender';
+import { acquireReusableDatabase, createTestDatabase } from './test-database';
 
 export type TestServer = Awaited<ReturnType<typeof createTestServer>>;
 
-/** Starts the real server on a free port, with a temporary database, a local mailbox and a clock that can be advanced. */
-export async function createTestServer(environment: Record<string, string> = {}) {
-  const temporaryDatabase = await createTemporaryDatabase({ isDurable: false });
+/** Starts the real server on a free port, with an empty database, a local mailbox and a clock that can be advanced. */
+export async function createTestServer(
+  environment: Record<string, string> = {},
+  { reusesDatabase = false, pollsPushQueue = false } = {},
+) {
+  const database = await (reusesDatabase ? acquireReusableDatabase() : createTestDatabase());
   const mails: ReceivedMail[] = [];
   const mailbox = await startMailbox((mail) => mails.push(mail));
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'messenger-media-'));
   const config = parseConfig({
     MEDIA_DIRECTORY: mediaDirectory,
-    DATABASE_URL: temporaryDatabase.url,
+    DATABASE_URL: database.url,
     TOKEN_SECRET: 'test-secret-that-has-32-characters',
     SMTP_URL: mailbox.smtpUrl,
     MAIL_FROM: 'codes@example.com',
@@ -33,22 +35,20 @@ export async function createTestServer(environment: Record<string, string> = {})
   });
   const logLines: string[] = [];
   const logger = createLogger('debug', { write: (line) => logLines.push(line) });
-  const databasePool = await connectToDatabase(config.DATABASE_URL, logger);
-  await migrateDatabase(databasePool);
-
   const pushSender = new FakePushSender();
   let clockOffsetMs = 0;
-  const { http, context } = await createServer({
+  const dependencies = {
     config,
-    databasePool,
+    databasePool: database.pool,
     clock: { now: () => new Date(Date.now() + clockOffsetMs) },
     cluster: singleNodeCluster,
     fileStore: createLocalFileStore(config.MEDIA_DIRECTORY),
     pushSender,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     logger,
-  });
-
+  };
+  const jobs = PERIODIC_JOBS.filter((job) => pollsPushQueue || !notificationJobs.includes(job));
+  const { http, context } = await createServer(dependencies, jobs);
   await allowPreviewOrigin(http);
 
   return {
@@ -67,8 +67,7 @@ export async function createTestServer(environment: Record<string, string> = {})
     },
     async close() {
       await http.close();
-      await Promise.all([databasePool.end(), mailbox.close()]);
-      await temporaryDatabase.dropDatabase();
+      await Promise.all([database.releaseDatabase(), mailbox.close()]);
       await rm(mediaDirectory, { recursive: true });
     },
   };

@@ -24,7 +24,7 @@ export function buildSendRequest(fields) {
 }
 
 /** Wraps a `{ user, accessToken, refreshToken }` response in an HTTP and socket client. */
-export function createSessionClient(server, { user, accessToken, refreshToken }) {
+function createSessionClient(server, { user, accessToken, refreshToken }) {
   let connection;
 
   /** Emits on the session's default socket, which connects on first use. Returns the acknowledgement. */

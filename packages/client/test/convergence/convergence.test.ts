@@ -23,7 +23,7 @@ import {
 import { createModel, getMemberKey, getOriginalText, isDeletedForUser, type Model } from './model';
 
 const server = await setUpServer();
-const WAIT_OPTIONS = { timeout: 10_000, interval: 10 };
+const WAIT_OPTIONS = { timeout: 10_000, interval: 25 };
 
 /** A connected device that lost no packet is left alone, so it has to converge from live events. */
 async function recoverDevices(model: Model, devices: TestDevice[]) {

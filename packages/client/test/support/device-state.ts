@@ -6,7 +6,7 @@ import { observeChat, observeTimeline, queryOutboxItems, type TimelineWindow } f
 import { buildMessageViews } from '../../src/features/messages/message-view';
 import type { TestDevice } from './test-device';
 
-export const FULL_WINDOW = { fromSeq: 1, anchorSeq: 0, toSeq: Infinity };
+const FULL_WINDOW = { fromSeq: 1, anchorSeq: 0, toSeq: Infinity };
 
 export function getChat(device: TestDevice, chatId: string) {
   return firstValueFrom(observeChat(device.client, chatId));
@@ -32,7 +32,7 @@ export async function listTexts(device: TestDevice, chatId: string) {
   return (await listMessages(device, chatId)).filter(hasUserContent).map((message) => message.text);
 }
 
-export async function listStatuses(device: TestDevice, chatId: string) {
+async function listStatuses(device: TestDevice, chatId: string) {
   return (await listMessages(device, chatId)).map((message) => message.status);
 }
 

@@ -5,7 +5,7 @@ import type { CallConnection, CallTransport, SystemCallEvent, SystemCallUi } fro
 const connectionBySdp = new Map<string, FakeCallConnection>();
 
 /** Connects once both sides hold each other's current description and candidate. Throws on an out-of-order step. */
-export class FakeCallConnection implements CallConnection {
+class FakeCallConnection implements CallConnection {
   localSdp;
   peerSdp;
   peerCandidates = [];

@@ -11,11 +11,11 @@ export const PART_REQUEST = /^PUT .*\/parts\//;
 export const DOWNLOAD_REQUEST = /^GET \/media\//;
 
 export async function createVideo(device: TestDevice, fields: Partial<LocalMedia> = {}) {
-  return createFile(device, await readMediaFixture('video.mp4'), { type: 'video', ...fields });
+  return createFile(device, readMediaFixture('video.mp4'), { type: 'video', ...fields });
 }
 
 export async function createVoice(device: TestDevice) {
-  return createFile(device, await readMediaFixture('voice.m4a'), { type: 'voice', waveform: [0, 255] });
+  return createFile(device, readMediaFixture('voice.m4a'), { type: 'voice', waveform: [0, 255] });
 }
 
 /** Resolves with the chat's first message, once the server has stored it. */

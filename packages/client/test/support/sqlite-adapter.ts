@@ -7,11 +7,11 @@ const SQLiteAdapter = requireModule('@nozbe/watermelondb/adapters/sqlite').defau
 requireModule('@nozbe/watermelondb/utils/common/logger').default.silence();
 
 // WatermelonDB's Node driver has no option for pragmas, and its default waits for the disk at every commit.
-// Without that wait, a commit still survives a killed process. No test cuts the power.
+// Without that wait, a commit still survives a killed process. No test cuts the power. WAL is the phone's journal mode.
 const { prototype: sqlitePrototype } = requireModule('better-sqlite3');
 const createDurableTransaction = sqlitePrototype.transaction;
 sqlitePrototype.transaction = function createTransaction(operation: () => void) {
-  this.exec('pragma synchronous = off');
+  this.exec('pragma synchronous = off; pragma journal_mode = wal');
   return createDurableTransaction.call(this, operation);
 };
 

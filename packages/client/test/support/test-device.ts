@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { ServerContext } from '@messenger/server/src/context';
 import { insertAccount, TEST_PASSWORD } from '@messenger/server/test/support/test-accounts';
 import { BehaviorSubject, firstValueFrom } from 'rxjs';
@@ -96,7 +97,10 @@ export class TestDevice {
   }
 }
 
+const QUEUE_WARNING_DELAY_MS = 1500;
+
 const openDevices: TestDevice[] = [];
+let lastClosedAt = 0;
 
 export async function createTestDevice(server: { url: string }) {
   const device = new TestDevice(await new NetworkProxy(server.url).start());
@@ -107,6 +111,12 @@ export async function createTestDevice(server: { url: string }) {
 /** Call after each test. */
 export async function closeTestDevices() {
   await Promise.all(openDevices.splice(0).map((device) => device.close()));
+  lastClosedAt = Date.now();
+}
+
+/** Outside production, WatermelonDB starts a warning timer for each queued reader or writer, and never clears it. */
+export function waitForDatabaseTimers() {
+  return sleep(Math.max(0, lastClosedAt + QUEUE_WARNING_DELAY_MS - Date.now()));
 }
 
 /** Returns a running device that is signed in to a new account. */

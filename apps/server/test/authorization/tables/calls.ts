@@ -1,17 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { buildSignal, ringUser } from '../../support/test-calls';
-import { SIGNED_IN_USERS } from '../policies';
-
-function createThirdPartyPolicy(result) {
-  return {
-    ...SIGNED_IN_USERS,
-    nonMember: result,
-    removedMember: result,
-    subscriber: result,
-    member: result,
-    admin: result,
-  };
-}
+import { createSignedInPolicy, SIGNED_IN_USERS } from '../policies';
 
 async function buildForeignCallRequest({ owner, otherMember }) {
   return { callId: await ringUser(owner, otherMember), signal: buildSignal(), hasFailed: false };
@@ -25,14 +14,14 @@ export const callRows = [
   },
   {
     eventName: 'findOpenCall',
-    policy: createThirdPartyPolicy('ignored'),
+    policy: createSignedInPolicy('ignored'),
     buildRequest: buildForeignCallRequest,
     hasEffect: ({ call }) => call !== null,
   },
   ...['signalCall', 'syncCall', 'endCall'].map((eventName) => ({
     eventName,
     variant: 'a call between two other users',
-    policy: createThirdPartyPolicy('call_not_found'),
+    policy: createSignedInPolicy('call_not_found'),
     buildRequest: buildForeignCallRequest,
   })),
 ];

@@ -3,22 +3,10 @@ import { chatEndpoints, mediaEndpoints, mediaTransferRoutes, userEndpoints } fro
 import { createSignedThumbnailPath } from '../../../src/features/media/signed-thumbnails';
 import { findUpload } from '../../../src/features/media/uploads';
 import { sendMediaMessage, startUpload, uploadMedia } from '../../support';
-import { EVERYONE, MEMBERS, SIGNED_IN_USERS } from '../policies';
+import { createSignedInPolicy, EVERYONE, MEMBERS, SIGNED_IN_USERS } from '../policies';
 
 const READERS = { ...SIGNED_IN_USERS, nonMember: 'media_not_found', removedMember: 'media_not_found' };
 const EMPTY_FILE = { type: 'file', content: Buffer.alloc(0) };
-
-/** No actor is the uploader. */
-function createUploaderPolicy(result) {
-  return {
-    ...SIGNED_IN_USERS,
-    nonMember: result,
-    removedMember: result,
-    subscriber: result,
-    member: result,
-    admin: result,
-  };
-}
 
 /** Starts an upload of owner, with chatId as its key. */
 async function buildUploadParams({ owner, chatId }) {
@@ -35,7 +23,7 @@ export const mediaRows = [
   {
     endpoint: mediaEndpoints.startUpload,
     variant: "another user's key",
-    policy: createUploaderPolicy('media_not_found'),
+    policy: createSignedInPolicy('media_not_found'),
     buildRequest: async (fixture) => ({
       ...(await buildUploadParams(fixture)),
       body: { type: 'file', sizeBytes: 1 },
@@ -43,17 +31,17 @@ export const mediaRows = [
   },
   {
     endpoint: mediaTransferRoutes.uploadPart,
-    policy: createUploaderPolicy('media_not_found'),
+    policy: createSignedInPolicy('media_not_found'),
     buildRequest: async (fixture) => ({ ...(await buildUploadParams(fixture)), body: 1 }),
   },
   {
     endpoint: mediaEndpoints.completeUpload,
-    policy: createUploaderPolicy('media_not_found'),
+    policy: createSignedInPolicy('media_not_found'),
     buildRequest: buildUploadParams,
   },
   {
     endpoint: mediaEndpoints.cancelUpload,
-    policy: createUploaderPolicy('ignored'),
+    policy: createSignedInPolicy('ignored'),
     buildRequest: buildUploadParams,
     hasEffect: async (_body, { server, chatId }) => !(await findUpload(server.context.database, chatId)),
   },

@@ -1,7 +1,7 @@
 import { blockEndpoints, reportEndpoints, settingsEndpoints, userEndpoints } from '@messenger/protocol';
 import { createUniqueEmail, createUniquePhoneNumber, TEST_PASSWORD } from '../../support';
 import { getSessionId, issueEmailChangeCode } from '../../support/account-settings';
-import { SIGNED_IN_USERS } from '../policies';
+import { createSignedInPolicy, SIGNED_IN_USERS } from '../policies';
 
 const password = TEST_PASSWORD;
 
@@ -35,14 +35,7 @@ export const privacyRows = [
   {
     endpoint: settingsEndpoints.revokeSession,
     variant: "another user's session",
-    policy: {
-      ...SIGNED_IN_USERS,
-      nonMember: 'ignored',
-      removedMember: 'ignored',
-      subscriber: 'ignored',
-      member: 'ignored',
-      admin: 'ignored',
-    },
+    policy: createSignedInPolicy('ignored'),
     buildRequest: ({ owner }) => ({ params: { sessionId: getSessionId(owner) } }),
     hasEffect: async (_responseBody, { owner }) =>
       (await owner.sendRequest(userEndpoints.getAccount)).status !== 200,

@@ -3,9 +3,9 @@ import { uploadMedia } from '../../support';
 import { buildAudience, postStory } from '../../support/test-stories';
 import { MEMBERS_PER_CHAT, OWNER, SIGNED_IN_USERS } from '../policies';
 
-const OUTSIDERS = { nonMember: 'story_not_found', removedMember: 'story_not_found' };
-const AUDIENCE = { ...SIGNED_IN_USERS, ...OUTSIDERS };
-const AUTHOR = { ...OWNER, ...OUTSIDERS };
+const NON_MEMBER_RESULTS = { nonMember: 'story_not_found', removedMember: 'story_not_found' };
+const AUDIENCE = { ...SIGNED_IN_USERS, ...NON_MEMBER_RESULTS };
+const AUTHOR = { ...OWNER, ...NON_MEMBER_RESULTS };
 
 /** The owner posts a story whose audience is the chat's current members. Returns its id. */
 async function postToMembers({ server, chatId, owner }) {
