@@ -1,8 +1,9 @@
 const { AndroidConfig, withAndroidManifest, withPlugins, withStringsXml } = require('expo/config-plugins');
+const withForegroundService = require('./with-foreground-service');
 
 const { Manifest, Permissions, Resources, Strings } = AndroidConfig;
 
-const SERVICE_NAME = 'app.messagingstories.callservice.CallService';
+const CALL_SERVICE = { name: 'app.messagingstories.callservice.CallService', type: 'phoneCall|microphone' };
 
 const CALL_UI_OPTIONS = {
   sounds: ['./assets/sounds/ringtone.wav', './assets/sounds/ringback.wav'],
@@ -21,22 +22,6 @@ const ANDROID_PERMISSIONS = [
   'android.permission.MODIFY_AUDIO_SETTINGS',
   'android.permission.WAKE_LOCK',
 ];
-
-function withCallService(config) {
-  return withAndroidManifest(config, (manifestConfig) => {
-    const application = Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
-    const otherServices = (application.service ?? []).filter(
-      (service) => service.$['android:name'] !== SERVICE_NAME,
-    );
-    const attributes = {
-      'android:name': SERVICE_NAME,
-      'android:exported': 'false',
-      'android:foregroundServiceType': 'phoneCall|microphone',
-    };
-    application.service = [...otherServices, { $: attributes }];
-    return manifestConfig;
-  });
-}
 
 /**
  * expo-callkit-telecom calls FirebaseMessaging.getInstance() at start, which throws without a Firebase app.
@@ -65,7 +50,7 @@ module.exports = function withCalls(config) {
     ['expo-callkit-telecom', CALL_UI_OPTIONS],
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     [Permissions.withPermissions, ANDROID_PERMISSIONS],
-    withCallService,
+    [withForegroundService, CALL_SERVICE],
     withInactiveFirebase,
   ]);
 };

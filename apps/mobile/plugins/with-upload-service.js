@@ -1,6 +1,7 @@
-const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
+const { AndroidConfig, withPlugins } = require('expo/config-plugins');
+const withForegroundService = require('./with-foreground-service');
 
-const SERVICE_NAME = 'com.asterinet.react.bgactions.RNBackgroundActionsTask';
+const UPLOAD_SERVICE = { name: 'com.asterinet.react.bgactions.RNBackgroundActionsTask', type: 'dataSync' };
 const PERMISSIONS = [
   'android.permission.FOREGROUND_SERVICE',
   'android.permission.FOREGROUND_SERVICE_DATA_SYNC',
@@ -9,15 +10,8 @@ const PERMISSIONS = [
 
 /** Android 14 requires a foreground service type, which react-native-background-actions does not declare. */
 module.exports = function withUploadService(config) {
-  return withAndroidManifest(
-    AndroidConfig.Permissions.withPermissions(config, PERMISSIONS),
-    (manifestConfig) => {
-      const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
-      application.service = [
-        ...(application.service ?? []).filter((service) => service.$['android:name'] !== SERVICE_NAME),
-        { $: { 'android:name': SERVICE_NAME, 'android:foregroundServiceType': 'dataSync' } },
-      ];
-      return manifestConfig;
-    },
-  );
+  return withPlugins(config, [
+    [AndroidConfig.Permissions.withPermissions, PERMISSIONS],
+    [withForegroundService, UPLOAD_SERVICE],
+  ]);
 };

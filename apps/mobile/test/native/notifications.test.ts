@@ -13,7 +13,7 @@ describe('the iOS project', () => {
     );
   });
 
-  it('has the APNs entitlement', () => {
+  it('has the APNs entitlement, which PushKit also needs', () => {
     expect(readProjectFile('ios/MessagingStories/MessagingStories.entitlements')).toContain(
       'aps-environment',
     );
