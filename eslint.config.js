@@ -68,6 +68,18 @@ export default defineConfig(
   // Playwright reads a fixture's dependencies from its destructured parameter, even when there are none.
   { files: ['e2e/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
   { files: ['apps/mobile/test/**'], languageOptions: { globals: globals.jest } },
+  {
+    // Hermes lacks these, although TypeScript's ES2022 and DOM libraries declare them.
+    files: ['apps/mobile/src/**', 'packages/*/src/**'],
+    rules: {
+      'no-restricted-globals': ['error', 'crypto', 'Buffer', 'FinalizationRegistry', 'WebAssembly'],
+      'no-restricted-properties': [
+        'error',
+        { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+        { property: 'throwIfAborted' },
+      ],
+    },
+  },
   { files: ['apps/*/src/**', 'apps/mobile/index.ts'], rules: restrictImports() },
   {
     files: ['packages/*/src/**'],

@@ -32,6 +32,8 @@ startApp({
   deviceName: 'Browser preview',
   clock: systemClock,
   keyValueStore,
+  // On a first visit this adapter resets the database while its own read is still open. LokiJS can then log that
+  // the deletion is blocked, and completes it anyway.
   databaseAdapter: new LokiJSAdapter({
     ...databaseAdapterOptions,
     dbName: 'messenger',

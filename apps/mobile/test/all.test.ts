@@ -1,4 +1,8 @@
-import { listTestFiles, loadTestFiles, selectFilesOfPreset } from './support/load-tests';
+import { listTestFiles, loadRoutes, loadTestFiles, selectFilesOfPreset } from './support/load-tests';
 
-loadTestFiles(listTestFiles('acceptance'));
-loadTestFiles(selectFilesOfPreset([...listTestFiles('rules'), ...listTestFiles('screens')]));
+loadRoutes();
+loadTestFiles(selectFilesOfPreset(['acceptance', 'rules', 'screens'].flatMap(listTestFiles)));
+
+// React captures a stack trace for each element. The limit drops only after every module has loaded, because
+// jest-expo finds the mock of a native module through the stack. For a stack trace, run the failing file alone.
+Error.stackTraceLimit = 0;

@@ -1,1 +1,2 @@
+export { RecoveryScreen as ErrorBoundary } from '../shell/RecoveryScreen';
 export { RootLayout as default } from '../shell/RootLayout';

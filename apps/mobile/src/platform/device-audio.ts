@@ -7,6 +7,7 @@ import {
   RecordingPresets,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
+  setIsAudioActiveAsync,
 } from 'expo-audio';
 import { Platform } from 'react-native';
 
@@ -21,7 +22,7 @@ export interface PlaybackOptions {
   positionMs: number;
   rate: number;
   onProgress: (positionMs: number) => void;
-  /** The system paused the player, for example because the headphones were unplugged. */
+  /** The system paused the player, for example because another app took the audio focus. */
   onPause: () => void;
   onFinish: () => void;
   onError: (error: unknown) => void;
@@ -30,8 +31,11 @@ export interface PlaybackOptions {
 export interface AudioPlayback {
   seekTo: (positionMs: number) => void;
   setRate: (rate: number) => void;
-  /** Stops the sound and frees the native player. */
-  release: () => void;
+  /**
+   * Stops the sound and frees the native player. deactivatesSession lets other iOS apps resume their audio, and
+   * would stop a player, a recording or a call that starts next.
+   */
+  releasePlayer: (options?: { deactivatesSession: boolean }) => void;
 }
 
 export interface DeviceAudio {
@@ -50,6 +54,10 @@ const PLAYBACK_MODE: Partial<AudioMode> = {
   interruptionMode: 'doNotMix',
   allowsRecording: false,
 };
+
+// By default expo-audio deactivates the iOS audio session 100 ms after a pause or the end of a file. That stops a
+// recording, and a player that is still starting.
+const PLAYER_OPTIONS = { updateInterval: PROGRESS_INTERVAL_MS, keepAudioSessionActive: true };
 
 // The native constructor reads the options of its platform from the top level.
 const RECORDING_OPTIONS = {
@@ -100,17 +108,17 @@ async function startRecording(): Promise<AudioRecording> {
 }
 
 function startPlayback(uri: string, options: PlaybackOptions): AudioPlayback {
-  const player = createAudioPlayer({ uri }, { updateInterval: PROGRESS_INTERVAL_MS });
+  const player = createAudioPlayer({ uri }, PLAYER_OPTIONS);
   let phase: 'loading' | 'starting' | 'playing' | 'released' = 'loading';
 
   // Without the two tolerances of 0, iOS may seek to any nearby position.
-  function seekExactly(positionMs: number): Promise<void> {
+  function seekToPosition(positionMs: number): Promise<void> {
     return player.seekTo(positionMs / 1000, 0, 0);
   }
 
   async function playFromPosition(): Promise<void> {
     await setAudioModeAsync(PLAYBACK_MODE);
-    if (phase !== 'released' && options.positionMs > 0) await seekExactly(options.positionMs);
+    if (phase !== 'released' && options.positionMs > 0) await seekToPosition(options.positionMs);
     if (phase !== 'released') player.play();
   }
 
@@ -135,14 +143,21 @@ function startPlayback(uri: string, options: PlaybackOptions): AudioPlayback {
 
   return {
     seekTo(positionMs) {
-      seekExactly(positionMs).catch(options.onError);
+      seekToPosition(positionMs).catch(options.onError);
     },
     setRate: (rate) => player.setPlaybackRate(rate),
-    // pause() is not called: on iOS it deactivates the audio session 100 ms later, which ends a new recording.
-    release() {
+    releasePlayer(releaseOptions) {
       phase = 'released';
       subscription.remove();
+      // On Android only pause() returns the audio focus to other apps.
+      player.pause();
+      // Android's module keeps a released player in its registry until remove().
+      player.remove();
       player.release();
+      if (Platform.OS === 'ios' && releaseOptions?.deactivatesSession) {
+        // iOS reports an error if the session's output is still running.
+        setIsAudioActiveAsync(false).catch(() => undefined);
+      }
     },
   };
 }

@@ -14,6 +14,8 @@ export interface CameraPreviewProps {
   facing: 'front' | 'back';
   mode: 'picture' | 'video';
   videoQuality: keyof typeof BITRATE_BY_QUALITY;
+  /** Without it, an Android photo is 4:3 and includes what the preview crops. iOS crops a photo to the preview. */
+  ratio?: '16:9';
   /** The flash for a photo, and the torch for a video. */
   isFlashOn?: boolean;
   /** controls is valid until the preview unmounts. */
@@ -22,6 +24,8 @@ export interface CameraPreviewProps {
 }
 
 export interface DeviceCamera {
+  /** Unlike requestPermission, it never pauses the Android activity. */
+  hasPermission: () => Promise<boolean>;
   /** A video also needs DeviceAudio.requestMicrophonePermission. */
   requestPermission: () => Promise<boolean>;
   /** Fills its parent, and holds the camera while it is mounted. */
@@ -63,9 +67,12 @@ function Preview({ isFlashOn = false, onReady, onError, ...props }: CameraPrevie
   );
 }
 
-async function requestPermission(): Promise<boolean> {
-  const { granted } = await Camera.getCameraPermissionsAsync();
-  return granted || (await Camera.requestCameraPermissionsAsync()).granted;
+async function hasPermission(): Promise<boolean> {
+  return (await Camera.getCameraPermissionsAsync()).granted;
 }
 
-export const nativeCamera: DeviceCamera = { requestPermission, Preview };
+async function requestPermission(): Promise<boolean> {
+  return (await hasPermission()) || (await Camera.requestCameraPermissionsAsync()).granted;
+}
+
+export const nativeCamera: DeviceCamera = { hasPermission, requestPermission, Preview };

@@ -32,7 +32,7 @@ export interface DeviceNotifications {
   pushToken: Observable<PushToken>;
   /** The last tapped notification. The code that opens its screen resets it to null. */
   tappedNotification: BehaviorSubject<NotificationData | null>;
-  /** Asks if the permission is undecided, and returns whether it is granted. iOS needs it for the badge too. */
+  /** Shows the permission dialog if the system still allows it. iOS needs the permission for the badge too. */
   requestPermission: () => Promise<boolean>;
   hasPermission: () => Promise<boolean>;
   /** Makes pushToken emit. It needs the network, but no permission. */

@@ -1,12 +1,11 @@
 import { databaseAdapterOptions, systemClock } from '@messenger/client';
 import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
-import { toast } from 'burnt';
 import { randomUUID } from 'expo-crypto';
 import * as Device from 'expo-device';
 import { Appearance } from 'react-native';
 import { bundledStickerStore } from '../features/stickers/bundled-sticker-store';
 import { nativeAddressBook } from './address-book';
-import type { AppDependencies, ToastKind } from './app-dependencies';
+import type { AppDependencies } from './app-dependencies';
 import { createNativeBackgroundWork } from './background-work';
 import { compressVideo } from './compress-video';
 import { nativeAudio } from './device-audio';
@@ -21,12 +20,9 @@ import { systemMediaPicker } from './media-picker';
 import { nativeMediaProcessor } from './media-processor';
 import { createNativeCallTransport } from './native-call-transport';
 import { nativeFiles } from './native-files';
+import { showToast } from './native-toast';
 import { getServerUrl } from './server-url';
 import { NativeSystemCallUi } from './system-call-ui';
-
-function showToast(text: string, kind: ToastKind): void {
-  toast({ title: text, preset: kind === 'success' ? 'done' : 'error', haptic: kind, duration: 3 });
-}
 
 export function createNativeDependencies(): AppDependencies {
   const isForeground = observeForeground();

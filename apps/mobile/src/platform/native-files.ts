@@ -11,11 +11,22 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 /** Space that media leaves free, so that the database can still record the failure. */
 const RESERVED_DISK_BYTES = 20 * 1024 ** 2;
 
+/** The camera, the pickers and the converters write their results into these, and never delete them. */
+const LIBRARY_CACHE_DIRECTORIES = [
+  'Camera',
+  'DocumentPicker',
+  'ImageManipulator',
+  'ImagePicker',
+  'thumbnails',
+];
+
 function getUri(path: string): string {
-  return Paths.join(path.startsWith('unsent') ? Paths.document : Paths.cache, 'media', path);
+  const uri = Paths.join(path.startsWith('unsent') ? Paths.document : Paths.cache, 'media', path);
+  // Paths.join leaves these characters unencoded, and java.net.URI rejects them on Android.
+  return uri.replace(/[[\]|]/g, encodeURIComponent);
 }
 
-function prepareDestination(path: string): File {
+export function prepareDestination(path: string): File {
   const file = new File(getUri(path));
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   return file;
@@ -44,6 +55,12 @@ function findSize(uri: string): number | null {
 function deleteEntry(uri: string): void {
   const { exists, isDirectory } = Paths.info(uri);
   if (exists) (isDirectory ? new Directory(uri) : new File(uri)).delete();
+}
+
+function deletePath(path: string): void {
+  deleteEntry(getUri(path));
+  if (path !== 'temporary') return;
+  for (const directory of LIBRARY_CACHE_DIRECTORIES) deleteEntry(Paths.join(Paths.cache, directory));
 }
 
 /** File.slice would read the whole file into memory. */
@@ -126,7 +143,7 @@ export const nativeFiles: DeviceFiles = {
   async moveFile(sourcePath, destinationPath) {
     await new File(getUri(sourcePath)).move(prepareDestination(destinationPath), { overwrite: true });
   },
-  deletePath: (path) => runAsync(() => deleteEntry(getUri(path))),
+  deletePath: (path) => runAsync(() => deletePath(path)),
   listUnsentPaths: () =>
     runAsync(() => {
       const directory = new Directory(getUri('unsent'));

@@ -11,11 +11,12 @@ import {
   StrokeJoin,
 } from '@shopify/react-native-skia';
 import { randomUUID } from 'expo-crypto';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import type { Matrix } from '../features/media/editor/geometry';
 import type { ImageFile, Scene, Shape } from '../features/media/editor/scene';
 import { readImageFormat } from './image-format';
+import { prepareDestination } from './native-files';
 
 // A paragraph, unlike matchFont, does not resolve the alias "System".
 const SYSTEM_FONT_FAMILY = Platform.OS === 'ios' ? '.AppleSystemUIFont' : 'sans-serif';
@@ -116,7 +117,7 @@ export async function renderScene({ viewport, background, layers }: Scene): Prom
     const snapshot = surface.makeImageSnapshot();
     const bytes = snapshot.encodeToBytes(format, ENCODING_QUALITY);
     snapshot.dispose();
-    const file = new File(Paths.cache, `${randomUUID()}.${extension}`);
+    const file = prepareDestination(`temporary/${randomUUID()}.${extension}`);
     file.write(bytes);
     return file.uri;
   } finally {

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { PendingShareRedirect } from '../features/media/share/PendingShareRedirect';
+import { VoiceBarHost } from '../features/media/voice/VoiceBar';
 import { NotificationNavigator } from '../features/notifications/NotificationNavigator';
 import { PinGate } from '../features/settings/lock/PinGate';
 import { ProfileSetupScreen } from '../features/users/ProfileSetupScreen';
@@ -8,14 +9,11 @@ import { useAccount } from '../features/users/use-account';
 import { getErrorText } from '../i18n/error-text';
 import { useSubjectValue } from '../store/use-observable';
 import { OverlayProvider } from '../ui/OverlayProvider';
-import { useTheme } from '../ui/theme';
 import { SignedInClientContext, useClient, useServices } from './app-services';
-import { getStackOptions } from './stack-options';
 
 function MainStack(): ReactNode {
   const { showToast } = useServices();
   const { outbox } = useClient();
-  const theme = useTheme();
   const needsProfile = useAccount().displayName === '';
 
   useEffect(() => {
@@ -27,7 +25,7 @@ function MainStack(): ReactNode {
     <ProfileSetupScreen />
   ) : (
     <>
-      <Stack screenOptions={getStackOptions(theme)} />
+      <Stack screenOptions={{ headerShown: false }} />
       <PendingShareRedirect />
       <NotificationNavigator />
     </>
@@ -42,7 +40,9 @@ export function MainLayout(): ReactNode {
     <SignedInClientContext value={client}>
       <PinGate>
         <OverlayProvider>
-          <MainStack />
+          <VoiceBarHost>
+            <MainStack />
+          </VoiceBarHost>
         </OverlayProvider>
       </PinGate>
     </SignedInClientContext>

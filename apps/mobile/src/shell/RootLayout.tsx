@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { Stack, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 import { useDeferredInvite } from '../features/auth/use-deferred-invite';
@@ -8,8 +8,8 @@ import { t } from '../i18n/translate';
 import { useSubjectValue } from '../store/use-observable';
 import { ThemeContext } from '../ui/theme';
 import { useServices } from './app-services';
+import { getNavigationTheme } from './navigation-theme';
 import { RecoveryScreen } from './RecoveryScreen';
-import { getStackOptions } from './stack-options';
 
 export function RootLayout(): ReactNode {
   const { sessionManager, showToast } = useServices();
@@ -28,18 +28,20 @@ export function RootLayout(): ReactNode {
     <ThemeContext value={theme}>
       <StatusBar style={theme.isDark ? 'light' : 'dark'} />
       <CallHost>
-        <Stack screenOptions={getStackOptions(theme)} unstable_screenErrorBoundary={RecoveryScreen}>
-          <Stack.Protected guard={isSignedIn}>
-            <Stack.Screen name="(main)" />
-          </Stack.Protected>
-          <Stack.Protected guard={!isSignedIn}>
-            <Stack.Screen name="(auth)/sign-in" />
-            <Stack.Screen name="(auth)/sign-up" />
-            <Stack.Screen name="(auth)/request-code" />
-            <Stack.Screen name="(auth)/code-sign-in" />
-            <Stack.Screen name="(auth)/reset-password" />
-          </Stack.Protected>
-        </Stack>
+        <NavigationThemeProvider value={getNavigationTheme(theme)}>
+          <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={RecoveryScreen}>
+            <Stack.Protected guard={isSignedIn}>
+              <Stack.Screen name="(main)" />
+            </Stack.Protected>
+            <Stack.Protected guard={!isSignedIn}>
+              <Stack.Screen name="(auth)/sign-in" />
+              <Stack.Screen name="(auth)/sign-up" />
+              <Stack.Screen name="(auth)/request-code" />
+              <Stack.Screen name="(auth)/code-sign-in" />
+              <Stack.Screen name="(auth)/reset-password" />
+            </Stack.Protected>
+          </Stack>
+        </NavigationThemeProvider>
       </CallHost>
     </ThemeContext>
   );

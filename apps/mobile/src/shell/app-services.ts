@@ -5,6 +5,7 @@ import { BehaviorSubject } from 'rxjs';
 import { type Calls, startCalls } from '../features/calls/start-calls';
 import { startBackgroundSending } from '../features/media/background-sending';
 import type { AttachRequest } from '../features/media/picker/attach-request';
+import { VoicePlayer } from '../features/media/voice/voice-player';
 import { startNotifications } from '../features/notifications/start-notifications';
 import { type Appearance, loadAppearance } from '../features/settings/appearance/appearance';
 import { AppLock } from '../features/settings/lock/app-lock';
@@ -17,6 +18,7 @@ export interface AppServices extends AppDependencies {
   sessionManager: SessionManager;
   appLock: AppLock;
   calls: Calls;
+  voicePlayer: VoicePlayer;
   appearance: BehaviorSubject<Appearance>;
   store: Store<RootState>;
   attachRequest: BehaviorSubject<AttachRequest | null>;
@@ -26,13 +28,16 @@ export function createAppServices(dependencies: AppDependencies): AppServices {
   const sessionManager = new SessionManager(dependencies);
   startNotifications(sessionManager, dependencies);
   startBackgroundSending(sessionManager, dependencies);
+  const appLock = new AppLock(dependencies, sessionManager);
+  const calls = startCalls(sessionManager, dependencies);
   return {
     ...dependencies,
     sessionManager,
     attachRequest: new BehaviorSubject<AttachRequest | null>(null),
-    appLock: new AppLock(dependencies, sessionManager),
+    appLock,
     appearance: loadAppearance(dependencies),
-    calls: startCalls(sessionManager, dependencies),
+    calls,
+    voicePlayer: new VoicePlayer({ ...dependencies, sessionManager, appLock, calls }),
     store: createAppStore(sessionManager),
   };
 }

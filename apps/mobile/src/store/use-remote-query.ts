@@ -5,6 +5,7 @@ import {
   merge,
   type Observable,
   of,
+  scan,
   skip,
   startWith,
   Subject,
@@ -40,8 +41,9 @@ export function useRemoteQuery<Data>(
     );
     const reconnected = gateway.connected.pipe(skip(gateway.isConnected() ? 1 : 0));
     return merge(of(null), reconnected, reloadRequested).pipe(
-      switchMap(() => response),
-      startWith({ isLoading: true }),
+      switchMap(() => response.pipe(startWith({ isLoading: true }))),
+      // A repeated request keeps the data on the screen, but replaces an error with the loading state.
+      scan((previous: RemoteState<Data>, next) => (next.isLoading && 'data' in previous ? previous : next)),
     );
   }, [fetchData, delayMs, gateway, reloadRequested]);
   const reloadData = useCallback(() => reloadRequested.next(), [reloadRequested]);

@@ -1,10 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { t } from '../i18n/translate';
-import { TextButton } from './Button';
-import { Text } from './Text';
+import { IconButton } from './IconButton';
+import { MAX_COMPACT_FONT_SCALE, Text } from './Text';
 import { createThemedStyles, SCREEN_PADDING, useTheme } from './theme';
 
 /** Reports a connection problem. With onRetry, it is an error that does not resolve on its own. */
@@ -18,10 +19,15 @@ export function Banner({ text, onRetry }: { text: string; onRetry?: () => void }
       ) : (
         <WifiOff size={16} color={colors.secondaryText} />
       )}
-      <Text variant="label" color="secondaryText" style={styles.text}>
+      <Text
+        variant="label"
+        color="secondaryText"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.text}
+      >
         {text}
       </Text>
-      {onRetry && <TextButton label={t('general.retry')} onPress={onRetry} />}
+      {onRetry && <IconButton icon={RotateCw} label={t('general.retry')} onPress={onRetry} />}
     </View>
   );
 }
@@ -36,5 +42,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: SCREEN_PADDING,
     backgroundColor: colors.surface,
   },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, paddingVertical: 4 },
 }));

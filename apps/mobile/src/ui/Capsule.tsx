@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { MAX_COMPACT_FONT_SCALE, Text } from './Text';
 import { createThemedStyles, FLOATING_SHADOW, MIN_TOUCH_SIZE, useTheme } from './theme';
 import { Touchable } from './Touchable';
@@ -18,24 +19,20 @@ export function Capsule({ icon: Icon, title, text, onPress }: CapsuleProps): Rea
   return (
     <Touchable feedback="dim" onPress={onPress} style={styles.capsule}>
       <Icon size={17} color={colors.accent} />
-      <Text
-        variant="label"
-        color="accent"
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        style={styles.title}
-      >
-        {title}
-      </Text>
-      <Text
-        variant="footnote"
-        color="secondaryText"
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        style={styles.text}
-      >
-        {text}
-      </Text>
+      <View style={styles.labels}>
+        <Text variant="label" color="accent" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+          {title}
+        </Text>
+        <Text
+          variant="footnote"
+          color="secondaryText"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.text}
+        >
+          {text}
+        </Text>
+      </View>
     </Touchable>
   );
 }
@@ -53,6 +50,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.incomingBubble,
     boxShadow: FLOATING_SHADOW,
   },
-  title: { maxWidth: '60%' },
-  text: { flex: 1, textAlign: 'left' },
+  labels: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    paddingVertical: 4,
+  },
+  // The text wraps below the title when less than flexBasis remains beside it.
+  text: { flexGrow: 1, flexBasis: 160, textAlign: 'left' },
 }));

@@ -1,5 +1,5 @@
-import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import type { LucideIcon, LucideProps } from 'lucide-react-native';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Gradient } from './Gradient';
 import { MIN_TOUCH_SIZE, palette, useTheme } from './theme';
@@ -13,23 +13,24 @@ interface IconButtonProps extends TouchableProps {
   isPrimary?: boolean;
 }
 
-export function IconButton({
+/** Memoized, because an icon is a dozen SVG components and the composer renders its buttons for every keystroke. */
+const ButtonIcon = memo(function ButtonIcon({
   icon: Icon,
-  label,
-  color,
-  isPrimary,
-  style,
   ...props
-}: IconButtonProps): ReactNode {
+}: LucideProps & { icon: LucideIcon }): ReactNode {
+  return <Icon {...props} />;
+});
+
+export function IconButton({ icon, label, color, isPrimary, style, ...props }: IconButtonProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Touchable aria-label={label} {...props} style={[styles.button, style]}>
       {isPrimary ? (
         <Gradient style={styles.disc}>
-          <Icon size={20} color={palette.white} strokeWidth={2.4} />
+          <ButtonIcon icon={icon} size={20} color={palette.white} strokeWidth={2.4} />
         </Gradient>
       ) : (
-        <Icon size={24} color={color ?? colors.accent} />
+        <ButtonIcon icon={icon} size={24} color={color ?? colors.accent} />
       )}
     </Touchable>
   );

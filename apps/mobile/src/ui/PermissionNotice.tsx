@@ -8,7 +8,7 @@ import { ConfirmationSheet } from './ActionSheet';
 import type { ButtonProps } from './Button';
 import { EmptyState } from './EmptyState';
 
-export type PermissionName = 'contacts' | 'camera' | 'microphone' | 'photos' | 'notifications';
+type PermissionName = 'contacts' | 'camera' | 'microphone' | 'photos' | 'notifications';
 
 function usePermissionContent(permission: PermissionName): {
   title: string;

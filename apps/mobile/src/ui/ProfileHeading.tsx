@@ -3,11 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar, type AvatarSubject } from './Avatar';
 import { Text } from './Text';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function ProfileHeading({
   subject,
   subtitle,
 }: {
   subject: AvatarSubject;
+  /** An empty string reserves the line for a text that is still loading. */
   subtitle?: string;
 }): ReactNode {
   return (
@@ -17,7 +20,7 @@ export function ProfileHeading({
         {subject.name}
       </Text>
       <Text variant="subhead" color="secondaryText" style={styles.subtitle}>
-        {subtitle}
+        {subtitle === '' ? NO_BREAK_SPACE : subtitle}
       </Text>
     </View>
   );

@@ -9,16 +9,26 @@ interface ScreenProps {
   /** Uses the background that Section cards stand on. */
   isGrouped?: boolean;
   backgroundColor?: string;
+  /** False when a FormScrollView inside the screen handles the keyboard. */
+  avoidsKeyboard?: boolean;
 }
 
 /** Keeps its children clear of the system bars and above the keyboard. */
-export function Screen({ children, isGrouped = false, backgroundColor }: ScreenProps): ReactNode {
+export function Screen({
+  children,
+  isGrouped = false,
+  backgroundColor,
+  avoidsKeyboard = true,
+}: ScreenProps): ReactNode {
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
     // The open keyboard covers the bottom inset, so the offset removes that inset from the padding.
+    // automaticOffset accounts for the call bar, which moves the screen down.
     <KeyboardAvoidingView
+      enabled={avoidsKeyboard}
       behavior="padding"
+      automaticOffset
       keyboardVerticalOffset={-bottom}
       style={[
         styles.screen,

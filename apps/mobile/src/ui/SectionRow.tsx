@@ -113,5 +113,5 @@ const styles = StyleSheet.create({
   labels: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
   label: { flexGrow: 1, flexShrink: 1 },
   value: { flexShrink: 1 },
-  chevron: { marginLeft: -8, marginRight: -4, flexShrink: 0 },
+  chevron: { marginLeft: -8, marginRight: -4 },
 });

@@ -5,14 +5,14 @@ import { getErrorText } from '../i18n/error-text';
 import { t } from '../i18n/translate';
 import { useRunAction } from '../shell/use-run-action';
 import type { AvatarSubject } from './Avatar';
-import { AVATAR_ROW_HEIGHT, AvatarRow } from './AvatarRow';
+import { AvatarRow } from './AvatarRow';
 import { Button } from './Button';
 import { Checkmark } from './Checkmark';
 import { EmptyState, LoadingState } from './EmptyState';
 import { Header } from './Header';
-import { List } from './List';
 import { Screen } from './Screen';
 import { SearchField } from './SearchField';
+import { SearchResultList } from './SearchResultList';
 import { Text } from './Text';
 import { SCREEN_PADDING } from './theme';
 
@@ -88,12 +88,12 @@ export function SelectionScreen<Value>(props: SelectionScreenProps<Value>): Reac
           placeholder={t('contacts.searchPlaceholder')}
         />
       </View>
-      <List
+      <SearchResultList
+        query={props.query}
         data={props.options ?? []}
         extraData={selection}
         keyExtractor={(option) => option.subject.id}
         renderItem={({ item }) => renderOption(item)}
-        estimatedItemSize={AVATAR_ROW_HEIGHT}
         onEndReached={props.onEndReached}
         ListEmptyComponent={renderEmptyState()}
       />

@@ -64,7 +64,7 @@ export const palette = {
   whiteTint: 'rgba(255, 255, 255, 0.18)',
   black: '#000000',
   blackTint: 'rgba(0, 0, 0, 0.18)',
-  scrim: 'rgba(8, 9, 14, 0.55)',
+  scrim: 'rgba(8, 9, 14, 0.62)',
   readTick: '#8CF5D2',
   like: '#FF4D6D',
   blue: '#2F5BEA',

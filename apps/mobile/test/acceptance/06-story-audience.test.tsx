@@ -10,7 +10,7 @@ import { openAudienceSelector, waitForOwnStories } from '../support/stories';
 const server = setUpServer();
 
 /** Alice, who has saved Bob as a contact, posts a story for Contacts. */
-async function postToContacts() {
+async function postStoryToContacts() {
   const { alice, bob } = await createConversation(server);
   await setContactName(alice.client, bob.account, 'Bob');
   await openAudienceSelector(alice);
@@ -27,7 +27,7 @@ async function fetchStories(device, author) {
 }
 
 it('hides a story for Contacts from a non-contact', async () => {
-  const { alice, bob } = await postToContacts();
+  const { alice, bob } = await postStoryToContacts();
   const carol = await createSignedInDevice(server, 'Carol');
 
   expect(await fetchStories(bob, alice)).toHaveLength(1);
@@ -35,7 +35,7 @@ it('hides a story for Contacts from a non-contact', async () => {
 });
 
 it('removes a story for everyone after 24 hours', async () => {
-  const { alice, bob } = await postToContacts();
+  const { alice, bob } = await postStoryToContacts();
   await launchApp(bob);
   await findButton('New stories: Alice');
 

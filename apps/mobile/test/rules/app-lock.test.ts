@@ -115,22 +115,47 @@ it('deletes the PIN at sign-out', async () => {
   expect(storedValues.get('pin')).toBe('null');
 });
 
-describe('biometrics', () => {
-  it.each([
-    { isAllowed: true, isBiometricsMatch: true, isAppLocked: false },
-    { isAllowed: true, isBiometricsMatch: false, isAppLocked: true },
-    { isAllowed: false, isBiometricsMatch: true, isAppLocked: true },
-  ])('%j', async ({ isAllowed, isBiometricsMatch, isAppLocked }) => {
-    const { appLock, security, simulateBackground } = await createDeviceWithPin();
-    security.isBiometricsEnrolled = true;
-    await appLock.setAllowsBiometrics(isAllowed);
-    appLock.registerHiddenScreen();
-    simulateBackground(LOCK_TIMEOUT_MS);
-    security.isBiometricsMatch = isBiometricsMatch;
+describe('a biometric check', () => {
+  async function createLockedDevice({ allowsBiometrics }) {
+    const device = await createDeviceWithPin();
+    device.security.isBiometricsEnrolled = true;
+    await device.appLock.setAllowsBiometrics(allowsBiometrics);
+    device.simulateBackground(LOCK_TIMEOUT_MS);
+    return device;
+  }
+
+  it('unlocks the app', async () => {
+    const { appLock } = await createLockedDevice({ allowsBiometrics: true });
 
     await appLock.unlockWithBiometrics();
 
-    expect(appLock.state.value).toMatchObject({ isAppLocked, areHiddenChatsLocked: true });
+    expect(appLock.state.value.isAppLocked).toBe(false);
+  });
+
+  it('does not unlock the app when it fails', async () => {
+    const { appLock, security } = await createLockedDevice({ allowsBiometrics: true });
+    security.isBiometricsMatch = false;
+
+    await appLock.unlockWithBiometrics();
+
+    expect(appLock.state.value.isAppLocked).toBe(true);
+  });
+
+  it('does not unlock the app unless the user has allowed it', async () => {
+    const { appLock } = await createLockedDevice({ allowsBiometrics: false });
+
+    await appLock.unlockWithBiometrics();
+
+    expect(appLock.state.value.isAppLocked).toBe(true);
+  });
+
+  it('does not unlock an open hidden chat', async () => {
+    const { appLock } = await createLockedDevice({ allowsBiometrics: true });
+    appLock.registerHiddenScreen();
+
+    await appLock.unlockWithBiometrics();
+
+    expect(appLock.state.value.areHiddenChatsLocked).toBe(true);
   });
 });
 

@@ -44,6 +44,12 @@ it('gives button labels AA contrast', () => {
   );
 });
 
+it('gives text AA contrast on the scrim over a white photo', () => {
+  expect(getContrast(darkTheme.colors.text, [palette.scrim, palette.white])).toBeGreaterThanOrEqual(
+    MIN_TEXT_CONTRAST,
+  );
+});
+
 it.each(IDENTITY_COLORS)('gives avatar initials large-text AA contrast on $gradient', ({ gradient }) => {
   expect(getMinContrast(palette.white, gradient)).toBeGreaterThanOrEqual(MIN_LARGE_TEXT_CONTRAST);
 });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { buildTimelineRows, countIncomingMessages } from '../../src/features/messages/timeline/timeline-rows';
 
-const GROUP = { type: 'group', role: 'member' } as const;
+const GROUP = { isGroup: true, hasComposer: true };
 const START_TIME = new Date(2026, 2, 27, 23, 50).getTime();
 
 const messagesArbitrary = fc
@@ -54,6 +54,17 @@ it('counts neither own nor system messages as incoming', () => {
   assertForAllTimelines(({ rows, afterSeq, unreadMessages }) => {
     expect(countIncomingMessages(rows, afterSeq)).toBe(unreadMessages.length);
   });
+});
+
+it.each([
+  ['missed', true],
+  ['ended', false],
+])('sets startsUnread of an incoming call in state %s to %s', (state, expected) => {
+  const message = { seq: 1, createdAt: START_TIME, status: null, call: { state } };
+
+  const [row] = buildTimelineRows(GROUP, [message], { afterSeq: 0, lastSeq: 1 });
+
+  expect(row.startsUnread).toBe(expected);
 });
 
 it('joins two neighbors from both sides or from neither', () => {

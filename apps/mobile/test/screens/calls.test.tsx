@@ -187,6 +187,18 @@ it('explains a denied microphone', async () => {
   expect(await findButton('Open Settings')).toBeOnTheScreen();
 });
 
+it('leaves no call bar when a failed call is minimised', async () => {
+  const [alice, bob] = await Promise.all([createSignedInDevice(server), createSignedInDevice(server)]);
+  const { services, callTransport } = await launchApp(alice);
+  callTransport.isMicrophoneAllowed = false;
+  services.calls.startCall(bob.account);
+  await expectText('Allow access to the microphone');
+
+  await pressButton('Minimise call');
+
+  expect(screen.queryByText('Return to call')).toBeNull();
+});
+
 it("starts an in-app call from the profile's number", async () => {
   const { bob } = await openConversation(server);
   const callee = enableCalls(bob);

@@ -1,6 +1,7 @@
+import { createSignedInDevice } from '@messenger/client/test/support/test-device';
 import { screen } from '@testing-library/react-native';
 import { expectText, launchApp, longPressButton, pressButton, setUpServer, waitUntil } from '../support/app';
-import { createConversation } from '../support/chats';
+import { createConversation, createTitledChat } from '../support/chats';
 
 const server = setUpServer();
 
@@ -9,6 +10,16 @@ async function openChatList() {
   await launchApp(conversation.alice);
   return conversation;
 }
+
+it('shows no status icon for an own system message', async () => {
+  const device = await createSignedInDevice(server);
+  await createTitledChat(device, []);
+
+  await launchApp(device);
+
+  await expectText(/created “Hikers”/);
+  expect(screen.queryByLabelText(/^(Sent|Delivered|Read)$/)).not.toBeOnTheScreen();
+});
 
 describe('the chat menu', () => {
   it.each([

@@ -122,9 +122,9 @@ it('lets an admin cancel a game', async () => {
   await openGameScreen(server, 'lobby');
 
   await pressButton('Game options');
-  await pressButton('Cancel the game');
-  await expectText('Cancel the game for everyone?');
-  await pressButton('Cancel the game');
+  await pressButton('End the game');
+  await expectText('End the game for everyone?');
+  await pressButton('End the game');
 
   await expectText('Game cancelled');
 });

@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { deleteChat, sendText } from '@messenger/client';
 import { createSignedInDevice } from '@messenger/client/test/support/test-device';
 import { screen } from '@testing-library/react-native';
+import { LOCAL_SEARCH_PAGE_SIZE } from '../../src/features/contacts/use-search';
 import {
   enterText,
   expectNoText,
@@ -10,8 +12,11 @@ import {
   pressButton,
   pressCheckbox,
   setUpServer,
+  waitUntil,
 } from '../support/app';
 import { createConversation, createTitledChat } from '../support/chats';
+import { createPickedPhoto } from '../support/media-editor';
+import { openPath } from '../support/privacy';
 
 const server = setUpServer();
 
@@ -24,6 +29,18 @@ async function openGroupInfo() {
   await pressButton(/2 members/);
   await expectText('owner');
   return { bob, chatId };
+}
+
+/** Inserts a user as a contact of owner, and returns that user's id. The next launch syncs the contact. */
+async function insertContact(owner, name) {
+  const { database, clock } = server.context;
+  const { id: userId } = await database
+    .insertInto('users')
+    .values({ email: `${randomUUID()}@example.com`, createdAt: clock.now() })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await database.insertInto('contacts').values({ ownerId: owner.account.id, userId, name }).execute();
+  return userId;
 }
 
 it('creates a group with the selected members', async () => {
@@ -40,15 +57,24 @@ it('creates a group with the selected members', async () => {
   await expectText('Alice created “Hikers”');
 });
 
-it('creates a channel', async () => {
-  await launchApp(await createSignedInDevice(server));
+it('creates a channel with a photo', async () => {
+  const device = await createSignedInDevice(server);
+  const { mediaPicker } = await launchApp(device);
+  mediaPicker.selection = [await createPickedPhoto(device)];
 
   await pressButton('Menu');
   await pressButton('New channel');
   await enterText('Name', 'News');
+  await pressButton('Add a photo');
+  await pressButton('Choose a photo');
   await pressButton('Create');
 
   await expectText('1 subscriber');
+  await waitUntil(async () =>
+    expect(await device.client.database.chats.queryValues()).toMatchObject([
+      { avatarKey: expect.any(String) },
+    ]),
+  );
 });
 
 it('asks before it discards a typed channel name', async () => {
@@ -85,6 +111,20 @@ it('adds a member who is found by username', async () => {
   await pressButton('Add');
 
   expect(await findButton('Carol')).toBeOnTheScreen();
+});
+
+it('offers a contact who is sorted after a full page of members', async () => {
+  const device = await createSignedInDevice(server);
+  const memberIds = await Promise.all(
+    Array.from({ length: LOCAL_SEARCH_PAGE_SIZE }, () => insertContact(device, 'Member')),
+  );
+  await insertContact(device, 'Zoe');
+  const chatId = await createTitledChat(device, [], { memberIds });
+  await launchApp(device);
+
+  await openPath(`/chats/${chatId}/add-members`);
+
+  await expectText('Zoe');
 });
 
 it('promotes a member', async () => {

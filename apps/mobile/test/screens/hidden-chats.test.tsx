@@ -3,6 +3,7 @@ import { createSignedInDevice, TEST_PASSWORD } from '@messenger/client/test/supp
 import { act, screen } from '@testing-library/react-native';
 import {
   enterText,
+  expectNoText,
   expectText,
   findButton,
   launchApp,
@@ -110,6 +111,18 @@ it('returns an unhidden chat to the chat list', async () => {
   await pressButton('Back');
 
   await expectText('Hi Alice');
+});
+
+it('keeps the list open after one of its chats is deleted', async () => {
+  await openHiddenList();
+
+  await longPressButton(/Bob/);
+  await pressButton('Delete chat');
+  await expectText('Delete your chat with Bob?');
+  await pressButton('Delete chat');
+
+  await expectNoText('Hi Alice');
+  await expectText('Hidden chats');
 });
 
 it('closes the screens of a chat that is hidden from the profile', async () => {

@@ -31,10 +31,10 @@ it.each(['photo', 'file'])('removes an unsent %s when its upload is cancelled', 
 });
 
 describe('a video in a chat', () => {
-  it('autoplays muted', async () => {
+  it('autoplays without disturbing the audio of other apps', async () => {
     await openMediaConversation(server, ['video']);
 
-    expect((await waitForAutoplay()).muted).toBe(true);
+    expect(await waitForAutoplay()).toMatchObject({ muted: true, audioMixingMode: 'auto' });
   });
 
   it('counts down to its end', async () => {
@@ -114,5 +114,18 @@ describe('Copy media', () => {
     await pressButton('Video 2 of 2');
 
     await waitUntil(() => expect(mediaExporter.sharedFiles).toMatchObject([{ mimeType: 'video/mp4' }]));
+  });
+
+  it('shows no error when the download of a video is cancelled', async () => {
+    const { alice, toasts } = await openMediaConversation(server, ['video']);
+    await waitForAutoplay();
+    void alice.proxy.holdNextPacket('request', /\/original$/);
+    await longPressButton('Video');
+    await pressButton('Copy media');
+
+    await pressButton('Cancel downloading Video');
+
+    await waitUntil(() => expect(screen.queryAllByLabelText('Cancel downloading Video').length).toBe(0));
+    expect(toasts).toEqual([]);
   });
 });

@@ -134,6 +134,14 @@ describe('a video', () => {
     await expectText('0:00');
   });
 
+  it('shows 0:00 once it has ended', async () => {
+    const { player } = await openVideo();
+
+    player.playToEnd();
+
+    await expectText('0:00');
+  });
+
   it('pauses in the background', async () => {
     const { alice, player } = await openVideo();
     await startPlayback(player);

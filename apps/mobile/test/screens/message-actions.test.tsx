@@ -136,6 +136,17 @@ it('deletes an own message for everyone', async () => {
   await waitUntil(async () => expect((await waitForChat(bob, chatId)).previewMessage.text).toBe('Hi Alice'));
 });
 
+it('ends a reply when its message is deleted', async () => {
+  await openConversation(server);
+  await chooseAction('Hi Alice', 'Reply');
+  await expectText('Reply to Bob');
+
+  await chooseAction('Hi Alice', 'Delete');
+  await pressButton('Delete for me');
+
+  await expectNoText('Reply to Bob');
+});
+
 it('offers only "Delete for me" for the message of the peer', async () => {
   await openConversation(server);
 

@@ -3,6 +3,7 @@ import { openDirectChat, updateChatSettings } from '@messenger/client';
 import { createSignedInDevice } from '@messenger/client/test/support/test-device';
 import { receiptEndpoints, userEndpoints } from '@messenger/protocol';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { startNotifications } from '../../src/features/notifications/start-notifications';
 import {
   expectNoText,
   expectText,
@@ -35,6 +36,14 @@ function expectPresented(notifications, expectedNotifications) {
   return waitUntil(() => expect(notifications.presented).toMatchObject(expectedNotifications));
 }
 
+/** Starts the notification code on the running client of device, after its first sync. */
+async function startWithoutScreens({ client, sessionManager }) {
+  await waitUntil(() => expect(client.hasSyncedChats.value).toBe(true));
+  const fakes = createFakeDependencies();
+  startNotifications(sessionManager, { ...client, ...fakes });
+  return fakes;
+}
+
 function launchWithNotifications(device, prepareNotifications) {
   const fakes = createFakeDependencies();
   prepareNotifications(fakes.notifications);
@@ -64,7 +73,7 @@ describe('push tokens', () => {
 
   it('keeps the last token of a rotation', async () => {
     const device = await createSignedInDevice(server);
-    const { notifications } = await launchApp(device);
+    const { notifications } = await startWithoutScreens(device);
     const tokens = [buildPushToken(), buildPushToken()];
 
     for (const token of tokens) notifications.pushToken.next(token);
@@ -74,7 +83,7 @@ describe('push tokens', () => {
 
   it('registers the VoIP token', async () => {
     const device = await createSignedInDevice(server);
-    const { systemCallUi } = await launchApp(device);
+    const { systemCallUi } = await startWithoutScreens(device);
     const { token } = buildPushToken();
 
     systemCallUi.voipToken.next({ type: 'APNS_VOIP', token });
@@ -150,7 +159,7 @@ describe('presented notifications', () => {
 
   it('are dismissed, except for a game turn, when another device reads the chat', async () => {
     const { alice, chatId } = await createConversation(server);
-    const { notifications } = await launchApp(alice);
+    const { notifications } = await startWithoutScreens(alice);
     notifications.presentNotification(chatId);
     notifications.presentNotification(chatId, 'game');
 
@@ -163,8 +172,7 @@ describe('presented notifications', () => {
 
   it.each(['isMuted', 'isHidden'])('are dismissed when %s is set for an unread chat', async (setting) => {
     const { alice, chatId } = await createConversation(server);
-    const { notifications } = await launchApp(alice);
-    await waitUntil(() => expect(alice.client.hasSyncedChats.value).toBe(true));
+    const { notifications } = await startWithoutScreens(alice);
     notifications.presentNotification(chatId);
 
     await updateChatSettings(alice.client, chatId, { [setting]: true });
@@ -174,20 +182,20 @@ describe('presented notifications', () => {
 
   it('stay after a late silent push for a chat that is unread again', async () => {
     const { alice, chatId } = await createConversation(server);
-    const { notifications } = await launchApp(alice);
+    const { notifications } = await startWithoutScreens(alice);
     notifications.presentNotification(chatId);
 
-    await act(() => notifications.runChatReadTask({ readChatId: chatId, badgeCount: 0 }));
+    await notifications.runChatReadTask({ readChatId: chatId, badgeCount: 0 });
 
     expect(notifications.presented).toHaveLength(1);
   });
 
   it('are all dismissed at sign-out', async () => {
     const { alice, chatId } = await createConversation(server);
-    const { notifications, services } = await launchApp(alice);
+    const { notifications } = await startWithoutScreens(alice);
     notifications.presentNotification(chatId);
 
-    await act(() => services.sessionManager.signOut());
+    await alice.sessionManager.signOut();
 
     await expectPresented(notifications, []);
   });

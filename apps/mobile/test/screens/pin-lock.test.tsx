@@ -1,8 +1,10 @@
 import { createSignedInDevice } from '@messenger/client/test/support/test-device';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
+import { AppLock } from '../../src/features/settings/lock/app-lock';
 import { expectText, launchApp, pressButton, setUpServer, waitUntil } from '../support/app';
 import { createConversation, waitForChat } from '../support/chats';
+import { createFakeSecurity } from '../support/fake-security';
 import { choosePin, enterPin, openMenuItem, openPath, TEST_PIN, WRONG_PIN } from '../support/privacy';
 
 const server = setUpServer();
@@ -14,7 +16,8 @@ async function launchWithPin(device) {
 }
 
 async function launchLocked(device) {
-  await launchWithPin(device);
+  const dependencies = { ...device.sessionManager.dependencies, security: createFakeSecurity() };
+  await new AppLock(dependencies, device.sessionManager).setPin(TEST_PIN);
   return launchApp(device);
 }
 

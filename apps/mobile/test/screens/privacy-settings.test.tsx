@@ -1,18 +1,19 @@
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { getMediaCacheSize, requestCode, sendMedia, signInWithCode } from '@messenger/client';
+import { getMediaCacheSize, sendMedia, signInWithCode } from '@messenger/client';
 import {
   createSecondDevice,
   createSignedInDevice,
   createTestDevice,
   TEST_PASSWORD,
 } from '@messenger/client/test/support/test-device';
+import { issueCode, readMailedCode } from '@messenger/server/test/support/mailed-codes';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { WALLPAPERS } from '../../src/features/settings/appearance/appearance';
 import { enterText, expectText, launchApp, pressButton, setUpServer, waitUntil } from '../support/app';
 import { createConversation } from '../support/chats';
 import { createPickedPhoto } from '../support/media-editor';
-import { openMenuItem } from '../support/privacy';
+import { openMenuItem, openPath } from '../support/privacy';
 
 const server = setUpServer();
 
@@ -24,17 +25,11 @@ async function openSetting(label, existingDevice?) {
   return { device, ...app };
 }
 
-function readMailedCode() {
-  return server.mails.at(-1).subject.slice(0, 6);
-}
-
 /** A code sign-in to an unverified address removes the password. */
 async function createDeviceWithoutPassword() {
   const { email } = (await createSignedInDevice(server)).account;
   const device = await createTestDevice(server);
-  const sessionManager = device.launchClient();
-  await requestCode(sessionManager.dependencies, email, 'signIn');
-  await signInWithCode(sessionManager, { email, code: readMailedCode() });
+  await signInWithCode(device.launchClient(), { email, code: await issueCode(server, email, 'signIn') });
   return device;
 }
 
@@ -72,7 +67,7 @@ it('replaces the e-mail address after the mailed code is entered', async () => {
   await pressButton('Continue');
   await screen.findByLabelText('Code');
 
-  await enterText('Code', readMailedCode());
+  await enterText('Code', readMailedCode(server, 'replacement@example.com'));
   await pressButton('Confirm');
 
   await expectText('replacement@example.com');
@@ -140,15 +135,24 @@ it('shows a deleted account to its chat partner as "Deleted account"', async () 
 });
 
 it('offers deletion to an account without a password after it sets one with a mailed code', async () => {
-  await openSetting('Delete account', await createDeviceWithoutPassword());
+  const { device } = await openSetting('Delete account', await createDeviceWithoutPassword());
   await pressButton('Send code');
   await screen.findByLabelText('Code');
 
-  await enterText('Code', readMailedCode());
+  await enterText('Code', readMailedCode(server, device.account.email));
   await enterText('New password', TEST_PASSWORD);
   await pressButton('Save');
 
   await expectText('Delete my account');
+});
+
+it('leads from the lock of Hidden chats to the first password of an account without one', async () => {
+  await launchApp(await createDeviceWithoutPassword());
+  await openPath('/hidden-chats');
+
+  await pressButton('Set a password');
+
+  await expectText('Send code');
 });
 
 it('shows the license of the sticker art', async () => {

@@ -1,9 +1,20 @@
-import { sendMedia } from '@messenger/client';
-import { fireEvent, screen } from '@testing-library/react-native';
-import { expectText, findButton, launchApp, pressButton, setUpServer, waitUntil } from '../support/app';
+import { downloadMedia, sendMedia, updateChatSettings } from '@messenger/client';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { LOCK_TIMEOUT_MS } from '../../src/features/settings/lock/app-lock';
+import {
+  expectNoText,
+  expectText,
+  findButton,
+  launchApp,
+  pressButton,
+  setUpServer,
+  waitUntil,
+} from '../support/app';
 import { createConversation, waitForChat } from '../support/chats';
 import { getFixtureUri } from '../support/fake-recording';
 import { videoPlayers } from '../support/fake-video';
+import { FINISH_CALL_TEXT, startMinimisedCall } from '../support/minimised-call';
+import { simulateBackground, TEST_PIN } from '../support/privacy';
 
 const server = setUpServer();
 
@@ -18,9 +29,9 @@ async function openChatWithMedia(...items) {
     chatId,
     ({ lastMessage }) => lastMessage.seq === greeting.seq + items.length,
   );
-  const { audio } = await launchApp(alice);
+  const app = await launchApp(alice);
   await pressButton(/Bob/);
-  return { alice, audio, durationMs: chat.lastMessage.attachments[0].durationMs };
+  return { ...app, alice, bob, chatId, attachment: chat.lastMessage.attachments[0] };
 }
 
 async function playVoice(audio) {
@@ -45,6 +56,42 @@ it('resumes a paused voice message at its position with a new player', async () 
   expect((await playVoice(audio)).positionMs).toBe(400);
 });
 
+it('keeps playing a voice message after its chat closes', async () => {
+  const { audio } = await openChatWithMedia(VOICE);
+  const player = await playVoice(audio);
+
+  await pressButton('Back');
+  await findButton('Menu');
+
+  expect(await findButton('Pause playback')).toBeOnTheScreen();
+  expect(audio.players).toEqual([player]);
+});
+
+it('hides the voice bar behind the PIN lock', async () => {
+  const app = await openChatWithMedia(VOICE);
+  await playVoice(app.audio);
+  await findButton('Stop playback');
+  await act(() => app.services.appLock.setPin(TEST_PIN));
+
+  simulateBackground(app, LOCK_TIMEOUT_MS);
+
+  await screen.findByLabelText('0 digits entered');
+  expect(screen.queryAllByLabelText('Stop playback').length).toBe(0);
+});
+
+it('omits the sender from the voice bar of an unlocked hidden chat', async () => {
+  const { alice, audio, chatId, services } = await openChatWithMedia(VOICE);
+  await playVoice(audio);
+  await pressButton('Back');
+  services.appLock.registerHiddenScreen();
+  services.appLock.unlockScreens();
+
+  await updateChatSettings(alice.client, chatId, { isHidden: true });
+
+  await expectNoText('Bob');
+  expect(await findButton('Pause playback')).toBeOnTheScreen();
+});
+
 it('cycles through the playback speeds', async () => {
   const player = await playVoice((await openChatWithMedia(VOICE)).audio);
   const rates = [];
@@ -58,14 +105,14 @@ it('cycles through the playback speeds', async () => {
 });
 
 it('seeks no further than the end when a screen reader increments the position', async () => {
-  const { audio, durationMs } = await openChatWithMedia(VOICE);
+  const { audio, attachment } = await openChatWithMedia(VOICE);
   const player = await playVoice(audio);
 
   fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
 
-  expect(player.positionMs).toBe(durationMs);
+  expect(player.positionMs).toBe(attachment.durationMs);
 });
 
 it('stops a voice message when a circle starts', async () => {
@@ -78,9 +125,9 @@ it('stops a voice message when a circle starts', async () => {
 });
 
 it('shows the remaining time of a circle', async () => {
-  const { durationMs } = await openChatWithMedia(CIRCLE);
+  const { attachment } = await openChatWithMedia(CIRCLE);
 
-  (await playCircle()).advanceTo(durationMs / 1000 - 6.5);
+  (await playCircle()).advanceTo(attachment.durationMs / 1000 - 6.5);
 
   await expectText('0:07');
 });
@@ -91,6 +138,20 @@ it("releases a circle's player at its end", async () => {
   (await playCircle()).playToEnd();
 
   await waitUntil(() => expect(videoPlayers.size).toBe(0));
+});
+
+it.each([
+  ['voice message', VOICE],
+  ['video message', CIRCLE],
+])('creates no player for a %s during a call', async (name, media) => {
+  const app = await openChatWithMedia(media);
+  await downloadMedia(app.alice.client, app.attachment, 'original');
+  await startMinimisedCall(app);
+
+  await pressButton(`Play ${name}`);
+
+  expect(app.toasts).toEqual([FINISH_CALL_TEXT]);
+  expect(app.audio.players.length + videoPlayers.size).toBe(0);
 });
 
 it('offers another download when a circle is opened offline', async () => {

@@ -15,9 +15,10 @@ import {
   setUpServer,
   waitUntil,
 } from '../support/app';
-import { openConversation, sendFromComposer, waitForChat } from '../support/chats';
+import { openConversation, openMessageMenu, sendFromComposer, waitForChat } from '../support/chats';
 import { getFixtureUri } from '../support/fake-recording';
 import { videoPlayers } from '../support/fake-video';
+import { FINISH_CALL_TEXT, startMinimisedCall } from '../support/minimised-call';
 
 const server = setUpServer();
 
@@ -122,6 +123,29 @@ it('records without a gesture for a screen reader', async () => {
   await pressButton('Send recording');
 
   expect((await receiveMessage(conversation)).kind).toBe('voice');
+});
+
+it('omits a reply that was cancelled during a locked recording', async () => {
+  const conversation = await openConversation(server);
+  await openMessageMenu('Hi Alice');
+  await pressButton('Reply');
+  await holdButton(conversation);
+  releaseButton({ translationY: -90 });
+
+  await pressButton('Cancel');
+  await pressButton('Send recording');
+
+  expect((await receiveMessage(conversation)).replyTo).toBeUndefined();
+});
+
+it('refuses to record during a call', async () => {
+  const conversation = await openConversation(server);
+  await startMinimisedCall(conversation);
+
+  await activateRecordButton();
+
+  expect(conversation.toasts).toEqual([FINISH_CALL_TEXT]);
+  expect(screen.queryByLabelText('Cancel recording')).toBeNull();
 });
 
 it('hides the record button while the composer has text', async () => {

@@ -1,6 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
-import * as animationModule from '../../src/features/effects/EffectAnimation';
 import {
   enterText,
   expectNoText,
@@ -11,24 +9,12 @@ import {
   setUpServer,
 } from '../support/app';
 import { openConversation, sendFromComposer, sendFromDevice } from '../support/chats';
+import { finishEffect, setUpFakeEffects } from '../support/fake-effects';
 
 const server = setUpServer();
+setUpFakeEffects();
 
 const FIREWORKS = 3;
-
-let animationSpy;
-
-// With Reanimated's mock an animation ends at once. This stand-in stays until finishEffect is called.
-beforeEach(() => {
-  animationSpy = jest
-    .spyOn(animationModule, 'EffectAnimation')
-    .mockImplementation(({ effect, onFinished }) => <Text onPress={onFinished}>effect {effect}</Text>);
-});
-afterEach(() => animationSpy.mockRestore());
-
-async function finishEffect() {
-  fireEvent.press(await screen.findByText(`effect ${FIREWORKS}`));
-}
 
 async function receiveEffect() {
   const { bob, chatId } = await openConversation(server);
@@ -44,12 +30,12 @@ it('plays the chosen effect for the sender', async () => {
   await pressButton('Send with effect');
 
   await expectNoText('Send with effect');
-  await expectText(`effect ${FIREWORKS}`);
+  await expectText('Fireworks effect');
 });
 
 it('plays a received effect on the first visit only', async () => {
   await receiveEffect();
-  await finishEffect();
+  await finishEffect('Fireworks');
 
   await pressButton('Back');
   await pressButton('Bob');
@@ -57,14 +43,14 @@ it('plays a received effect on the first visit only', async () => {
   await sendFromComposer('You too');
   await screen.findByLabelText('Delivered');
 
-  await expectNoText(`effect ${FIREWORKS}`);
+  await expectNoText('Fireworks effect');
 });
 
 it('replays an effect when its message is pressed', async () => {
   await receiveEffect();
-  await finishEffect();
+  await finishEffect('Fireworks');
 
   fireEvent.press(await findTouchableText('Happy new year'));
 
-  await expectText(`effect ${FIREWORKS}`);
+  await expectText('Fireworks effect');
 });

@@ -19,7 +19,7 @@ async function enterMailedCode(email, buttonName) {
   await pressButton('Forgot password?');
   await enterText('E-mail', email);
   await pressButton(buttonName);
-  await expectText('Check your e-mail');
+  await expectText('Check your inbox');
   await enterText('Code', readMailedCode(server, email));
 }
 
@@ -59,6 +59,15 @@ it('signs in with a phone number in another notation', async () => {
   await submitSignIn('0044 (20) 7946-0123');
 
   await expectText('Chats');
+});
+
+it('prefills the code request with the typed e-mail address', async () => {
+  await launchApp(await createTestDevice(server));
+  await enterText('Phone number or e-mail', 'ada+chat@example.com');
+
+  await pressButton('Forgot password?');
+
+  expect(await screen.findByLabelText('E-mail')).toHaveDisplayValue('ada+chat@example.com');
 });
 
 it('signs in with a mailed code', async () => {

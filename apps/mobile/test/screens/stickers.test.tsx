@@ -1,14 +1,12 @@
 import { sendSticker } from '@messenger/client';
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { Text } from 'react-native';
-import { getEffectName } from '../../src/features/effects/effect-catalog';
-import * as animationModule from '../../src/features/effects/EffectAnimation';
 import { expectNoText, expectText, findButton, pressButton, setUpServer } from '../support/app';
 import { openConversation, sendFromComposer, waitForChat } from '../support/chats';
+import { finishEffect, setUpFakeEffects } from '../support/fake-effects';
 
 const server = setUpServer();
 
-async function sendFromPanel(packName, stickerName) {
+async function sendStickerFromPanel(packName, stickerName) {
   await pressButton('Stickers');
   fireEvent.press(await screen.findByRole('tab', { name: packName }));
   await pressButton(stickerName);
@@ -22,7 +20,7 @@ async function receiveSticker(stickerId) {
 it('delivers a sticker chosen in the panel', async () => {
   const { bob, chatId } = await openConversation(server);
 
-  await sendFromPanel('Animals', 'Fox sticker');
+  await sendStickerFromPanel('Animals', 'Fox sticker');
 
   const { lastMessage } = await waitForChat(bob, chatId, (chat) => chat.lastSeq === 2);
   expect(lastMessage).toMatchObject({ kind: 'sticker', stickerId: 'animals/fox' });
@@ -30,7 +28,7 @@ it('delivers a sticker chosen in the panel', async () => {
 
 it('lists a sent sticker in the recent row', async () => {
   await openConversation(server);
-  await sendFromPanel('Animals', 'Fox sticker');
+  await sendStickerFromPanel('Animals', 'Fox sticker');
 
   await pressButton('Stickers');
 
@@ -44,16 +42,7 @@ it('shows a placeholder for an unknown sticker', async () => {
 });
 
 describe('a premium sticker', () => {
-  let animationSpy;
-
-  // The stand-in shows the effect's name until it is pressed.
-  beforeEach(() => {
-    animationSpy = jest.spyOn(animationModule, 'EffectAnimation');
-    animationSpy.mockImplementation((props) => (
-      <Text onPress={props.onFinished}>{getEffectName(props.effect)}</Text>
-    ));
-  });
-  afterEach(() => animationSpy.mockRestore());
+  setUpFakeEffects();
 
   it('has a star', async () => {
     await receiveSticker('party/unicorn');
@@ -64,30 +53,29 @@ describe('a premium sticker', () => {
   it('plays its effect for the sender', async () => {
     await openConversation(server);
 
-    await sendFromPanel('Party, premium', 'Unicorn premium sticker');
+    await sendStickerFromPanel('Party, premium', 'Unicorn premium sticker');
 
-    await expectText('Rainbow');
+    await expectText('Rainbow effect');
   });
 
   it('plays its effect for the receiver on the first visit only', async () => {
     await receiveSticker('party/unicorn');
-    fireEvent.press(await screen.findByText('Rainbow'));
+    await finishEffect('Rainbow');
 
     await pressButton('Back');
     await pressButton(/Bob/);
     await sendFromComposer('Thanks');
     await screen.findByLabelText('Delivered');
 
-    await expectNoText('Rainbow');
+    await expectNoText('Rainbow effect');
   });
 
   it('replays its effect when pressed', async () => {
     await receiveSticker('party/unicorn');
-    fireEvent.press(await screen.findByText('Rainbow'));
-    await expectNoText('Rainbow');
+    await finishEffect('Rainbow');
 
     await pressButton('Unicorn premium sticker');
 
-    await expectText('Rainbow');
+    await expectText('Rainbow effect');
   });
 });

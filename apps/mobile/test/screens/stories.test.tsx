@@ -1,14 +1,6 @@
-import {
-  deleteStory,
-  DeviceMediaError,
-  markStoryViewed,
-  postStories,
-  replyToStory,
-  updateAccount,
-} from '@messenger/client';
-import { createPhoto } from '@messenger/client/test/support/media-files';
+import { deleteStory, findCachedMedia, markStoryViewed, replyToStory, sendMedia } from '@messenger/client';
 import { createSignedInDevice } from '@messenger/client/test/support/test-device';
-import { EVERYONE, publishStory, waitForStories } from '@messenger/client/test/support/test-stories';
+import { publishStory, waitForStories } from '@messenger/client/test/support/test-stories';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { PHOTO_DURATION_MS } from '../../src/features/stories/viewer/StoryPage';
 import {
@@ -16,24 +8,17 @@ import {
   expectText,
   findButton,
   launchApp,
-  longPressButton,
   pressButton,
-  pressCheckbox,
   setUpServer,
   waitUntil,
 } from '../support/app';
 import { createConversation, waitForChat } from '../support/chats';
+import { getFixtureUri } from '../support/fake-recording';
 import { videoPlayers } from '../support/fake-video';
 import { createPickedVideo, performAccessibilityAction } from '../support/media-editor';
+import { FINISH_CALL_TEXT, startMinimisedCall } from '../support/minimised-call';
 import { openPath } from '../support/privacy';
-import {
-  createReceivedStories,
-  expectStory,
-  openAudienceSelector,
-  openStoryCamera,
-  performGesture,
-  waitForOwnStories,
-} from '../support/stories';
+import { createReceivedStories, expectStory, performGesture, waitForOwnStories } from '../support/stories';
 
 const server = setUpServer();
 
@@ -46,6 +31,17 @@ async function openViewer(storyCount) {
   return { ...fixture, ...app };
 }
 
+/** Opens the first of two stories, which is a video. */
+async function openVideoStory() {
+  const { alice, bob, chatId } = await createConversation(server);
+  const story = await publishStory(bob, createPickedVideo(bob));
+  await publishStory(bob);
+  const app = await launchApp(alice);
+  await pressButton('New stories: Bob');
+  await expectStory('1 of 2');
+  return { ...app, alice, bob, chatId, story };
+}
+
 describe('the story viewer', () => {
   it('opens at the first unwatched story', async () => {
     const { alice, stories } = await createReceivedStories(server, 2);
@@ -55,6 +51,11 @@ describe('the story viewer', () => {
     await pressButton('New stories: Bob');
 
     await expectStory('2 of 2');
+  });
+
+  it('shows the time since publication', async () => {
+    await openViewer(1);
+
     await expectText('Just now');
   });
 
@@ -84,7 +85,7 @@ describe('the story viewer', () => {
   });
 
   it.each([
-    ['it is held', () => performAccessibilityAction('Story 1 of 2', 'togglePause')],
+    ['it is held', () => performAccessibilityAction('Story 1 of 1', 'togglePause')],
     [
       'the reply field has focus',
       async () => fireEvent(await screen.findByLabelText('Reply privately'), 'focus'),
@@ -92,25 +93,48 @@ describe('the story viewer', () => {
     ['a menu is open', () => pressButton('Story options')],
     ['the app is in the background', (device) => act(async () => device.isForeground.next(false))],
   ])('pauses while %s', async (_title, pauseViewer) => {
-    const { alice } = await openViewer(2);
+    const { alice } = await openViewer(1);
 
     await pauseViewer(alice);
     act(() => alice.clock.advanceClock(PHOTO_DURATION_MS));
 
-    await expectStory('1 of 2');
+    await expectStory('1 of 1');
   });
 
   it('advances at the end of a video', async () => {
-    const { alice, bob } = await createConversation(server);
-    await publishStory(bob, createPickedVideo(bob));
-    await publishStory(bob);
-    await launchApp(alice);
-    await pressButton('New stories: Bob');
-    await expectStory('1 of 2');
+    await openVideoStory();
 
     act(() => [...videoPlayers][0].playToEnd());
 
     await expectStory('2 of 2');
+  });
+
+  it('caches a streamed video for offline replay', async () => {
+    const { alice, story } = await openVideoStory();
+
+    await waitUntil(async () =>
+      expect(await findCachedMedia(alice.client, story.attachment.key, 'original')).not.toBeNull(),
+    );
+  });
+
+  it('resumes a video after a voice message has interrupted it', async () => {
+    const { alice, bob, chatId, services } = await openVideoStory();
+    await sendMedia(bob.client, chatId, [{ type: 'voice', uri: getFixtureUri('voice.m4a'), waveform: [0] }]);
+    const { lastMessage } = await waitForChat(alice, chatId, (chat) => chat.lastMessage.kind === 'voice');
+    const [videoPlayer] = videoPlayers;
+    act(() => services.voicePlayer.playMessage(lastMessage));
+    expect(videoPlayer.playing).toBe(false);
+
+    await pressButton('Stop playback');
+
+    await waitUntil(() => expect(videoPlayer.playing).toBe(true));
+  });
+
+  it('replaces a video with a notice during a call', async () => {
+    await startMinimisedCall(await openVideoStory());
+
+    await expectText(FINISH_CALL_TEXT);
+    expect(videoPlayers.size).toBe(0);
   });
 
   it('asks before a typed reply is discarded', async () => {
@@ -119,7 +143,7 @@ describe('the story viewer', () => {
 
     await pressButton('Close');
 
-    await expectText('Leave without sending your reply?');
+    await expectText('Discard your reply?');
   });
 
   it('sends a reply whose story was deleted while it was being typed', async () => {
@@ -175,71 +199,6 @@ describe('the story viewer', () => {
   });
 });
 
-describe('posting a story', () => {
-  it('records a video while the shutter is held', async () => {
-    const alice = await createSignedInDevice(server);
-    await openStoryCamera(alice);
-
-    await longPressButton('Take photo');
-    fireEvent(await findButton('Stop recording'), 'pressOut');
-    await pressButton('Next');
-    await pressButton('Post story');
-
-    await waitForOwnStories();
-    expect(await waitForStories(alice, alice, ([story]) => story?.status === 'live')).toMatchObject([
-      { attachment: { type: 'video' } },
-    ]);
-  });
-
-  it('refuses Selected with nobody selected', async () => {
-    await openAudienceSelector(await createSignedInDevice(server));
-    fireEvent.press(await screen.findByRole('radio', { name: 'Selected' }));
-
-    await pressButton('Post story');
-
-    await expectText('Choose at least one person.');
-  });
-
-  it("presets the account's default audience", async () => {
-    const alice = await createSignedInDevice(server);
-    await updateAccount(alice.client, { storyAudience: EVERYONE });
-
-    await openAudienceSelector(alice);
-
-    expect(await screen.findByRole('radio', { name: 'Everyone' })).toBeChecked();
-  });
-
-  it('publishes a failed story on "Send again"', async () => {
-    const alice = await createSignedInDevice(server);
-    await launchApp(alice);
-    jest
-      .spyOn(alice.files, 'uploadRange')
-      .mockRejectedValueOnce(new DeviceMediaError('device_storage_full', 'no free space'));
-    await postStories(alice.client, [createPhoto(alice)], EVERYONE);
-
-    await pressButton('Not sent');
-    await pressButton('Send again');
-
-    await expectText('0 views · 0 likes');
-  });
-});
-
-it('saves the default story audience with its list', async () => {
-  const { alice, bob } = await createConversation(server);
-  await launchApp(alice);
-  for (const name of ['Menu', 'Settings', 'Story audience']) await pressButton(name);
-
-  fireEvent.press(await screen.findByRole('radio', { name: 'Except' }));
-  await pressButton('Hide from');
-  await pressCheckbox('Bob');
-  await pressButton('Done');
-  await pressButton('Save');
-
-  await waitUntil(() =>
-    expect(alice.account.storyAudience).toEqual({ type: 'except', userIds: [bob.account.id] }),
-  );
-});
-
 it('shows "Story expired" in a reply once the story is gone', async () => {
   const { alice, bob, chatId, stories } = await createReceivedStories(server);
   await replyToStory(alice.client, bob.account, stories[0].id, 'Nice');
@@ -251,16 +210,4 @@ it('shows "Story expired" in a reply once the story is gone', async () => {
   await deleteStory(bob.client, stories[0].id);
 
   await expectText('Story expired');
-});
-
-it("shows the author's name on a first story that is queued offline", async () => {
-  const author = await createSignedInDevice(server);
-  await updateAccount(author.client, { displayName: 'Carol' });
-  author.disableNetwork();
-  await postStories(author.client, [createPhoto(author)], EVERYONE);
-  await launchApp(author);
-
-  await openPath(`/stories/${author.account.id}`);
-
-  await expectText('Carol');
 });

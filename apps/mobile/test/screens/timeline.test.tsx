@@ -2,6 +2,7 @@ import { markChatRead } from '@messenger/client';
 import { createSecondDevice } from '@messenger/client/test/support/test-device';
 import { HISTORY_PAGE_SIZE } from '@messenger/protocol';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import {
   enterText,
   expectNoText,
@@ -46,6 +47,12 @@ function scrollToFirstPageStart() {
   fireEvent.scroll(scrollView, event);
 }
 
+async function searchChat(query) {
+  fireEvent.press(await screen.findByHintText('Show details'));
+  await pressButton('Search messages');
+  await enterText('Search', query);
+}
+
 describe('drafts', () => {
   it('appear in the chat list', async () => {
     await openConversation(server);
@@ -65,6 +72,17 @@ describe('drafts', () => {
     await pressButton('Bob');
 
     expect(await screen.findByLabelText('Message')).toHaveDisplayValue('See you at');
+  });
+
+  it('of a second screen of the same chat reach the first one', async () => {
+    const { chatId } = await openConversation(server);
+    await enterText('Message', 'See you');
+    act(() => router.push(`/chats/${chatId}?seq=1`));
+    await enterText('Message', 'See you at');
+
+    await pressButton('Back');
+
+    expect(await screen.findByDisplayValue('See you at')).toBeOnTheScreen();
   });
 });
 
@@ -171,26 +189,20 @@ describe('a long history', () => {
 
   it('opens a search result among its neighbors', async () => {
     await openLongConversation();
-    fireEvent.press(screen.getByHintText('Show details'));
-    await pressButton('Search messages');
+    await searchChat('alice');
 
-    await enterText('Search', 'alice');
     await pressButton('Hi Alice');
 
     await expectText('message 1');
   });
+});
 
-  it('names the sender in a search result', async () => {
-    const { alice, chatId } = await createConversation(server);
-    await sendFromDevice(alice, chatId, 'See you at noon');
-    await launchApp(alice);
-    await pressButton('Bob');
-    fireEvent.press(await screen.findByHintText('Show details'));
-    await pressButton('Search messages');
+it('names the sender in a search result', async () => {
+  const { alice, chatId } = await openConversation(server);
+  await sendFromDevice(alice, chatId, 'See you at noon');
 
-    await enterText('Search', 'noon');
+  await searchChat('noon');
 
-    const result = await findButton('See you at noon');
-    await waitUntil(() => expect(result).toHaveTextContent(/Alice/));
-  });
+  const result = await findButton('See you at noon');
+  await waitUntil(() => expect(result).toHaveTextContent(/Alice/));
 });

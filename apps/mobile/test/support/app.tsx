@@ -5,13 +5,16 @@ import { getMockContext } from 'expo-router/testing-library';
 import { App } from '../../src/shell/App';
 import { createAppServices } from '../../src/shell/app-services';
 import { createFakeDependencies } from './fake-dependencies';
+import { createNodeMock } from './native-layout';
 
 const POLLING = { interval: 40 };
 
 /** Runs one real server for the calling test file, and closes the app and all devices after each test. */
 export function setUpServer() {
   const server = {} as TestServer;
-  beforeAll(async () => void Object.assign(server, await createTestServer()));
+  beforeAll(async () => {
+    Object.assign(server, await createTestServer({}, { reusesDatabase: true }));
+  });
   afterEach(async () => {
     cleanup();
     await closeTestDevices();
@@ -29,7 +32,7 @@ export async function launchApp(device: TestDevice, fakes = createFakeDependenci
     ...fakes,
   });
   device.sessionManager = services.sessionManager;
-  render(<App services={services} routeContext={getMockContext('./src/app')} />);
+  render(<App services={services} routeContext={getMockContext('./src/app')} />, { createNodeMock });
   return { services, ...fakes };
 }
 
@@ -38,8 +41,9 @@ export function waitUntil<Result>(assertion: () => Result) {
   return waitFor(assertion, POLLING);
 }
 
+/** Waits until text is on the screen. The assertion is inside the wait, because a later render can replace the element. */
 export async function expectText(text: string | RegExp) {
-  expect(await screen.findByText(text, {}, POLLING)).toBeOnTheScreen();
+  await waitUntil(() => expect(screen.queryByText(text)).toBeOnTheScreen());
 }
 
 /** Waits until text is not on the screen. */
@@ -65,8 +69,9 @@ function findTouchable(description: string, queryElement: () => ReturnType<typeo
 }
 
 export function findButton(name: string | RegExp) {
+  // Matching the name already excludes hidden elements, and that check is too slow to repeat.
   return findTouchable(`enabled button "${name}"`, () =>
-    screen.queryByRole('button', { name, disabled: false }),
+    screen.queryByRole('button', { name, disabled: false, includeHiddenElements: true }),
   );
 }
 

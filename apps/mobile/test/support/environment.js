@@ -16,7 +16,13 @@ const NODE_MODULE_NAMES = [
 
 const unregister = register();
 const nodeModuleByName = new Map(NODE_MODULE_NAMES.map((name) => [name, require(name)]));
+const { waitForDatabaseTimers } = require('@messenger/client/test/support/test-device');
+const { dropIdleDatabases } = require('@messenger/server/test/support/test-database');
 unregister();
+
+// Jest warns unless a worker exits within 500 ms, and Node takes longer to free the heap of a full run.
+// The event fires only when no timer or socket is left, so Jest still reports a leaked one.
+process.once('beforeExit', () => process.exit());
 
 /**
  * Loads the server and the client with Node, outside the React Native sandbox, where they have real
@@ -26,5 +32,11 @@ module.exports = class AppTestEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
     this.global.nodeModuleByName = nodeModuleByName;
+  }
+
+  /** Jest cannot clear the timers of these modules, and warns if one keeps its process running. */
+  async teardown() {
+    await Promise.all([dropIdleDatabases(), waitForDatabaseTimers()]);
+    await super.teardown();
   }
 };

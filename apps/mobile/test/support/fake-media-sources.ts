@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import sharp from 'sharp';
 
-export const VIDEO_SIZE = { width: 160, height: 90 };
+const VIDEO_SIZE = { width: 160, height: 90 };
 
 export async function writeImage(directory, { width, height }) {
   const path = join(directory, `${randomUUID()}.png`);

@@ -43,7 +43,7 @@ export function createFakeAudio(createFile = copyFixture) {
         uri,
         seekTo: (positionMs) => (player.positionMs = positionMs),
         setRate: (rate) => (player.rate = rate),
-        release: () => (audio.players = audio.players.filter((other) => other !== player)),
+        releasePlayer: () => audio.players.splice(audio.players.indexOf(player), 1),
       };
       audio.players.push(player);
       return player;
@@ -59,6 +59,7 @@ export function createFakeCamera(createFile = copyFixture) {
     isRecording: false,
     /** What takePhoto returns: { uri, width, height }. */
     photo: null,
+    hasPermission: async () => camera.isPermitted,
     requestPermission: async () => camera.isPermitted,
     controls: {
       async takePhoto() {

@@ -1,4 +1,4 @@
-import { Dimensions, ScrollView, View } from 'react-native';
+import { Dimensions, ScrollView } from 'react-native';
 
 export const ROW_HEIGHT = 80;
 
@@ -15,17 +15,21 @@ export function buildScrollEvent(offset: number, contentHeight = offset + height
   };
 }
 
-/**
- * React Native's Jest views never report a size or a scroll position. A virtualized list needs both to choose its
- * rows, to report their viewability and to reach its ends. Here a scroll view fills the window, and any other view is
- * ROW_HEIGHT high.
- */
-export function simulateNativeLayout() {
-  Object.assign(View.prototype, { measure: (callback) => callback(0, 0, width, ROW_HEIGHT, 0, 0) });
+// React Native's Jest views never report a size or a scroll position. A virtualized list needs both to choose its
+// rows, to report their viewability and to reach its ends.
+
+/** The option of render that provides the ref of a view. Every view is ROW_HEIGHT high. */
+export function createNodeMock() {
+  return { measure: (callback) => callback(0, 0, width, ROW_HEIGHT, 0, 0) };
+}
+
+/** Makes every scroll view fill the window and report its position. */
+export function simulateScrollViews() {
   Object.assign(ScrollView.prototype, {
     measure: (callback) => callback(0, 0, width, height, 0, 0),
-    scrollTo({ y = 0 }) {
-      queueMicrotask(() => this.props.onScroll?.(buildScrollEvent(y)));
+    scrollTo({ x = 0, y = 0 }) {
+      const nativeEvent = { ...buildScrollEvent(y).nativeEvent, contentOffset: { x, y } };
+      queueMicrotask(() => this.props.onScroll?.({ nativeEvent }));
     },
   });
 }

@@ -3,7 +3,7 @@ import 'react-native-gesture-handler/jestSetup';
 import 'expo-router/testing-library';
 import { configure } from '@testing-library/react-native';
 import { failOnConsoleError } from './console-errors';
-import { simulateNativeLayout } from './native-layout';
+import { simulateScrollViews } from './native-layout';
 
 // These libraries have native code, and each ships its own mock.
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -13,6 +13,11 @@ jest.mock('react-native-keyboard-controller', () =>
 
 jest.mock('expo-video', () => jest.requireActual('./fake-video'));
 
+// The preset wraps each of these host components in a class, which doubles the elements to render and to query.
+jest.mock('react-native/Libraries/Components/View/View', () => ({ __esModule: true, default: 'View' }));
+jest.mock('react-native/Libraries/Text/Text', () => ({ __esModule: true, default: 'Text' }));
+jest.mock('expo-linear-gradient', () => ({ LinearGradient: 'View' }));
+
 // Reanimated's mock lacks this hook.
 Object.assign(jest.requireMock('react-native-reanimated'), { useReducedMotion: () => false });
 
@@ -20,7 +25,7 @@ for (const [name, nodeModule] of globalThis.nodeModuleByName) jest.setMock(name,
 
 configure({ asyncUtilTimeout: 15_000 });
 failOnConsoleError();
-simulateNativeLayout();
+simulateScrollViews();
 
 // React captures a stack trace for each element, and Jest's limit of 100 frames makes that slow.
 Error.stackTraceLimit = 10;
@@ -28,7 +33,16 @@ Error.stackTraceLimit = 10;
 // React reads this clock for every component, and the preset's jest.fn would record each call.
 performance.now = () => Date.now();
 
+// Each export of react-native is a getter that calls Jest's slow require, and these are read in most renders.
+const reactNative = jest.requireActual('react-native');
+for (const name of ['Platform', 'Pressable', 'StyleSheet', 'Text', 'View', 'processColor']) {
+  Object.defineProperty(reactNative, name, { value: reactNative[name] });
+}
+
 // Sockets and SQLite update the screens at any time, so updates cannot be wrapped in act().
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+// The preset's mocks would otherwise keep the arguments of every call for the whole run.
+afterEach(() => jest.clearAllMocks());

@@ -1,10 +1,11 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n/translate';
 import { useServices } from '../../shell/app-services';
 import { useSubjectValue } from '../../store/use-observable';
 import { Banner } from '../../ui/Banner';
+import { FormScrollView } from '../../ui/form/FormScrollView';
 import { Gradient } from '../../ui/Gradient';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
@@ -33,13 +34,10 @@ export function AuthScreen({
   const isShortWindow = useIsShortWindow();
   const hasNetwork = useSubjectValue(useServices().hasNetwork);
   return (
-    <Screen>
+    <Screen avoidsKeyboard={false}>
       {!hasNetwork && <Banner text={t('general.waitingForNetwork')} />}
       {hasBackButton && <Header />}
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, !hasBackButton && styles.withoutHeader]}
-      >
+      <FormScrollView contentContainerStyle={[styles.content, !hasBackButton && styles.withoutHeader]}>
         {hasLogo && !isShortWindow && (
           <Gradient style={styles.logo}>
             <MessageCircle size={46} color={palette.white} fill={palette.white} />
@@ -53,7 +51,7 @@ export function AuthScreen({
         </Text>
         {children}
         <View style={styles.footer}>{footer}</View>
-      </ScrollView>
+      </FormScrollView>
     </Screen>
   );
 }

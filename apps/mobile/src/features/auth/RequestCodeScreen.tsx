@@ -1,6 +1,6 @@
 import { requestCode } from '@messenger/client';
 import { emailSchema } from '@messenger/protocol';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { t } from '../../i18n/translate';
@@ -12,6 +12,7 @@ import { useAppForm } from '../../ui/form/use-app-form';
 import { AuthScreen } from './AuthScreen';
 
 export function RequestCodeScreen(): ReactNode {
+  const { email: initialEmail = '' } = useLocalSearchParams<{ email?: string }>();
   const services = useServices();
 
   async function requestResetCode({ email }: { email: string }): Promise<void> {
@@ -26,7 +27,7 @@ export function RequestCodeScreen(): ReactNode {
 
   const form = useAppForm({
     schema: z.object({ email: emailSchema }),
-    defaultValues: { email: '' },
+    defaultValues: { email: initialEmail },
     onSubmit: requestResetCode,
   });
   return (

@@ -1,7 +1,8 @@
 import { signIn } from '@messenger/client';
-import { createLoginSchema, passwordSchema } from '@messenger/protocol';
+import { createLoginSchema, emailSchema, passwordSchema } from '@messenger/protocol';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { getRegionCode } from '../../i18n/region';
 import { t } from '../../i18n/translate';
@@ -21,6 +22,12 @@ export function SignInScreen(): ReactNode {
     fieldByErrorCode: { invalid_credentials: 'password' },
     onSubmit: (credentials) => signIn(sessionManager, credentials),
   });
+
+  const login = useWatch({ control: form.control, name: 'login' });
+
+  function openCodeRequest(): void {
+    router.push({ pathname: '/request-code', params: { email: emailSchema.safeParse(login).data } });
+  }
 
   const footer = (
     <>
@@ -46,7 +53,7 @@ export function SignInScreen(): ReactNode {
         isLast
       />
       <SubmitButton form={form} label={t('auth.signIn')} />
-      <TextButton label={t('auth.forgotPassword')} onPress={() => router.push('/request-code')} />
+      <TextButton label={t('auth.forgotPassword')} onPress={openCodeRequest} />
     </AuthScreen>
   );
 }

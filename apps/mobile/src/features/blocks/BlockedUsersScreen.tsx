@@ -33,7 +33,8 @@ export function BlockedUsersScreen(): ReactNode {
       label: t('blocks.unblock'),
       onPress: () => runAction(setUserBlocked(client, user.id, false).then(request.reloadData)),
     };
-    showOverlay(<ConfirmationSheet title={getUserName(user)} action={action} />);
+    const title = t('blocks.unblockQuestion', { name: getUserName(user) });
+    showOverlay(<ConfirmationSheet title={title} action={action} />);
   }
 
   return (

@@ -131,7 +131,7 @@ const styles = StyleSheet.create({
     paddingTop: 12,
     paddingBottom: 40,
   },
-  button: { alignItems: 'center', gap: 9 },
+  button: { alignItems: 'center', gap: 9, minWidth: 88 },
   disc: {
     width: BUTTON_SIZE,
     height: BUTTON_SIZE,

@@ -19,15 +19,21 @@ interface CurrentCallProps {
 function CurrentCall({ session, isScreenOpen, onScreenOpenChange }: CurrentCallProps): ReactNode {
   const { clock } = useServices();
   const view = useSubjectValue(session.view);
-  const closesItself = view.status.phase === 'ended' && !view.status.errorCode && !isMicrophoneDenied(view);
+  const isAutoDismissed =
+    view.status.phase === 'ended' && !view.status.errorCode && !isMicrophoneDenied(view);
 
   useEffect(() => {
-    if (!closesItself) return;
+    if (!isAutoDismissed) return;
     return clock.startTimer(ENDED_CALL_DISPLAY_MS, () => session.dismissCall());
-  }, [clock, closesItself, session]);
+  }, [clock, isAutoDismissed, session]);
+
+  function closeScreen(): void {
+    if (session.isEnded) session.dismissCall();
+    else onScreenOpenChange(false);
+  }
 
   if (!isScreenOpen) return <CallBar view={view} onPress={() => onScreenOpenChange(true)} />;
-  return <CallScreen session={session} view={view} onMinimize={() => onScreenOpenChange(false)} />;
+  return <CallScreen session={session} view={view} onMinimize={closeScreen} />;
 }
 
 /** Shows the current call over children, or as a bar above them. children include the PIN lock. */

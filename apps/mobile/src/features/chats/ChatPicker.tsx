@@ -1,11 +1,12 @@
 import { type ChatView, observeChatList, openDirectChat } from '@messenger/client';
-import { canPost, type User } from '@messenger/protocol';
+import type { User } from '@messenger/protocol';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useClient } from '../../shell/app-services';
 import { useObservable } from '../../store/use-observable';
 import { type SelectionOption, type SelectionProps, SelectionScreen } from '../../ui/SelectionScreen';
 import { useLocalSearch } from '../contacts/use-search';
 import { toUserOption } from '../contacts/UserPicker';
+import { canCompose } from './can-compose';
 import { formatMemberCount, getChatAvatar } from './chat-display';
 
 const RECENT_CHAT_COUNT = 20;
@@ -27,7 +28,7 @@ export function ChatPicker({ onSubmit, ...props }: SelectionProps<string>): Reac
 
   function listOptions(): SelectionOption<Recipient>[] | undefined {
     if (!results || !recentChats) return undefined;
-    const chats = [...(query ? [] : recentChats.chats), ...results.chats].filter(canPost);
+    const chats = [...(query ? [] : recentChats.chats), ...results.chats].filter(canCompose);
     const options = [...chats.map(toChatOption), ...results.users.map(toUserOption)];
     return [...new Map(options.map((option) => [option.subject.id, option])).values()];
   }

@@ -23,7 +23,11 @@ function MissingChatScreen(): ReactNode {
       <Header />
       <ConnectionBanner />
       {hasSyncedChats ? (
-        <EmptyState icon={MessageCircleOff} title={t('chats.unavailable')} />
+        <EmptyState
+          icon={MessageCircleOff}
+          title={t('chats.unavailable')}
+          description={t('chats.unavailableDescription')}
+        />
       ) : (
         <LoadingState />
       )}

@@ -1,7 +1,7 @@
 import { joinChat } from '@messenger/client';
 import { type ChatPreview, memberEndpoints } from '@messenger/protocol';
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useCallback } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { t } from '../../i18n/translate';
 import { useClient } from '../../shell/app-services';
@@ -22,6 +22,16 @@ function Invitation({ chat, inviteCode }: { chat: ChatPreview; inviteCode: strin
   const client = useClient();
   const runAction = useRunAction();
   const isMember = Boolean(useChat(chat.id));
+  const [isJoining, setIsJoining] = useState(false);
+
+  function handleJoin(): void {
+    setIsJoining(true);
+    runAction(
+      joinChat(client, inviteCode)
+        .then(navigateToChat)
+        .finally(() => setIsJoining(false)),
+    );
+  }
   return (
     <SectionScrollView>
       <ProfileHeading subject={getChatAvatar(chat)} subtitle={formatMemberCount(chat)} />
@@ -29,10 +39,7 @@ function Invitation({ chat, inviteCode }: { chat: ChatPreview; inviteCode: strin
       {isMember ? (
         <Button label={t('chats.open')} onPress={() => navigateToChat(chat.id)} />
       ) : (
-        <Button
-          label={t('chats.join')}
-          onPress={() => runAction(joinChat(client, inviteCode).then(navigateToChat))}
-        />
+        <Button label={t('chats.join')} isLoading={isJoining} onPress={handleJoin} />
       )}
     </SectionScrollView>
   );

@@ -4,6 +4,10 @@ import { router } from 'expo-router';
 import { useClient } from '../../shell/app-services';
 import { useRunAction } from '../../shell/use-run-action';
 
+export function navigateToChatList(): void {
+  router.dismissTo('/');
+}
+
 /** Shows a chat directly above the chat list. */
 export function navigateToChat(chatId: string): void {
   if (router.canDismiss()) router.dismissAll();

@@ -1,5 +1,4 @@
 import { type ChatView, clearChat, deleteChat, leaveChat } from '@messenger/client';
-import { router } from 'expo-router';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import { t } from '../../i18n/translate';
@@ -9,7 +8,7 @@ import { type MenuAction, useWithConfirmation } from '../../ui/ActionSheet';
 import { getChatAvatar } from './chat-display';
 
 /** Returns the actions, each with its confirmation, that take chat off the user's list. */
-export function useChatRemovalActions(chat: ChatView): MenuAction[] {
+export function useChatRemovalActions(chat: ChatView, onRemoved?: () => void): MenuAction[] {
   const client = useClient();
   const runAction = useRunAction();
   const withConfirmation = useWithConfirmation();
@@ -20,7 +19,7 @@ export function useChatRemovalActions(chat: ChatView): MenuAction[] {
       icon,
       label,
       isDestructive: true,
-      onPress: () => runAction(removeChat().then(() => router.dismissTo('/'))),
+      onPress: () => runAction(removeChat().then(onRemoved)),
     };
   }
 

@@ -2,15 +2,15 @@ import { router } from 'expo-router';
 import BookUser from 'lucide-react-native/icons/book-user';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 import { getErrorText } from '../../i18n/error-text';
 import { t } from '../../i18n/translate';
 import { ConnectionBanner } from '../../shell/ConnectionBanner';
-import { AVATAR_ROW_HEIGHT } from '../../ui/AvatarRow';
 import { EmptyState, LoadingState } from '../../ui/EmptyState';
 import { Header } from '../../ui/Header';
-import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
+import { SearchResultList } from '../../ui/SearchResultList';
 import { SectionRow } from '../../ui/SectionRow';
 import { useMessageSearch } from '../messages/use-message-search';
 import { type SearchResult, SearchResultRow } from './SearchResultRow';
@@ -18,6 +18,18 @@ import { useLocalSearch, useServerSearch } from './use-search';
 
 function buildSection(title: string, items: SearchResult[] = []): SearchResult[] {
   return items.length > 0 ? [{ type: 'heading', id: title, title }, ...items] : [];
+}
+
+function AddressBookRow(): ReactNode {
+  return (
+    <View>
+      <SectionRow
+        icon={BookUser}
+        label={t('contacts.findInAddressBook')}
+        onPress={() => router.push('/contact-suggestions')}
+      />
+    </View>
+  );
 }
 
 function NoResults({ query, error }: { query: string; error: unknown }): ReactNode {
@@ -70,22 +82,16 @@ export function SearchScreen(): ReactNode {
         />
       </Header>
       <ConnectionBanner />
-      {query === '' && (
-        <SectionRow
-          icon={BookUser}
-          label={t('contacts.findInAddressBook')}
-          onPress={() => router.push('/contact-suggestions')}
-        />
-      )}
       {local && (
-        <List
+        <SearchResultList
+          query={query}
           data={items}
           keyExtractor={(item) => item.id}
           getItemType={(item) => item.type}
           renderItem={({ item }) => <SearchResultRow item={item} />}
           recycleItems
-          estimatedItemSize={AVATAR_ROW_HEIGHT}
           onEndReached={loadMore ?? messages.loadNextPage}
+          ListHeaderComponent={query === '' ? <AddressBookRow /> : null}
           ListEmptyComponent={
             server.isLoading || messages.isLoading ? (
               <LoadingState />

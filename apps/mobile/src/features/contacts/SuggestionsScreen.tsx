@@ -2,7 +2,7 @@ import { type ContactSuggestion, findContactSuggestions, setContactName } from '
 import BookUser from 'lucide-react-native/icons/book-user';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactNode, useCallback } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { getRegionCode } from '../../i18n/region';
 import { t } from '../../i18n/translate';
 import { useClient, useServices } from '../../shell/app-services';
@@ -16,7 +16,7 @@ import { Header } from '../../ui/Header';
 import { List } from '../../ui/List';
 import { PermissionNotice } from '../../ui/PermissionNotice';
 import { Screen } from '../../ui/Screen';
-import { MAX_COMPACT_FONT_SCALE, Text } from '../../ui/Text';
+import { Text } from '../../ui/Text';
 import { SCREEN_PADDING, useTheme } from '../../ui/theme';
 import { useOpenDirectChat } from '../chats/chat-navigation';
 import { useUser } from '../users/use-user';
@@ -41,6 +41,16 @@ function SuggestionRow({ user, name = getUserName(user) }: ContactSuggestion): R
   );
 }
 
+function UnverifiedNumbersNote(): ReactNode {
+  return (
+    <View style={styles.note}>
+      <Text variant="footnote" color="secondaryText">
+        {t('contacts.suggestionsDescription')}
+      </Text>
+    </View>
+  );
+}
+
 export function SuggestionsScreen(): ReactNode {
   const client = useClient();
   const { addressBook } = useServices();
@@ -55,10 +65,10 @@ export function SuggestionsScreen(): ReactNode {
       <Header title={t('contacts.suggestionsTitle')} />
       <RequestState {...request} />
       {suggestions === null && (
-        <>
+        <ScrollView>
           <PermissionNotice permission="contacts" />
           <TextButton label={t('general.retry')} onPress={request.reloadData} />
-        </>
+        </ScrollView>
       )}
       {suggestions && (
         <List
@@ -66,19 +76,12 @@ export function SuggestionsScreen(): ReactNode {
           keyExtractor={({ user }) => user.id}
           renderItem={({ item }) => <SuggestionRow {...item} />}
           estimatedItemSize={AVATAR_ROW_HEIGHT}
+          ListHeaderComponent={suggestions.length > 0 ? <UnverifiedNumbersNote /> : null}
           ListEmptyComponent={<EmptyState icon={BookUser} title={t('contacts.noSuggestions')} />}
         />
       )}
-      <Text
-        variant="footnote"
-        color="secondaryText"
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        style={styles.note}
-      >
-        {t('contacts.suggestionsDescription')}
-      </Text>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ note: { padding: SCREEN_PADDING, textAlign: 'center' } });
+const styles = StyleSheet.create({ note: { paddingHorizontal: SCREEN_PADDING, paddingBottom: 8 } });

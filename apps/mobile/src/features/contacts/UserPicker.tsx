@@ -8,15 +8,25 @@ export function toUserOption(user: User): SelectionOption<User> {
   return { subject: getUserAvatar(user), subtitle: formatUsername(user.username), value: user };
 }
 
+interface UserPickerProps extends SelectionProps<User> {
+  initialUsers?: User[];
+  excludedUserIds?: string[];
+}
+
 /** A screen that selects users from the contacts, the chat partners and the server's search results. */
 export function UserPicker({
   initialUsers = [],
+  excludedUserIds = [],
   ...props
-}: SelectionProps<User> & { initialUsers?: User[] }): ReactNode {
+}: UserPickerProps): ReactNode {
   const [query, setQuery] = useState('');
-  const { results, loadMore } = useLocalSearch(query);
+  const { results, loadMore } = useLocalSearch(query, excludedUserIds.length);
   const serverResults = useServerSearch(query, results);
-  const options = results && [...results.users, ...serverResults.users].map(toUserOption);
+  const options =
+    results &&
+    [...results.users, ...serverResults.users]
+      .filter((user) => !excludedUserIds.includes(user.id))
+      .map(toUserOption);
   return (
     <SelectionScreen
       {...props}

@@ -10,15 +10,24 @@ import { useClient } from '../../shell/app-services';
 import { useObservable } from '../../store/use-observable';
 import { SEARCH_DEBOUNCE_MS, useRemoteQuery } from '../../store/use-remote-query';
 
-const PAGE_SIZE = 40;
+export const LOCAL_SEARCH_PAGE_SIZE = 40;
 
-/** Filters the local database on each change of query. loadMore is undefined when all results are loaded. */
-export function useLocalSearch(query: string): { results?: LocalSearchResults; loadMore?: () => void } {
+/**
+ * Filters the local database on each change of query. loadMore is undefined when all results are loaded.
+ * excludedCount is the number of results that the caller may remove. It is added to the limit, so that a page stays full.
+ */
+export function useLocalSearch(
+  query: string,
+  excludedCount = 0,
+): { results?: LocalSearchResults; loadMore?: () => void } {
   const client = useClient();
-  const [extension, setExtension] = useState({ query, limit: PAGE_SIZE });
-  const limit = extension.query === query ? extension.limit : PAGE_SIZE;
+  const [extension, setExtension] = useState({ query, limit: LOCAL_SEARCH_PAGE_SIZE });
+  const limit = extension.query === query ? extension.limit : LOCAL_SEARCH_PAGE_SIZE;
   const results = useObservable(
-    useMemo(() => observeLocalSearch(client, query, limit), [client, query, limit]),
+    useMemo(
+      () => observeLocalSearch(client, query, limit + excludedCount),
+      [client, query, limit, excludedCount],
+    ),
   );
   return {
     results,

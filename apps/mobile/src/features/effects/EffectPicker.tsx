@@ -31,13 +31,7 @@ function EffectOption({ effect, isSelected, onPress }: EffectOptionProps): React
       style={[styles.option, isSelected && styles.selectedOption]}
     >
       {createElement(getEffectIcon(effect), { size: 24, color: colors[color] })}
-      <Text
-        variant="caption"
-        color={color}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-      >
+      <Text variant="caption" color={color} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {name}
       </Text>
     </Touchable>
@@ -74,7 +68,7 @@ export function EffectPicker({ text, onSend }: EffectPickerProps): ReactNode {
       <View style={styles.content}>
         <Gradient colors={wallpaper} style={styles.preview}>
           <Gradient style={styles.bubble}>
-            <Text numberOfLines={3} style={styles.draft}>
+            <Text numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.draft}>
               {text}
             </Text>
           </Gradient>
@@ -111,10 +105,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   // zIndex keeps the draft readable above an effect's backdrop.
   bubble: { zIndex: 1, maxWidth: '85%', paddingHorizontal: 12, paddingVertical: 8, borderRadius: 18 },
   draft: { color: palette.white },
-  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   option: {
-    flexBasis: '24%',
-    flexGrow: 1,
+    minWidth: '24%',
     minHeight: MIN_TOUCH_SIZE,
     gap: 2,
     paddingVertical: 6,

@@ -55,12 +55,19 @@ export function GameHeader({ chat, game }: GameProps): ReactNode {
         )
       }
     >
-      <Text role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        role="heading"
+        variant="headline"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {getStatusTitle(game)}
       </Text>
       <Text
         variant="footnote"
-        numberOfLines={2}
+        // A header whose height changed with each move would shift the board while the player aims.
+        numberOfLines={game.phase === 'playing' ? 1 : 2}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       >

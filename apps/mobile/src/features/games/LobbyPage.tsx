@@ -7,8 +7,8 @@ import { t } from '../../i18n/translate';
 import { useClient } from '../../shell/app-services';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
+import { getUserName } from '../users/user-display';
 import { canJoinGame } from './game-status';
-import { getPlayerName } from './game-text';
 import { notebookStyles } from './notebook/notebook-theme';
 import { NotebookButton, NotebookPage } from './notebook/NotebookPage';
 import { ShipIllustration } from './notebook/ShipIllustration';
@@ -32,7 +32,7 @@ function PlayerSlot({ game, index }: Pick<GameProps, 'game'> & { index: number }
         numberOfLines={1}
         style={[notebookStyles.italic, styles.name]}
       >
-        {board ? getPlayerName(game, board.userId) : t('games.lobby.openSlot')}
+        {board ? getUserName(game.userById[board.userId]) : t('games.lobby.openSlot')}
       </Text>
     </View>
   );

@@ -3,7 +3,7 @@ import type { Board } from '@messenger/protocol';
 import { GRID_SIZE } from '@messenger/sea-battle';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../ui/Text';
 import { describeBoard, formatPlayerLabel } from './game-text';
 import { BoardMarks } from './notebook/BoardMarks';
 import { Grid, useContentWidth } from './notebook/Grid';
@@ -28,7 +28,7 @@ export function SmallBoard({
         cellSize={width / GRID_SIZE}
         marks={<BoardMarks board={board} lastMove={game.recentMoves[0]} />}
       />
-      <Text variant="footnote" style={notebookStyles.caption}>
+      <Text variant="footnote" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={notebookStyles.caption}>
         {caption}
       </Text>
     </View>

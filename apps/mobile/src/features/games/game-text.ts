@@ -21,7 +21,7 @@ export function formatShortName(user: User | undefined): string {
   return isolateDirection(graphemes.slice(0, MAX_NAME_GRAPHEME_COUNT).join('') + ellipsis);
 }
 
-export function getPlayerName(game: GameView, userId: string): string {
+function getPlayerName(game: GameView, userId: string): string {
   return userId === game.viewerId ? t('games.you') : formatShortName(game.userById[userId]);
 }
 

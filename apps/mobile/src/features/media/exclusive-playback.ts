@@ -4,27 +4,29 @@ let interruptActivePlayer: (() => void) | undefined;
 
 /** Stops the player that holds the audio output, for example before a recording or a call starts. */
 export function interruptPlayback(): void {
-  const interrupt = interruptActivePlayer;
+  const interruptPlayer = interruptActivePlayer;
   interruptActivePlayer = undefined;
-  interrupt?.();
+  interruptPlayer?.();
 }
 
 /**
- * Lets one player be audible at a time. When `isActive` becomes true, the previously active player is interrupted;
- * `onInterrupt` is called when another player does the same to this one, and must pause it.
+ * Lets one player be audible at a time: interrupts the active player, and returns a function that releases the output.
+ * onInterrupt is called when another player acquires the output, and must pause this one.
  */
+export function acquireAudioOutput(onInterrupt: () => void): () => void {
+  interruptPlayback();
+  interruptActivePlayer = onInterrupt;
+  return () => {
+    if (interruptActivePlayer === onInterrupt) interruptActivePlayer = undefined;
+  };
+}
+
+/** Holds the audio output while isActive. */
 export function useExclusivePlayback(isActive: boolean, onInterrupt: () => void): void {
   const handleInterrupt = useEffectEvent(onInterrupt);
 
   useEffect(() => {
     if (!isActive) return;
-    const interrupt = (): void => {
-      handleInterrupt();
-    };
-    interruptPlayback();
-    interruptActivePlayer = interrupt;
-    return () => {
-      if (interruptActivePlayer === interrupt) interruptActivePlayer = undefined;
-    };
+    return acquireAudioOutput(() => handleInterrupt());
   }, [isActive]);
 }

@@ -1,4 +1,4 @@
-import { downloadMedia, type MessageView } from '@messenger/client';
+import { downloadMedia, type MessageView, TransferCancelledError } from '@messenger/client';
 import type { Attachment } from '@messenger/protocol';
 import Images from 'lucide-react-native/icons/images';
 import { t } from '../../i18n/translate';
@@ -22,11 +22,16 @@ export function useMediaExport(): MediaExport {
   const runAction = useRunAction();
   const { showOverlay } = useOverlay();
 
-  function exportMedia(attachment: Attachment, exportFile: (file: ExportedFile) => Promise<void>): void {
+  async function exportMedia(
+    attachment: Attachment,
+    exportFile: (file: ExportedFile) => Promise<void>,
+  ): Promise<void> {
     const { mimeType, fileName } = attachment;
-    runAction(
-      downloadMedia(client, attachment, 'original').then((uri) => exportFile({ uri, mimeType, fileName })),
-    );
+    try {
+      await exportFile({ uri: await downloadMedia(client, attachment, 'original'), mimeType, fileName });
+    } catch (error) {
+      if (!(error instanceof TransferCancelledError)) throw error;
+    }
   }
 
   async function saveFile(file: ExportedFile): Promise<void> {
@@ -40,12 +45,12 @@ export function useMediaExport(): MediaExport {
   }
 
   return {
-    shareMedia: (attachment) => exportMedia(attachment, mediaExporter.shareFile),
-    saveMedia: (attachment) => exportMedia(attachment, saveFile),
+    shareMedia: (attachment) => runAction(exportMedia(attachment, mediaExporter.shareFile)),
+    saveMedia: (attachment) => runAction(exportMedia(attachment, saveFile)),
     // The clipboard cannot hold a video.
     copyMedia: (attachment) =>
-      exportMedia(attachment, attachment.type === 'photo' ? copyImage : mediaExporter.shareFile),
-    openMedia: (attachment) => exportMedia(attachment, mediaExporter.openFile),
+      runAction(exportMedia(attachment, attachment.type === 'photo' ? copyImage : mediaExporter.shareFile)),
+    openMedia: (attachment) => runAction(exportMedia(attachment, mediaExporter.openFile)),
   };
 }
 

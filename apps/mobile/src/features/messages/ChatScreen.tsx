@@ -8,9 +8,11 @@ import { useIsScreenVisible } from '../../shell/use-is-screen-visible';
 import { Gradient } from '../../ui/Gradient';
 import { Screen } from '../../ui/Screen';
 import { useTheme } from '../../ui/theme';
+import { TOP_BAR_HEIGHT } from '../../ui/TopBar';
 import type { ChatProps } from '../chats/ChatRoute';
 import { FloatingGameButton, useGameButtonInset } from '../games/chat/FloatingGameButton';
 import { GameCapsule } from '../games/chat/GameCapsule';
+import { VoiceBarOffset } from '../media/voice/VoiceBar';
 import { type ChatControls, ChatControlsContext, type ComposerMode } from './chat-controls';
 import { ChatHeader } from './ChatHeader';
 import { ChatFooter } from './composer/ChatFooter';
@@ -52,13 +54,16 @@ export function ChatScreen({ chat }: ChatProps): ReactNode {
         <ChatHeader chat={chat} />
         <ConnectionBanner />
         <Gradient colors={wallpaper} style={styles.wallpaper}>
-          <MessageList
-            ref={listRef}
-            chat={chat}
-            initialSeq={Math.trunc(Number(seq)) || undefined}
-            topInset={capsulesHeight}
-            bottomInset={gameButtonInset}
-          />
+          <VoiceBarOffset>
+            <MessageList
+              ref={listRef}
+              chat={chat}
+              initialSeq={Math.trunc(Number(seq)) || undefined}
+              // The voice bar's height is always reserved, because a change of the inset would move the rows.
+              topInset={capsulesHeight + TOP_BAR_HEIGHT}
+              bottomInset={gameButtonInset}
+            />
+          </VoiceBarOffset>
           <View
             onLayout={(event) => setCapsulesHeight(event.nativeEvent.layout.height)}
             style={styles.capsules}

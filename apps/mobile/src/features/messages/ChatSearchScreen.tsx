@@ -1,12 +1,11 @@
 import TextSearch from 'lucide-react-native/icons/text-search';
 import { type ReactNode, useState } from 'react';
 import { t } from '../../i18n/translate';
-import { AVATAR_ROW_HEIGHT } from '../../ui/AvatarRow';
 import { EmptyState, RequestState } from '../../ui/EmptyState';
 import { Header } from '../../ui/Header';
-import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
+import { SearchResultList } from '../../ui/SearchResultList';
 import type { ChatProps } from '../chats/ChatRoute';
 import { MessageSearchRow } from './MessageSearchRow';
 import { useMessageSearch } from './use-message-search';
@@ -21,11 +20,11 @@ export function ChatSearchScreen({ chat }: ChatProps): ReactNode {
       </Header>
       <RequestState {...search} />
       {search.pages.length > 0 && (
-        <List
+        <SearchResultList
+          query={query}
           data={search.results}
           keyExtractor={({ message }) => message.id}
           renderItem={({ item }) => <MessageSearchRow {...item} showsSender={chat.type !== 'channel'} />}
-          estimatedItemSize={AVATAR_ROW_HEIGHT}
           onEndReached={search.loadNextPage}
           ListEmptyComponent={
             <EmptyState icon={TextSearch} title={t(query ? 'messages.noResults' : 'messages.search')} />

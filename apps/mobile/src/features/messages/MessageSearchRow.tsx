@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { formatListTime } from '../../i18n/format-time';
 import { useRelativeTime } from '../../i18n/use-relative-time';
 import { AvatarRow } from '../../ui/AvatarRow';
-import { Text } from '../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../ui/Text';
 import { getChatAvatar } from '../chats/chat-display';
 import { useUser } from '../users/use-user';
 import { getUserName } from '../users/user-display';
@@ -27,7 +27,7 @@ export function MessageSearchRow({ message, chat, snippet, showsSender }: Messag
       subject={subject}
       subtitle={toSingleLine(snippet)}
       accessory={
-        <Text variant="footnote" color="secondaryText">
+        <Text variant="footnote" color="secondaryText" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {time}
         </Text>
       }

@@ -1,5 +1,5 @@
 import type { MessageView } from '@messenger/client';
-import { createContext } from 'react';
+import { createContext, type SetStateAction } from 'react';
 import { useRequiredContext } from '../../ui/use-required-context';
 
 export interface StoredMessageView extends MessageView {
@@ -17,7 +17,7 @@ export interface ComposerMode {
 
 /** What a message row can ask of its chat screen. The object never changes, so it re-renders no row. */
 export interface ChatControls {
-  setComposerMode: (mode: ComposerMode | null) => void;
+  setComposerMode: (mode: SetStateAction<ComposerMode | null>) => void;
   jumpToMessage: (seq: number) => void;
   playEffect: (message: MessageView) => void;
 }

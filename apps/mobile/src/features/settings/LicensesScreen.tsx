@@ -1,3 +1,4 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import licenses from '../../../assets/licenses.json';
@@ -8,10 +9,11 @@ import { useOverlay } from '../../ui/OverlayProvider';
 import { Screen } from '../../ui/Screen';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { MIN_TOUCH_SIZE, SCREEN_PADDING } from '../../ui/theme';
+import { MIN_TOUCH_SIZE, SCREEN_PADDING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
 function LicenseRow({ name, textIndex }: { name: string; textIndex: number }): ReactNode {
+  const { colors } = useTheme();
   const { showOverlay } = useOverlay();
 
   function showLicense(): void {
@@ -26,7 +28,8 @@ function LicenseRow({ name, textIndex }: { name: string; textIndex: number }): R
 
   return (
     <Touchable feedback="highlight" onPress={showLicense} style={styles.row}>
-      <Text>{name}</Text>
+      <Text style={styles.name}>{name}</Text>
+      <ChevronRight size={18} color={colors.secondaryText} />
     </Touchable>
   );
 }
@@ -47,10 +50,13 @@ export function LicensesScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   row: {
-    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: SCREEN_PADDING,
     paddingVertical: 8,
   },
+  name: { flex: 1, minWidth: 0 },
   licenseText: { paddingHorizontal: 20, paddingBottom: 12 },
 });

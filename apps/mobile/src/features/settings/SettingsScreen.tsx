@@ -9,6 +9,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { t } from '../../i18n/translate';
 import { useClient, useServices } from '../../shell/app-services';
+import { ConnectionBanner } from '../../shell/ConnectionBanner';
 import { useRunAction } from '../../shell/use-run-action';
 import { useSubjectValue } from '../../store/use-observable';
 import { TextButton } from '../../ui/Button';
@@ -45,6 +46,7 @@ export function SettingsScreen(): ReactNode {
         title={t('settings.title')}
         actions={<TextButton label={t('settings.edit')} onPress={() => router.push('/settings/profile')} />}
       />
+      <ConnectionBanner />
       <SectionScrollView>
         <ProfileHeading
           subject={getUserAvatar(account)}
@@ -63,6 +65,7 @@ export function SettingsScreen(): ReactNode {
         <PrivacySection />
         <SecuritySection />
         <Section>
+          <NotificationsRow />
           <SectionRow
             icon={Palette}
             iconColor={palette.purple}
@@ -70,7 +73,6 @@ export function SettingsScreen(): ReactNode {
             value={t(`settings.themeModes.${themeMode}`)}
             onPress={() => router.push('/settings/appearance')}
           />
-          <NotificationsRow />
           <StorageRow />
         </Section>
         <Section>

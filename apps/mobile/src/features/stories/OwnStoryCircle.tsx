@@ -4,16 +4,12 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n/translate';
-import { ProgressRing } from '../../ui/ProgressRing';
-import { createThemedStyles, palette, useTheme } from '../../ui/theme';
-import { useTransferProgress } from '../media/use-media';
+import { createThemedStyles, palette } from '../../ui/theme';
 import { useAccount } from '../users/use-account';
 import { getUserAvatar } from '../users/user-display';
 import { RING_SIZE, StoryCircle } from './StoryCircle';
+import { StoryUploadRing } from './StoryUploadRing';
 import { useStories } from './use-stories';
-
-/** Keeps an arc visible while an upload waits for the network. */
-const MIN_PROGRESS = 0.05;
 
 function openCamera(): void {
   router.push('/stories/new');
@@ -22,18 +18,17 @@ function openCamera(): void {
 /** Opens the own stories, or the camera if there are none. */
 export function OwnStoryCircle(): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
   const account = useAccount();
   const stories = useStories(account.id);
   const hasStories = stories.length > 0;
   const failedStory = stories.find((story) => story.status === 'failed');
   const uploadingStory = stories.find((story) => story.status === 'uploading');
-  const progress = useTransferProgress(uploadingStory?.attachment.key) ?? 0;
   const caption = t(failedStory ? 'stories.notSent' : 'stories.myStory');
   const BadgeIcon = failedStory ? RotateCw : Plus;
 
   function openStories(): void {
-    router.push({ pathname: '/stories/[userId]', params: { userId: account.id, storyId: failedStory?.id } });
+    const storyId = (failedStory ?? uploadingStory)?.id;
+    router.push({ pathname: '/stories/[userId]', params: { userId: account.id, storyId } });
   }
 
   return (
@@ -47,7 +42,7 @@ export function OwnStoryCircle(): ReactNode {
     >
       {uploadingStory && (
         <View style={StyleSheet.absoluteFill}>
-          <ProgressRing progress={Math.max(MIN_PROGRESS, progress)} size={RING_SIZE} color={colors.accent} />
+          <StoryUploadRing story={uploadingStory} size={RING_SIZE} />
         </View>
       )}
       <View style={[styles.badge, failedStory && styles.failedBadge]}>

@@ -46,7 +46,7 @@ export function StoryCircle({ subject, caption, ring, children, ...props }: Stor
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  circle: { width: 76, alignItems: 'center', gap: 4 },
+  circle: { width: 76, alignItems: 'center', gap: 4, paddingHorizontal: 2 },
   picture: { width: RING_SIZE, height: RING_SIZE, alignItems: 'center', justifyContent: 'center' },
   muted: { opacity: 0.45 },
   ring: { position: 'absolute', inset: 0, borderRadius: RING_SIZE / 2 },

@@ -1,6 +1,6 @@
 import { observeStoryStrip, type StripEntry } from '@messenger/client';
 import { router } from 'expo-router';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { memo, type ReactElement, type ReactNode, useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { t } from '../../i18n/translate';
 import { useClient } from '../../shell/app-services';
@@ -21,7 +21,8 @@ function renderEntry({ item: { author, state } }: { item: StripEntry }): ReactEl
   );
 }
 
-export function StoryStrip(): ReactNode {
+/** Memoized, because the chat list renders its header again for every incoming message. */
+export const StoryStrip = memo(function StoryStrip(): ReactNode {
   const client = useClient();
   const entries = useObservable(useMemo(() => observeStoryStrip(client), [client]));
   return (
@@ -36,6 +37,6 @@ export function StoryStrip(): ReactNode {
       contentContainerStyle={styles.content}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ content: { paddingHorizontal: 6, paddingTop: 8, paddingBottom: 8 } });

@@ -26,13 +26,15 @@ export function ProfileScreen({ user }: UserProps): ReactNode {
     <Screen isGrouped>
       <Header />
       <SectionScrollView>
-        <ProfileHeading subject={getUserAvatar(user)} subtitle={presence.text} />
+        <ProfileHeading subject={getUserAvatar(user)} subtitle={user.isDeleted ? undefined : presence.text} />
         <Section>
           {user.phone && <PhoneRow user={user} phone={user.phone} />}
           {username && (
             <ValueRow label={t('users.usernameLabel')} value={username} onPress={() => copyText(username)} />
           )}
-          <SectionRow icon={MessageCircle} label={t('users.message')} onPress={() => openChat(user)} />
+          {!user.isDeleted && (
+            <SectionRow icon={MessageCircle} label={t('users.message')} onPress={() => openChat(user)} />
+          )}
         </Section>
         <ProfileStoriesSection userId={user.id} />
         <DirectChatSection user={user} />

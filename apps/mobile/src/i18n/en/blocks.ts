@@ -2,6 +2,7 @@ export const blocks = {
   block: 'Block',
   unblock: 'Unblock',
   blockQuestion: 'Block {{name}}?',
+  unblockQuestion: 'Unblock {{name}}?',
   description:
     'Blocked people can’t message or call you, add you to groups, or see your stories and online status.',
   blocked: '{{name}} is blocked',

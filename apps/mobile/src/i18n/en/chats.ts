@@ -13,6 +13,7 @@ export const chats = {
   unread_one: '{{count}} unread message',
   unread_other: '{{count}} unread messages',
   unavailable: 'This chat is not available',
+  unavailableDescription: 'It was deleted, or you are not a member.',
   discarded_one: 'Your message was not sent',
   discarded_other: '{{count}} messages were not sent',
   discardedDescription: 'You are no longer in {{names}}.',

@@ -1,5 +1,4 @@
 export const contacts = {
-  title: 'Contacts',
   people: 'People',
   globalSearch: 'Global search',
   searchPlaceholder: 'Name, username or number',

@@ -21,7 +21,7 @@ export const lock = {
   useBiometrics: 'Unlock with face or fingerprint',
   biometricsPrompt: 'Unlock Messaging Stories',
   passwordDescription: 'This device has no PIN. Enter your account password to continue.',
-  passwordMissing: 'Set a password in Settings first.',
+  passwordMissing: 'This needs a password, and your account has none yet.',
   hiddenChats: 'Hidden chats',
   hideChat: 'Hide chat',
   unhideChat: 'Unhide chat',

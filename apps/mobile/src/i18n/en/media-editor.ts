@@ -9,7 +9,6 @@ export const mediaEditor = {
   highQuality: 'High quality',
   quality: { standard: 'Standard', high: 'High' },
   caption: 'Caption',
-  captionPlaceholder: 'Add a caption…',
   discardTitle: 'Discard your changes?',
   discard: 'Discard',
   cannotOpen: 'This can’t be opened. Choose another photo or video.',

@@ -40,7 +40,7 @@ export const stories = {
   sendReply: 'Send reply',
   replyAdded: 'Reply added to your chat',
   discardReply: 'Discard reply',
-  discardReplyQuestion: 'Leave without sending your reply?',
+  discardReplyQuestion: 'Discard your reply?',
   viewCount_one: '{{count, number}} view',
   viewCount_other: '{{count, number}} views',
   likeCount_one: '{{count, number}} like',

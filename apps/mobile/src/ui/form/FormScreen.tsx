@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Header } from '../Header';
 import { Screen } from '../Screen';
 import { Text } from '../Text';
 import { SCREEN_PADDING } from '../theme';
+import { FormScrollView } from './FormScrollView';
 
 interface FormBodyProps {
   description?: string;
@@ -12,20 +13,20 @@ interface FormBodyProps {
 
 export function FormBody({ description, children }: FormBodyProps): ReactNode {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <FormScrollView contentContainerStyle={styles.content}>
       {description && (
         <Text variant="subhead" color="secondaryText">
           {description}
         </Text>
       )}
       {children}
-    </ScrollView>
+    </FormScrollView>
   );
 }
 
 export function FormScreen({ title, ...bodyProps }: FormBodyProps & { title: string }): ReactNode {
   return (
-    <Screen>
+    <Screen avoidsKeyboard={false}>
       <Header title={title} />
       <FormBody {...bodyProps} />
     </Screen>

@@ -14,6 +14,7 @@ import { palette } from '../../../ui/theme';
 import { GameSection } from '../../games/chat/GameSection';
 import { formatUsername } from '../../users/user-display';
 import { formatMemberCount, getChatAvatar } from '../chat-display';
+import { navigateToChatList } from '../chat-navigation';
 import type { ChatProps } from '../ChatRoute';
 import { useChatRemovalActions } from '../use-chat-removal-actions';
 import { ChatSettingsSection } from './ChatSettingsSection';
@@ -22,7 +23,7 @@ import { MemberSection } from './MemberSection';
 
 export function ChatInfoScreen({ chat }: ChatProps): ReactNode {
   const copyText = useCopyText();
-  const removalActions = useChatRemovalActions(chat);
+  const removalActions = useChatRemovalActions(chat, navigateToChatList);
   const isAdmin = isAdminRole(chat.role);
   const username = formatUsername(chat.username);
   return (

@@ -12,7 +12,7 @@ import { useRunAction } from '../../../shell/use-run-action';
 import { ActionSheet, useWithConfirmation } from '../../../ui/ActionSheet';
 import { AvatarRow } from '../../../ui/AvatarRow';
 import { useOverlay } from '../../../ui/OverlayProvider';
-import { Text } from '../../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../../ui/Text';
 import { usePresenceText } from '../../presence/use-presence';
 import { getUserAvatar, getUserName } from '../../users/user-display';
 
@@ -73,7 +73,7 @@ export function MemberRow(props: MemberProps): ReactNode {
       subtitle={presence.text}
       accessory={
         (role === 'owner' || role === 'admin') && (
-          <Text variant="footnote" color="accent">
+          <Text variant="footnote" color="accent" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {t(`chats.role.${role}`)}
           </Text>
         )

@@ -14,11 +14,11 @@ import { getChatAvatar } from '../chat-display';
 import type { ChatProps } from '../ChatRoute';
 import { useChatRemovalActions } from '../use-chat-removal-actions';
 
-export function ChatMenu({ chat }: ChatProps): ReactNode {
+export function ChatMenu({ chat, onRemoved }: ChatProps & { onRemoved?: () => void }): ReactNode {
   const client = useClient();
   const runAction = useRunAction();
   const hideAction = useHideChatAction(chat);
-  const removalActions = useChatRemovalActions(chat);
+  const removalActions = useChatRemovalActions(chat, onRemoved);
   const { isPinned, isMuted } = chat.settings;
   return (
     <ActionSheet

@@ -4,7 +4,7 @@ import { isGameOpen, MIN_PLAYER_COUNT } from '@messenger/sea-battle';
 import ShipIcon from 'lucide-react-native/icons/ship';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { t } from '../../../i18n/translate';
 import { useClient } from '../../../shell/app-services';
 import type { ButtonProps } from '../../../ui/Button';
@@ -17,6 +17,8 @@ import { useUser } from '../../users/use-user';
 import { canJoinGame, findOwnBoard, formatWinner, getStatusTitle } from '../game-status';
 import { formatPlayerNames } from '../game-text';
 import { navigateToGame, useGame, useGameRequest } from '../use-game';
+
+const CONTENT_WIDTH = 210;
 
 function useGameButtons(game: GameView): ButtonProps[] {
   const client = useClient();
@@ -84,12 +86,13 @@ function useSummaryText(summary: GameSummary): string {
 /** The chat's latest game is live and has buttons. An earlier one shows the summary that its message holds. */
 export function GameMessage({ message, summary }: { message: MessageView; summary: GameSummary }): ReactNode {
   const colors = useBubbleColors(message);
+  const { fontScale } = useWindowDimensions();
   const latestGame = useGame(message.chatId);
   const summaryText = useSummaryText(summary);
   const game = latestGame?.id === message.id ? latestGame : undefined;
   const Icon = summary.winnerId ? Trophy : ShipIcon;
   return (
-    <View style={styles.content}>
+    <View style={[styles.content, { width: CONTENT_WIDTH * fontScale }]}>
       <View style={styles.heading}>
         <View style={[styles.icon, { backgroundColor: colors.accentTint }]}>
           <Icon size={22} color={colors.accent} />
@@ -109,7 +112,7 @@ export function GameMessage({ message, summary }: { message: MessageView; summar
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 6, width: 210, maxWidth: '100%', paddingTop: 3 },
+  content: { gap: 6, maxWidth: '100%', paddingTop: 3 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   icon: { padding: 10, borderRadius: 21 },
   labels: { flexShrink: 1 },

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../../ui/Text';
 import { SCREEN_PADDING, useTheme } from '../../../ui/theme';
 import { COLUMN_LETTERS } from '../game-text';
-import { GRID_FRAME, GRID_LINES } from './board-paths';
+import { CELL_UNITS, GRID_FRAME, GRID_LINES } from './board-paths';
 import { notebookStyles } from './notebook-theme';
 import { MAX_PAGE_WIDTH } from './NotebookPage';
 import { PenCanvas, Strokes } from './PenStrokes';
@@ -33,12 +33,8 @@ export function Grid({ cellSize, marks, children }: GridProps): ReactNode {
   return (
     <View style={[styles.grid, { width: cellSize * GRID_SIZE, height: cellSize * GRID_SIZE }]}>
       <PenCanvas rowCount={GRID_SIZE} columnCount={GRID_SIZE} cellSize={cellSize}>
-        <Strokes
-          strokes={[GRID_LINES]}
-          stroke={colors.separator}
-          strokeWidth={1}
-          vectorEffect="non-scaling-stroke"
-        />
+        {/* The width is 1 pt. vectorEffect="non-scaling-stroke" would leak a path per frame on iOS. */}
+        <Strokes strokes={[GRID_LINES]} stroke={colors.separator} strokeWidth={CELL_UNITS / cellSize} />
         <Strokes strokes={[GRID_FRAME]} stroke={colors.text} />
         {marks}
       </PenCanvas>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import type { ButtonProps } from '../../../ui/Button';
-import { Text } from '../../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../../ui/Text';
 import { SCREEN_PADDING, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 
@@ -37,7 +37,7 @@ export function NotebookButton({
       <Text
         variant="headline"
         color={isSecondary ? 'accent' : 'onAccent'}
-        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.label}
       >
         {label}

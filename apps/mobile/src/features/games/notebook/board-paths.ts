@@ -3,7 +3,7 @@ import { getPosition, getShipSize, GRID_SIZE } from '@messenger/sea-battle';
 
 // All lengths are SVG user units, in which a cell measures CELL_UNITS on every board.
 export const CELL_UNITS = 32;
-export const GRID_UNITS = CELL_UNITS * GRID_SIZE;
+const GRID_UNITS = CELL_UNITS * GRID_SIZE;
 const SHIP_INSET = 2;
 const HATCH_SPACING = 7;
 

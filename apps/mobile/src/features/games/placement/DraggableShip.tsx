@@ -70,7 +70,6 @@ export function DraggableShip({
   const animatedStyle = useAnimatedStyle(() => {
     const position = dragPosition.get();
     return {
-      zIndex: position ? 1 : 0,
       transform: [
         { translateX: position ? position.x : withTiming(left, SNAP_TIMING) },
         { translateY: position ? position.y : withTiming(top, SNAP_TIMING) },

@@ -10,6 +10,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useIsScreenVisible } from '../../../shell/use-is-screen-visible';
 import { palette } from '../../../ui/theme';
 import { useIsMessageInViewport } from '../../messages/timeline/MessageVisibility';
+import { mutePlayer } from '../mute-player';
 import { useIsAutoplaySuspended } from '../recording/autoplay-suspension';
 import { type PlayerSource, useVideoSource } from '../viewer/use-video-source';
 import { DurationBadge } from './DurationBadge';
@@ -43,7 +44,7 @@ function MutedPlayer({
   onPlayedToEnd,
 }: PlayingVideoProps & { source: PlayerSource }): ReactNode {
   const player = useVideoPlayer(source, (newPlayer) => {
-    newPlayer.muted = true;
+    mutePlayer(newPlayer);
     newPlayer.keepScreenOnWhilePlaying = false;
     newPlayer.timeUpdateEventInterval = 0.5;
   });

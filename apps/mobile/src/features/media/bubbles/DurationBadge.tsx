@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDuration } from '../../../i18n/format-media';
-import { Text } from '../../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../../ui/Text';
 import { palette } from '../../../ui/theme';
 
 /** A label in the top left corner of a video. */
@@ -16,7 +16,7 @@ export function DurationBadge({
   return (
     <View style={styles.badge}>
       <Icon size={12} color={palette.white} />
-      <Text variant="caption" style={styles.text}>
+      <Text variant="caption" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.text}>
         {formatDuration(durationMs)}
       </Text>
     </View>

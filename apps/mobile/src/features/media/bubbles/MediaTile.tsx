@@ -16,7 +16,9 @@ interface MediaTileProps {
 
 /** A thumbnail that opens the viewer. */
 export function MediaTile({ item, autoplays = false, style }: MediaTileProps): ReactNode {
-  const { attachment } = item;
+  const { attachment, message } = item;
+  // The cancel button of an album would cover the badge of a small tile.
+  const showsDuration = attachment.type === 'video' && !autoplays && message.status !== 'pending';
   return (
     <BubbleButton
       aria-label={getMediaItemLabel(item)}
@@ -25,9 +27,7 @@ export function MediaTile({ item, autoplays = false, style }: MediaTileProps): R
     >
       <MediaThumbnail attachment={attachment} />
       {autoplays && <AutoplayVideo attachment={attachment} />}
-      {!autoplays && attachment.type === 'video' && (
-        <DurationBadge icon={Video} durationMs={attachment.durationMs} />
-      )}
+      {showsDuration && <DurationBadge icon={Video} durationMs={attachment.durationMs} />}
     </BubbleButton>
   );
 }

@@ -1,3 +1,5 @@
+import { clampValue } from '../editor/geometry';
+
 export const MOSAIC_GAP = 2;
 const MAX_ROW_LENGTH = 3;
 const LARGE_TILE_FRACTION = 0.65;
@@ -13,10 +15,6 @@ export interface MosaicLayout {
   height: number;
   /** One tile per aspect ratio, in the same order. */
   tiles: Tile[];
-}
-
-function clampValue(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
 }
 
 function computeSingleLayout(aspectRatio: number, width: number): MosaicLayout {

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { formatDuration } from '../../../i18n/format-media';
 import { t } from '../../../i18n/translate';
 import { ProgressRing } from '../../../ui/ProgressRing';
-import { Text } from '../../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../../ui/Text';
 import { createThemedStyles, palette } from '../../../ui/theme';
 import { useRunOutsideCall } from '../../calls/use-run-outside-call';
 import { BubbleButton } from '../../messages/bubble/BubbleButton';
@@ -22,6 +22,7 @@ function CirclePlayer({ attachment }: { attachment: Attachment }): ReactNode {
   const styles = useStyles();
   const { uri, error, startDownload } = useMediaUri(attachment, 'original', { autoDownload: false });
   const { isPlaying, setIsPlaying, handleError } = usePlayState();
+  // The guard in setIsPlaying is not sufficient, because hasStarted creates the native player.
   const runOutsideCall = useRunOutsideCall();
   const [hasStarted, setHasStarted] = useState(false);
   const [positionMs, setPositionMs] = useState(0);
@@ -77,7 +78,7 @@ function CirclePlayer({ attachment }: { attachment: Attachment }): ReactNode {
           </View>
         )}
       </View>
-      <Text variant="footnote" style={styles.remainingTime}>
+      <Text variant="footnote" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.remainingTime}>
         {formatDuration(hasStarted ? durationMs - positionMs : durationMs)}
       </Text>
     </BubbleButton>

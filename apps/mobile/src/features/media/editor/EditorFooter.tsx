@@ -38,7 +38,7 @@ export function EditorFooter({
   return (
     <InputBar
       aria-label={t('mediaEditor.caption')}
-      placeholder={t('mediaEditor.captionPlaceholder')}
+      placeholder={t('mediaEditor.caption')}
       value={caption}
       onChangeText={onChangeCaption}
       trailingButton={submitButton}

@@ -74,9 +74,9 @@ export function EditorToolbar({ tool, quality, ...handlers }: EditorToolbarProps
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', gap: 2, paddingHorizontal: 8, paddingVertical: 4 },
+  toolbar: { flexDirection: 'row', padding: 4 },
   button: {
-    flexGrow: 1,
+    flex: 1,
     minHeight: 54,
     alignItems: 'center',
     justifyContent: 'center',

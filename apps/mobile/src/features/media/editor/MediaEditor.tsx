@@ -1,5 +1,5 @@
 import type { LocalMedia } from '@messenger/client';
-import { useIsFocused } from 'expo-router';
+import { Stack, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Trash from 'lucide-react-native/icons/trash';
@@ -18,6 +18,9 @@ import { EditorHeader } from './EditorHeader';
 import { EditorWorkspace } from './EditorWorkspace';
 import { hasEdits } from './edits';
 import { useEditorSession } from './use-editor-session';
+
+// From iOS 26 the back swipe starts anywhere on the screen, where it would interrupt drawing and cropping.
+const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 interface MediaEditorProps {
   /** Photos and videos. The editor imports them, and on unmount discards those that are not queued. */
@@ -127,6 +130,7 @@ export function MediaEditor(props: MediaEditorProps): ReactNode {
   const isFocused = useIsFocused();
   return (
     <ThemeContext value={darkTheme}>
+      <Stack.Screen options={SCREEN_OPTIONS} />
       {isFocused && <StatusBar style="light" />}
       <OverlayProvider>
         <Screen>

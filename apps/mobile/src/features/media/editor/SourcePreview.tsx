@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '../../../i18n/translate';
 import { useIsScreenVisible } from '../../../shell/use-is-screen-visible';
 import { useHasCall } from '../../calls/use-has-call';
+import { mutePlayer } from '../mute-player';
 import { getBounds, getCenter, transformPoint, type Viewport } from './geometry';
 import type { PreparedMedia } from './prepare-media';
 
@@ -12,7 +13,7 @@ function VideoPreview({ uri }: { uri: string }): ReactNode {
   const isVisible = useIsScreenVisible();
   const player = useVideoPlayer(uri, (newPlayer) => {
     newPlayer.loop = true;
-    newPlayer.muted = true;
+    mutePlayer(newPlayer);
   });
 
   useEffect(() => {

@@ -138,8 +138,8 @@ const styles = StyleSheet.create({
   brushToggle: { marginRight: 6, borderRadius: 22, backgroundColor: darkTheme.colors.surface },
   brushTip: { borderRadius: THICK_BRUSH_WIDTH / 2, backgroundColor: palette.white },
   chip: {
-    marginHorizontal: 4,
-    paddingHorizontal: 14,
+    marginHorizontal: 3,
+    paddingHorizontal: 12,
     paddingVertical: 8,
     borderRadius: 20,
     backgroundColor: darkTheme.colors.surface,

@@ -21,7 +21,7 @@ export async function compressPhoto(processor: MediaProcessor, photo: PreparedMe
 }
 
 /** Renders edits into a new file, at the resolution of photo. */
-export async function renderPhoto(
+async function renderPhoto(
   processor: MediaProcessor,
   photo: PreparedMedia,
   edits: Edits,
@@ -57,7 +57,7 @@ async function attachVideoEdits(
   return { ...video, ...createViewport(crop, rotation, 1).size, posterUri, videoEdits };
 }
 
-export interface ExportRequest {
+interface ExportRequest {
   source: PreparedMedia;
   edits: Edits;
   quality: Quality;

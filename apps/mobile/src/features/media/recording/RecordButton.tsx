@@ -11,7 +11,7 @@ import { MIN_TOUCH_SIZE, useTheme } from '../../../ui/theme';
 import type { Recorder, RecordingKind, StopReason } from './recorder';
 
 export const CANCEL_DISTANCE = 110;
-export const LOCK_DISTANCE = 70;
+const LOCK_DISTANCE = 70;
 export const ICON_BY_KIND = { voice: Mic, circle: Video };
 export const NO_DRAG = { x: 0, y: 0 };
 const HOLD_DELAY_MS = 200;

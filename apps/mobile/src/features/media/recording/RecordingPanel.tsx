@@ -1,5 +1,4 @@
 import { MAX_SHORT_VIDEO_DURATION_MS } from '@messenger/protocol';
-import { useKeepAwake } from 'expo-keep-awake';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -7,6 +6,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { formatDuration } from '../../../i18n/format-media';
 import { t } from '../../../i18n/translate';
 import { useSubjectValue } from '../../../store/use-observable';
+import { KeepAwake } from '../../../ui/KeepAwake';
 import { MAX_COMPACT_FONT_SCALE, Text } from '../../../ui/Text';
 import { createThemedStyles, MIN_TOUCH_SIZE, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
@@ -28,7 +28,7 @@ function SlideHint({ dragOffset }: { dragOffset: DragOffset }): ReactNode {
       <Text
         variant="subhead"
         color="secondaryText"
-        numberOfLines={1}
+        numberOfLines={2}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.hint}
@@ -48,13 +48,13 @@ interface RecordingPanelProps {
 export function RecordingPanel({ recorder, dragOffset }: RecordingPanelProps): ReactNode {
   const styles = useStyles();
   const state = useSubjectValue(recorder.state);
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   if (!state) return null;
 
   const isCircle = state.kind === 'circle';
   const isAtLimit = isCircle && state.durationMs >= MAX_SHORT_VIDEO_DURATION_MS;
   return (
     <>
+      <KeepAwake />
       {isCircle && state.phase !== 'authorizing' && (
         <CirclePreview recorder={recorder} durationMs={state.durationMs} />
       )}

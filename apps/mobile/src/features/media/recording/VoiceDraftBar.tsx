@@ -10,10 +10,11 @@ import { t } from '../../../i18n/translate';
 import { useClient } from '../../../shell/app-services';
 import { useRunAction } from '../../../shell/use-run-action';
 import { IconButton } from '../../../ui/IconButton';
+import { KeepAwake } from '../../../ui/KeepAwake';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles, useTheme } from '../../../ui/theme';
-import { useVoicePlayback } from '../voice/use-voice-playback';
 import { WaveformSlider } from '../voice/WaveformSlider';
+import { useDraftPlayback } from './use-draft-playback';
 import type { RecordingTarget } from './use-recorder';
 
 export function VoiceDraftBar({
@@ -27,7 +28,7 @@ export function VoiceDraftBar({
   const runAction = useRunAction();
   const styles = useStyles();
   const { colors } = useTheme();
-  const { isPlaying, positionMs, setIsPlaying, seekTo } = useVoicePlayback(uri);
+  const { isPlaying, positionMs, setIsPlaying, seekTo } = useDraftPlayback(uri);
   const [isSending, setIsSending] = useState(false);
 
   async function submitDraft(): Promise<void> {
@@ -43,6 +44,7 @@ export function VoiceDraftBar({
 
   return (
     <View style={styles.bar}>
+      {isPlaying && <KeepAwake />}
       <IconButton
         icon={Trash}
         label={t('recording.deleteDraft')}

@@ -9,7 +9,7 @@ export interface Capture {
   /** level is from 0 to 1. */
   getStatus: () => { isInterrupted: boolean; level: number };
   /** Resolves with the URI of a temporary file. */
-  stop: () => Promise<string>;
+  stopRecording: () => Promise<string>;
 }
 
 export async function startVoiceCapture(audio: DeviceAudio): Promise<Capture> {
@@ -20,7 +20,7 @@ export async function startVoiceCapture(audio: DeviceAudio): Promise<Capture> {
       const { isRecording, levelDb } = recording.getStatus();
       return { isInterrupted: !isRecording, level: normalizeLevel(levelDb) };
     },
-    stop: recording.stopRecording,
+    stopRecording: recording.stopRecording,
   };
 }
 
@@ -32,7 +32,7 @@ export function startCircleCapture(camera: CameraControls): Capture {
   return {
     maxDurationMs: MAX_SHORT_VIDEO_DURATION_MS,
     getStatus: () => ({ isInterrupted: hasFailed, level: 0 }),
-    stop() {
+    stopRecording() {
       camera.stopRecording();
       return uri;
     },

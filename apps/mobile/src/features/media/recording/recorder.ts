@@ -143,13 +143,13 @@ export class Recorder {
       return dropResult;
     }
     const waveform = kind === 'voice' ? buildWaveform(levels) : undefined;
-    const media = { type: kind, uri: await capture.stop(), durationMs, waveform };
+    const media = { type: kind, uri: await capture.stopRecording(), durationMs, waveform };
     return { type: reason === 'send' ? 'completed' : 'draft', media };
   }
 
   private async discardCapture(kind: RecordingKind, capture: Capture): Promise<void> {
     // A capture that is stopped before its first sample rejects, and leaves no file.
-    const deletion = Promise.allSettled([capture.stop().then(this.dependencies.files.deleteSource)]);
+    const deletion = Promise.allSettled([capture.stopRecording().then(this.dependencies.files.deleteSource)]);
     // A camera can miss a stop that directly follows its start. Unmounting the preview stops it for certain.
     if (kind === 'voice') await deletion;
   }

@@ -1,6 +1,6 @@
 import { saveVoiceDraft, sendMedia } from '@messenger/client';
 import type { Quote } from '@messenger/protocol';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { t } from '../../../i18n/translate';
 import { useClient, useServices } from '../../../shell/app-services';
 import { useIsScreenVisible } from '../../../shell/use-is-screen-visible';
@@ -40,6 +40,12 @@ export function useRecorder(
   const [recorder] = useState(() => new Recorder(services));
   const isRecording = useObservable(recorder.isActive) ?? false;
 
+  // The user can start or cancel a reply during a locked recording.
+  const replyToRef = useRef(replyTo);
+  useEffect(() => {
+    replyToRef.current = replyTo;
+  }, [replyTo]);
+
   useAutoplaySuspension(isRecording);
   useExclusivePlayback(isRecording, () => recorder.stopRecording('interrupt'));
   useEffect(() => {
@@ -53,7 +59,8 @@ export function useRecorder(
       media.type === 'circle'
         ? await services.mediaProcessor.readVideo(media.uri).catch(client.reportError)
         : undefined;
-    await sendMedia(client, chatId, [{ ...media, posterUri: video?.posterUri }], { replyTo });
+    const options = { replyTo: replyToRef.current };
+    await sendMedia(client, chatId, [{ ...media, posterUri: video?.posterUri }], options);
     onSent();
   }
 

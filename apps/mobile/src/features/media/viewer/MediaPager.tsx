@@ -1,8 +1,8 @@
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { navigateBack } from '../../../ui/Header';
 import { palette } from '../../../ui/theme';
+import type { Size } from '../editor/geometry';
 import type { MediaItem } from './media-items';
 import { PhotoPage } from './PhotoPage';
 import { VideoPage, VideoPoster } from './VideoPage';
@@ -17,7 +17,10 @@ interface MediaPagerProps {
 }
 
 export function MediaPager({ title, items, activeItem, onActiveItemChange }: MediaPagerProps): ReactNode {
-  const { width, height } = useSafeAreaFrame();
+  const windowSize = useWindowDimensions();
+  // The bar of a minimized call makes the screen shorter than the window.
+  const [viewport, setViewport] = useState<Size>(windowSize);
+  const { width, height } = viewport;
   const listRef = useRef<FlatList<MediaItem>>(null);
   const activeIndex = items.indexOf(activeItem);
   const [initialIndex] = useState(activeIndex);
@@ -47,6 +50,7 @@ export function MediaPager({ title, items, activeItem, onActiveItemChange }: Med
     const isActive = item === activeItem;
     const props: PageProps = {
       item,
+      viewport,
       isZoomed: isActive && isZoomed,
       onZoomChange: setIsZoomed,
       onTap: () => setShowsControls(!showsControls),
@@ -56,10 +60,13 @@ export function MediaPager({ title, items, activeItem, onActiveItemChange }: Med
   }
 
   return (
-    <View onAccessibilityEscape={navigateBack} style={styles.container}>
+    <View
+      onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}
+      onAccessibilityEscape={navigateBack}
+      style={styles.container}
+    >
       <FlatList
         ref={listRef}
-        testID="viewer-pager"
         horizontal
         pagingEnabled
         scrollEnabled={!isZoomed}

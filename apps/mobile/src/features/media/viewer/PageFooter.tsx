@@ -1,3 +1,4 @@
+import type { MessageView } from '@messenger/client';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -5,6 +6,7 @@ import { t } from '../../../i18n/translate';
 import { TextButton } from '../../../ui/Button';
 import { Text } from '../../../ui/Text';
 import { palette, SCREEN_PADDING } from '../../../ui/theme';
+import { MessageText } from '../../messages/bubble/MessageText';
 
 export function RetryNotice({ text, onRetry }: { text: string; onRetry: () => void }): ReactNode {
   return (
@@ -17,20 +19,15 @@ export function RetryNotice({ text, onRetry }: { text: string; onRetry: () => vo
   );
 }
 
-export function PageFooter({
-  caption,
-  children,
-}: {
-  caption: string | null;
-  children: ReactNode;
-}): ReactNode {
+/** Shows the caption of message above children. */
+export function PageFooter({ message, children }: { message: MessageView; children: ReactNode }): ReactNode {
   const { bottom } = useSafeAreaInsets();
-  if (!caption && !children) return null;
+  if (!message.text && !children) return null;
   return (
     <View style={[styles.footer, { paddingBottom: bottom + 8 }]}>
-      {caption && (
-        <ScrollView style={styles.captionViewport}>
-          <Text style={styles.caption}>{caption}</Text>
+      {message.text && (
+        <ScrollView style={styles.captionViewport} contentContainerStyle={styles.caption}>
+          <MessageText message={message} hasInlineMetadata={false} />
         </ScrollView>
       )}
       {children}
@@ -49,6 +46,13 @@ const styles = StyleSheet.create({
   },
   captionViewport: { maxHeight: 140 },
   caption: { paddingHorizontal: SCREEN_PADDING, paddingVertical: 6 },
-  notice: { flexDirection: 'row', alignItems: 'center', paddingLeft: SCREEN_PADDING },
-  noticeText: { flex: 1 },
+  notice: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingLeft: SCREEN_PADDING,
+    paddingRight: 8,
+  },
+  noticeText: { flexGrow: 1, flexBasis: 200 },
 });

@@ -23,7 +23,7 @@ export function PhotoPage({ showsControls, ...props }: PageProps & { showsContro
         />
       </ZoomableView>
       {showsControls && (
-        <PageFooter caption={message.text}>
+        <PageFooter message={message}>
           {error !== undefined && <RetryNotice text={getErrorText(error)} onRetry={startDownload} />}
         </PageFooter>
       )}

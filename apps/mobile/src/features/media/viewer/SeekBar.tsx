@@ -37,7 +37,6 @@ export function SeekBar({
   }
 
   const drag = Gesture.Pan()
-    .withTestId('seek-drag')
     .minDistance(1)
     .onStart(() => isDragging.set(true))
     .onUpdate(({ x }) => thumbX.set(x))

@@ -83,7 +83,7 @@ function PlayerView({
         )}
       </ZoomableView>
       {(showsControls || hasFailed) && (
-        <PageFooter caption={message.text}>
+        <PageFooter message={message}>
           {hasFailed ? (
             <RetryNotice text={t('media.playbackFailed')} onRetry={onRetry} />
           ) : (
@@ -111,7 +111,7 @@ function PlaybackAttempt(props: PlaybackAttemptProps): ReactNode {
     <>
       <VideoPoster {...props} />
       {error !== undefined && (
-        <PageFooter caption={message.text}>
+        <PageFooter message={message}>
           <RetryNotice text={t('media.playbackFailed')} onRetry={props.onRetry} />
         </PageFooter>
       )}
@@ -127,7 +127,7 @@ export function VideoPage(props: VideoPageProps): ReactNode {
     return (
       <>
         <VideoPoster {...props} />
-        <PageFooter caption={props.item.message.text}>
+        <PageFooter message={props.item.message}>
           <FinishCallNotice />
         </PageFooter>
       </>

@@ -13,7 +13,10 @@ import { useSharedMedia } from '../shared/use-shared-media';
 import { listMediaItems } from './media-items';
 import { MediaPager } from './MediaPager';
 
-const VIEWER_THEME: Theme = { ...darkTheme, colors: { ...darkTheme.colors, accent: palette.white } };
+const VIEWER_THEME: Theme = {
+  ...darkTheme,
+  colors: { ...darkTheme.colors, background: palette.black, accent: palette.white },
+};
 
 // The back swipe would compete with the swipe to the previous item.
 const SCREEN_OPTIONS = { animation: 'fade', gestureEnabled: false } as const;

@@ -2,13 +2,13 @@ import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { t } from '../../../i18n/translate';
 import { navigateBack } from '../../../ui/Header';
 import { getAccessibilityActionProps } from '../../../ui/Touchable';
+import type { Point, Size } from '../editor/geometry';
 import { getAspectRatio, getMediaItemLabel, type MediaItem } from './media-items';
-import { clampZoomOffset, NO_ZOOM, type Point, scaleAroundPoint } from './zoom';
+import { clampZoomOffset, NO_ZOOM, scaleAroundPoint } from './zoom';
 
 const DOUBLE_TAP_SCALE = 2.5;
 const CLOSE_DISTANCE = 120;
@@ -16,6 +16,7 @@ const CLOSE_VELOCITY = 900;
 
 export interface PageProps {
   item: MediaItem;
+  viewport: Size;
   isZoomed: boolean;
   onZoomChange: (isZoomed: boolean) => void;
   onTap: () => void;
@@ -24,12 +25,12 @@ export interface PageProps {
 /** Zooms children by pinch and double tap, pans them while zoomed, and closes the screen on a downward swipe. */
 export function ZoomableView({
   item,
+  viewport,
   isZoomed,
   onZoomChange,
   onTap,
   children,
 }: PageProps & { children: ReactNode }): ReactNode {
-  const viewport = useSafeAreaFrame();
   const aspectRatio = getAspectRatio(item.attachment);
   const zoom = useSharedValue(NO_ZOOM);
   const closeOffset = useSharedValue(0);

@@ -99,6 +99,8 @@ export function useVideoPlayback(attachment: Attachment, initialSource: PlayerSo
 
   return {
     ...state,
+    // A player can end slightly before the attachment's duration, which the countdown would round up to 0:01.
+    positionSeconds: mode === 'ended' ? state.durationSeconds : state.positionSeconds,
     player,
     isPaused: mode !== 'playing',
     togglePlayback() {

@@ -1,21 +1,16 @@
-import type { Size } from '../../effects/particles';
+import { clampValue, type Point, type Size } from '../editor/geometry';
 
-export const MAX_SCALE = 6;
+const MAX_SCALE = 6;
 
-/** An offset from the center of the viewport. */
-export interface Point {
-  x: number;
-  y: number;
-}
-
-export type Zoom = Record<keyof Point | 'scale', number>;
+/** x and y, like a focal point, are offsets from the center of the viewport. */
+type Zoom = Record<'x' | 'y' | 'scale', number>;
 
 export const NO_ZOOM: Zoom = { x: 0, y: 0, scale: 1 };
 
 /** Changes the scale, within 1 to MAX_SCALE, so that the content under focalPoint stays there. */
 export function scaleAroundPoint(zoom: Zoom, requestedScale: number, focalPoint: Point): Zoom {
   'worklet';
-  const scale = Math.min(MAX_SCALE, Math.max(1, requestedScale));
+  const scale = clampValue(requestedScale, 1, MAX_SCALE);
   const factor = scale / zoom.scale;
   return {
     scale,
@@ -30,5 +25,5 @@ export function clampZoomOffset({ x, y, scale }: Zoom, aspectRatio: number, view
   const contentWidth = Math.min(viewport.width, viewport.height * aspectRatio) * scale;
   const maxX = Math.max(0, (contentWidth - viewport.width) / 2);
   const maxY = Math.max(0, (contentWidth / aspectRatio - viewport.height) / 2);
-  return { scale, x: Math.min(maxX, Math.max(-maxX, x)), y: Math.min(maxY, Math.max(-maxY, y)) };
+  return { scale, x: clampValue(x, -maxX, maxX), y: clampValue(y, -maxY, maxY) };
 }

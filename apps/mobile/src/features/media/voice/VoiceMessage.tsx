@@ -1,9 +1,10 @@
 import type { MessageView } from '@messenger/client';
 import type { Attachment } from '@messenger/protocol';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDuration } from '../../../i18n/format-media';
 import { t } from '../../../i18n/translate';
+import { useServices } from '../../../shell/app-services';
 import { Gradient } from '../../../ui/Gradient';
 import { Text } from '../../../ui/Text';
 import { MIN_TOUCH_SIZE, palette } from '../../../ui/theme';
@@ -12,19 +13,22 @@ import { isOutgoing, useBubbleColors } from '../../messages/bubble/use-bubble-co
 import { useMediaUri } from '../use-media';
 import { PlayIcon } from './PlayIcon';
 import { getPlayAction } from './use-play-state';
-import { useVoicePlayback } from './use-voice-playback';
+import { useVoiceState } from './use-voice-state';
 import { WaveformSlider } from './WaveformSlider';
 
 const MAX_AUTO_DOWNLOAD_BYTES = 2 * 1024 ** 2;
-const RATE_HIT_SLOP = { left: 8, right: 16, bottom: 16 };
 
-function VoicePlayer({ message, attachment }: { message: MessageView; attachment: Attachment }): ReactNode {
+function VoiceControls({ message, attachment }: { message: MessageView; attachment: Attachment }): ReactNode {
   const { durationMs = 0, sizeBytes, waveform } = attachment;
   const colors = useBubbleColors(message);
   const { uri, error, startDownload } = useMediaUri(attachment, 'original', {
     autoDownload: sizeBytes <= MAX_AUTO_DOWNLOAD_BYTES,
   });
-  const { isPlaying, positionMs, rate, setIsPlaying, seekTo, selectNextRate } = useVoicePlayback(uri);
+  const { voicePlayer } = useServices();
+  const playerState = useVoiceState((state) => (state?.message.id === message.id ? state : null));
+  // Seeking in this message must not interrupt another one.
+  const [startPositionMs, setStartPositionMs] = useState(0);
+  const { isPlaying = false, positionMs = startPositionMs } = playerState ?? {};
   const action = getPlayAction(isPlaying, error);
   const Disc = isOutgoing(message) ? View : Gradient;
   const iconColor = isOutgoing(message) ? palette.blue : palette.white;
@@ -32,7 +36,9 @@ function VoicePlayer({ message, attachment }: { message: MessageView; attachment
 
   function handlePress(): void {
     if (!uri && action !== 'pause') startDownload();
-    setIsPlaying(action !== 'pause');
+    if (playerState) voicePlayer.togglePlayback();
+    else voicePlayer.playMessage(message, startPositionMs);
+    setStartPositionMs(0);
   }
 
   return (
@@ -48,25 +54,11 @@ function VoicePlayer({ message, attachment }: { message: MessageView; attachment
           positionMs={positionMs}
           durationMs={durationMs}
           color={colors.accent}
-          onSeek={seekTo}
+          onSeek={playerState ? (targetMs) => voicePlayer.seekTo(targetMs) : setStartPositionMs}
         />
-        <View style={styles.caption}>
-          <Text variant="footnote" style={[styles.time, { color: colors.secondaryText }]}>
-            {formatDuration(hasStarted ? positionMs : durationMs)}
-          </Text>
-          {hasStarted && (
-            <BubbleButton
-              aria-label={t('recording.changeRate', { rate })}
-              hitSlop={RATE_HIT_SLOP}
-              onPress={selectNextRate}
-              style={[styles.rate, { backgroundColor: colors.accentTint }]}
-            >
-              <Text variant="footnote" style={{ color: colors.accent }}>
-                {t('recording.rate', { rate })}
-              </Text>
-            </BubbleButton>
-          )}
-        </View>
+        <Text variant="footnote" style={[styles.time, { color: colors.secondaryText }]}>
+          {formatDuration(hasStarted ? positionMs : durationMs)}
+        </Text>
       </View>
     </View>
   );
@@ -74,15 +66,13 @@ function VoicePlayer({ message, attachment }: { message: MessageView; attachment
 
 export function VoiceMessage({ message }: { message: MessageView }): ReactNode {
   const attachment = message.attachments?.[0];
-  return attachment && <VoicePlayer key={message.id} message={message} attachment={attachment} />;
+  return attachment && <VoiceControls key={message.id} message={message} attachment={attachment} />;
 }
 
 const styles = StyleSheet.create({
   player: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 1 },
   disc: { borderRadius: MIN_TOUCH_SIZE / 2 },
   outgoingDisc: { backgroundColor: palette.white },
-  details: { width: 165, flexGrow: 1, flexShrink: 1, gap: 3 },
-  caption: { flexDirection: 'row', alignSelf: 'flex-start', alignItems: 'center', gap: 6 },
+  details: { width: 180, flexGrow: 1, flexShrink: 1, gap: 3 },
   time: { fontVariant: ['tabular-nums'] },
-  rate: { paddingHorizontal: 7, borderRadius: 9 },
 });

@@ -11,7 +11,7 @@ export interface PlayState {
   handleError: (error: unknown) => void;
 }
 
-/** The play state of a voice message or a circle. It pauses when the screen is hidden or another player starts. */
+/** The play state of a voice draft or a circle. It pauses when the screen is hidden or another player starts. */
 export function usePlayState(): PlayState {
   const { reportError, showToast } = useServices();
   const isVisible = useIsScreenVisible();

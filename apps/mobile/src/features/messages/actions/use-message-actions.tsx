@@ -23,6 +23,7 @@ import PinOff from 'lucide-react-native/icons/pin-off';
 import Reply from 'lucide-react-native/icons/reply';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
+import X from 'lucide-react-native/icons/x';
 import { t } from '../../../i18n/translate';
 import { useClient } from '../../../shell/app-services';
 import { useCopyText } from '../../../shell/use-copy-text';
@@ -30,6 +31,7 @@ import { useRunAction } from '../../../shell/use-run-action';
 import { ActionSheet, type MenuAction, type MenuActions, useWithConfirmation } from '../../../ui/ActionSheet';
 import { useOverlay } from '../../../ui/OverlayProvider';
 import { useBlockAction } from '../../blocks/use-block-action';
+import { canCompose } from '../../chats/can-compose';
 import { useCopyMediaAction } from '../../media/use-media-export';
 import { useReport } from '../../reports/use-report';
 import { isStored, useChatControls } from '../chat-controls';
@@ -61,15 +63,16 @@ function usePinAction(chat: ChatView, message: MessageView): MenuAction {
 function useDeleteAction(chat: ChatView, message: MessageView): MenuAction {
   const client = useClient();
   const runAction = useRunAction();
-  const { showOverlay } = useOverlay();
+  const { showOverlay, hideOverlay } = useOverlay();
+  const { setComposerMode } = useChatControls();
+
+  function submitDeletion(scope: DeletionScope): void {
+    setComposerMode((mode) => (mode?.message.id === message.id ? null : mode));
+    runAction(deleteMessage(client, chat.id, message.id, scope));
+  }
 
   function buildAction(label: string, scope: DeletionScope): MenuAction {
-    return {
-      icon: Trash,
-      label,
-      isDestructive: true,
-      onPress: () => runAction(deleteMessage(client, chat.id, message.id, scope)),
-    };
+    return { icon: Trash, label, isDestructive: true, onPress: () => submitDeletion(scope) };
   }
 
   const deleteAction = buildAction(t('messages.delete'), 'everyone');
@@ -78,7 +81,8 @@ function useDeleteAction(chat: ChatView, message: MessageView): MenuAction {
       buildAction(t('messages.deleteForEveryone'), 'everyone'),
     buildAction(t('messages.deleteForMe'), 'self'),
   ];
-  const actions = isStored(message) ? scopeActions : [deleteAction];
+  const cancelAction = { icon: X, label: t('general.cancel'), onPress: hideOverlay };
+  const actions = isStored(message) ? [...scopeActions, cancelAction] : [deleteAction, cancelAction];
   return {
     ...deleteAction,
     onPress: () => showOverlay(<ActionSheet title={t('messages.deleteQuestion')} actions={actions} />),
@@ -114,9 +118,11 @@ export function useMessageActions(chat: ChatView, message: MessageView): MenuAct
   }
 
   const canEdit =
-    canEditMessage(chat, message, client.userId) && client.clock.now() - message.createdAt < EDIT_PERIOD_MS;
+    canCompose(chat) &&
+    canEditMessage(chat, message, client.userId) &&
+    client.clock.now() - message.createdAt < EDIT_PERIOD_MS;
   return [
-    canPost(chat) && {
+    canCompose(chat) && {
       icon: Reply,
       label: t('messages.reply'),
       onPress: () => setComposerMode({ type: 'reply', message }),

@@ -18,7 +18,7 @@ const JOINED_RADIUS = 6;
 const HORIZONTAL_PADDING = 12;
 const VERTICAL_PADDING = 7;
 const MEDIA_INSET = 3;
-// Larger text does not fit into the corner that a file or a voice message leaves free.
+// A larger time does not fit into the corner that the content leaves free.
 const MAX_INLINE_FONT_SCALE = 1.2;
 
 interface BubbleProps {
@@ -42,12 +42,10 @@ function isReplyOrForward({ replyTo, forwardedFromName }: MessageView): boolean 
 }
 
 function canInlineMetadata(message: MessageView): boolean {
-  if (hasChips(message)) return false;
-  if (message.text !== null) return !isRightToLeft(message.text);
-  return (
-    (message.kind === 'file' || message.kind === 'voice') &&
-    PixelRatio.getFontScale() <= MAX_INLINE_FONT_SCALE
-  );
+  if (hasChips(message) || PixelRatio.getFontScale() > MAX_INLINE_FONT_SCALE) return false;
+  // Each paragraph has its own direction, and a right-to-left one would end at the wrong side.
+  if (message.text !== null) return !message.text.split('\n').some(isRightToLeft);
+  return message.kind === 'file' || message.kind === 'voice';
 }
 
 function BubbleBackground({

@@ -11,9 +11,14 @@ import { formatMessageTime } from './MessageMetadata';
 import { isRightToLeft, splitLinks } from './text-format';
 import { useBubbleColors } from './use-bubble-colors';
 
+// Widths in digits of the caption font.
+const GAP_DIGIT_COUNT = 1;
+const STATUS_ICON_DIGIT_COUNT = 3;
+
 // A figure space is as wide as a digit and never breaks. Text layout trims trailing spaces, so a word joiner ends the run.
 function buildMetadataSpacer(message: MessageView): string {
-  const digitCount = formatMessageTime(message).length + (message.status ? 2 : 0);
+  const digitCount =
+    GAP_DIGIT_COUNT + formatMessageTime(message).length + (message.status ? STATUS_ICON_DIGIT_COUNT : 0);
   return ` ${'\u2007'.repeat(digitCount)}\u2060`;
 }
 

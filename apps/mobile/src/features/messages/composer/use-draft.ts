@@ -1,6 +1,7 @@
 import { type ChatView, saveDraft } from '@messenger/client';
-import { useEffect, useState } from 'react';
-import { auditTime, BehaviorSubject, finalize, skip } from 'rxjs';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useState } from 'react';
+import { auditTime, BehaviorSubject, finalize, merge } from 'rxjs';
 import { useClient } from '../../../shell/app-services';
 import { useSubjectValue } from '../../../store/use-observable';
 
@@ -9,19 +10,32 @@ const SAVE_INTERVAL_MS = 400;
 /** Returns the composer's text and its setter. The text is saved while the user types, and on unmount. */
 export function useDraft(chat: ChatView): [string, (text: string) => void] {
   const client = useClient();
-  const [draft] = useState(() => new BehaviorSubject(chat.draft));
+  // null while the composer shows the stored draft.
+  const [typedText] = useState(() => new BehaviorSubject<string | null>(null));
+
+  const saveTypedText = useCallback(() => {
+    if (typedText.value === null || client.lifetime.closed) return;
+    saveDraft(client, chat.id, typedText.value).catch(client.reportError);
+  }, [client, chat.id, typedText]);
 
   useEffect(() => {
-    function saveCurrentDraft(): void {
-      if (!client.lifetime.closed) saveDraft(client, chat.id, draft.value).catch(client.reportError);
-    }
-    const subscription = draft
-      .pipe(skip(1), auditTime(SAVE_INTERVAL_MS), finalize(saveCurrentDraft))
-      .subscribe(saveCurrentDraft);
     // Timers stop in the background, where the system can kill the app.
-    subscription.add(client.isForeground.pipe(skip(1)).subscribe(saveCurrentDraft));
+    const saveRequests = merge(typedText.pipe(auditTime(SAVE_INTERVAL_MS)), client.isForeground);
+    const subscription = saveRequests.pipe(finalize(saveTypedText)).subscribe(saveTypedText);
     return () => subscription.unsubscribe();
-  }, [client, chat.id, draft]);
+  }, [client, typedText, saveTypedText]);
 
-  return [useSubjectValue(draft), (text) => draft.next(text)];
+  // A search result opens a second screen of the same chat, which can change the stored draft.
+  useFocusEffect(
+    useCallback(
+      () =>
+        function handleBlur() {
+          saveTypedText();
+          typedText.next(null);
+        },
+      [typedText, saveTypedText],
+    ),
+  );
+
+  return [useSubjectValue(typedText) ?? chat.draft, (text) => typedText.next(text)];
 }

@@ -1,10 +1,11 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
 import type { ChatView } from '@messenger/client';
-import { type ReactNode, type Ref, useImperativeHandle, useMemo, useRef, useState } from 'react';
-import { type NativeScrollEvent, StyleSheet, View } from 'react-native';
+import { type ReactNode, type Ref, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { t } from '../../../i18n/translate';
 import { LoadingState } from '../../../ui/EmptyState';
 import { List } from '../../../ui/List';
+import { canCompose } from '../../chats/can-compose';
 import { MessageRow } from './MessageRow';
 import { MESSAGE_VIEWABILITY } from './MessageVisibility';
 import { ScrollToBottomButton } from './ScrollToBottomButton';
@@ -14,7 +15,6 @@ import { useFirstDisplayEffects } from './use-first-display-effects';
 import { useHighlightedSeq } from './use-highlighted-seq';
 import { getScrollKey, type ScrollTarget, useTimeline } from './use-timeline';
 
-const SCROLL_BUTTON_DISTANCE = 240;
 // The distance from the top of the list to a row that it scrolls to, which clears two capsules.
 // A viewPosition would hide the start of a row that is taller than the list.
 const TARGET_ROW_OFFSET = 112;
@@ -60,18 +60,31 @@ export function MessageList({ ref, chat, initialSeq, topInset, bottomInset }: Me
     chat,
     getInitialTarget(chat, initialSeq),
   );
-  const { type, role } = chat;
+  const isGroup = chat.type === 'group';
+  const hasComposer = canCompose(chat);
   const rows = useMemo(
-    () => buildTimelineRows({ type, role }, timeline?.messages ?? [], unreadRange),
-    [type, role, timeline?.messages, unreadRange],
+    () => buildTimelineRows({ isGroup, hasComposer }, timeline?.messages ?? [], unreadRange),
+    [isGroup, hasComposer, timeline?.messages, unreadRange],
   );
   const handleMessageDisplayed = useFirstDisplayEffects(unreadRange);
   const [highlightedSeq, setHighlightedSeq] = useHighlightedSeq(rows, initialSeq);
-  // The chat's lastSeq when the user scrolled away from the end, or null while the end is in view.
-  const [lastSeenSeq, setLastSeenSeq] = useState<number | null>(null);
+  const [isAtListEnd, setIsAtListEnd] = useState(true);
+  const showsNewestMessage = isAtListEnd && !timeline?.hasNewer;
+  const [lastSeenSeq, setLastSeenSeq] = useState(chat.lastSeq);
+  if (showsNewestMessage && lastSeenSeq !== chat.lastSeq) setLastSeenSeq(chat.lastSeq);
+
+  // The list is mounted only while it has rows. Its end state can change without a scroll event.
+  const hasRows = rows.length > 0;
+  useEffect(
+    () => listRef.current?.getState().listen('isWithinMaintainScrollAtEndThreshold', setIsAtListEnd),
+    [hasRows],
+  );
+
+  function handleReady(): void {
+    setIsAtListEnd(listRef.current?.getState().isWithinMaintainScrollAtEndThreshold ?? true);
+  }
 
   function scrollToEnd(): void {
-    setLastSeenSeq(null);
     if (timeline?.hasNewer) openWindowAt({ type: 'end' });
     else void listRef.current?.scrollToEnd();
   }
@@ -83,31 +96,17 @@ export function MessageList({ ref, chat, initialSeq, topInset, bottomInset }: Me
     else void listRef.current?.scrollToIndex({ index, viewOffset: TARGET_ROW_OFFSET });
   }
 
-  function updateLastSeenSeq(distanceFromEnd: number): void {
-    setLastSeenSeq((seq) => (distanceFromEnd > SCROLL_BUTTON_DISTANCE ? (seq ?? chat.lastSeq) : null));
-  }
-
-  function handleScroll({ contentSize, contentOffset, layoutMeasurement }: NativeScrollEvent): void {
-    updateLastSeenSeq(contentSize.height - contentOffset.y - layoutMeasurement.height);
-  }
-
-  // A list that opens at offset 0 emits no scroll event.
-  function handleLoad(): void {
-    const state = listRef.current?.getState();
-    if (state) updateLastSeenSeq(state.contentLength - state.scroll - state.scrollLength);
-  }
-
   useImperativeHandle(ref, () => ({ scrollToEnd, jumpToMessage }));
 
   if (!timeline) return null;
-  const scrollButton = (lastSeenSeq !== null || timeline.hasNewer) && (
+  const scrollButton = !showsNewestMessage && (
     <ScrollToBottomButton
-      newMessageCount={countIncomingMessages(rows, lastSeenSeq ?? chat.lastSeq)}
+      newMessageCount={countIncomingMessages(rows, lastSeenSeq)}
       bottomInset={bottomInset}
       onPress={scrollToEnd}
     />
   );
-  if (rows.length === 0) {
+  if (!hasRows) {
     return (
       <View style={styles.empty}>
         {timeline.missingBeforeSeq === null ? <TimelineChip text={t('messages.empty')} /> : <LoadingState />}
@@ -140,8 +139,7 @@ export function MessageList({ ref, chat, initialSeq, topInset, bottomInset }: Me
         onStartReached={loadOlder}
         onStartReachedThreshold={1.5}
         onEndReached={loadNewer}
-        onLoad={handleLoad}
-        onScroll={(event) => handleScroll(event.nativeEvent)}
+        onReady={handleReady}
         ListHeaderComponent={timeline.hasOlder ? LoadingState : null}
         contentContainerStyle={{ paddingTop: topInset, paddingBottom: 8 + bottomInset }}
       />

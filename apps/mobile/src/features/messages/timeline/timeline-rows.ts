@@ -1,5 +1,5 @@
-import type { ChatView, MessageView } from '@messenger/client';
-import { canPost } from '@messenger/protocol';
+import type { MessageView } from '@messenger/client';
+import { isCallMissed } from '@messenger/protocol';
 import { getStartOfDay } from '../../../i18n/format-time';
 
 const MAX_JOINED_INTERVAL_MS = 5 * 60_000;
@@ -24,9 +24,10 @@ function isSameDay(first: MessageView, second: MessageView): boolean {
   return getStartOfDay(first.createdAt) === getStartOfDay(second.createdAt);
 }
 
-/** Like the unread count, it leaves out own and system messages. */
-function isUnread({ seq, status, event }: MessageView, { afterSeq, lastSeq }: UnreadRange): boolean {
-  return status === null && !event && seq !== null && seq > afterSeq && seq <= lastSeq;
+/** Like the unread count, it leaves out own messages, system messages and calls that were not missed. */
+function isUnread({ seq, status, event, call }: MessageView, { afterSeq, lastSeq }: UnreadRange): boolean {
+  const isCounted = status === null && !event && (!call || isCallMissed(call));
+  return isCounted && seq !== null && seq > afterSeq && seq <= lastSeq;
 }
 
 export function countIncomingMessages(rows: TimelineRow[], afterSeq: number): number {
@@ -34,7 +35,7 @@ export function countIncomingMessages(rows: TimelineRow[], afterSeq: number): nu
 }
 
 export function buildTimelineRows(
-  chat: Pick<ChatView, 'type' | 'role'>,
+  { isGroup, hasComposer }: { isGroup: boolean; hasComposer: boolean },
   messages: MessageView[],
   unreadRange: UnreadRange,
 ): TimelineRow[] {
@@ -57,8 +58,8 @@ export function buildTimelineRows(
       startsUnread: message === firstUnread,
       joinsPrevious: areJoined(previous, message),
       joinsNext: areJoined(message, messages[index + 1]),
-      showsSender: chat.type === 'group' && message.status === null,
-      canReply: canPost(chat) && message.seq !== null,
+      showsSender: isGroup && message.status === null,
+      canReply: hasComposer && message.seq !== null,
     };
   });
 }

@@ -1,7 +1,6 @@
 import { type Device, settingsEndpoints } from '@messenger/protocol';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
-import { formatListTime } from '../../../i18n/format-time';
 import { t } from '../../../i18n/translate';
 import { useClient } from '../../../shell/app-services';
 import { useRunAction } from '../../../shell/use-run-action';
@@ -11,16 +10,12 @@ import { Header } from '../../../ui/Header';
 import { useOverlay } from '../../../ui/OverlayProvider';
 import { Screen } from '../../../ui/Screen';
 import { Section, SectionScrollView } from '../../../ui/Section';
-import { ValueRow } from '../../../ui/SectionRow';
 import { useConfirmSignOut } from '../../auth/use-confirm-sign-out';
+import { DeviceRow, getDeviceName } from './DeviceRow';
 import { useDevices } from './use-devices';
 
-function getDeviceName(device: Device): string {
-  return device.name ?? t('settings.unknownDevice');
-}
-
 export function DevicesScreen(): ReactNode {
-  const { api, clock } = useClient();
+  const { api } = useClient();
   const { data, ...request } = useDevices();
   const { showOverlay } = useOverlay();
   const runAction = useRunAction();
@@ -48,13 +43,9 @@ export function DevicesScreen(): ReactNode {
 
   function renderDevice(device: Device): ReactNode {
     return (
-      <ValueRow
+      <DeviceRow
         key={device.sessionId}
-        label={t('settings.deviceActivity', {
-          createdAt: formatListTime(device.createdAt, clock.now()),
-          refreshedAt: formatListTime(device.refreshedAt, clock.now()),
-        })}
-        value={getDeviceName(device)}
+        device={device}
         onPress={device.isCurrent ? confirmSignOut : () => confirmRevocation(device)}
       />
     );

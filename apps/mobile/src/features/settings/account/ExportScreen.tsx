@@ -27,7 +27,7 @@ export function ExportScreen(): ReactNode {
   // The file includes the hidden chats, so each export needs the same proof as opening them.
   if (step === 'verifying') {
     return (
-      <Screen>
+      <Screen avoidsKeyboard={false}>
         <Header title={t('settings.exportData')} />
         <IdentityPrompt onVerified={() => runAction(exportData())} />
       </Screen>

@@ -22,7 +22,7 @@ export function LoginSection(): ReactNode {
       />
       <SectionRow
         icon={Mail}
-        label={t('auth.email')}
+        label={t('settings.email')}
         value={email ?? t('settings.notSet')}
         onPress={() => router.push('/settings/email')}
       />

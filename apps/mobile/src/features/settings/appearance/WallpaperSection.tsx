@@ -49,6 +49,7 @@ export function WallpaperSection({ colorScheme }: { colorScheme: ColorScheme }):
           <Touchable
             key={id}
             role="radio"
+            aria-label={t(`settings.wallpapers.${id}`)}
             aria-checked={id === selectedId}
             onPress={() => selectWallpaper(id)}
             style={styles.option}
@@ -56,15 +57,6 @@ export function WallpaperSection({ colorScheme }: { colorScheme: ColorScheme }):
             <Gradient colors={WALLPAPERS[id]} style={styles.swatch}>
               {id === selectedId && <Checkmark isChecked />}
             </Gradient>
-            <Text
-              variant="caption"
-              color="secondaryText"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              style={styles.name}
-            >
-              {t(`settings.wallpapers.${id}`)}
-            </Text>
           </Touchable>
         ))}
       </View>
@@ -79,7 +71,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   outgoingBubble: { alignSelf: 'flex-end' },
   outgoingText: { color: palette.white },
   options: { flexDirection: 'row', gap: 8, padding: 12 },
-  option: { flex: 1, gap: 4 },
+  option: { flex: 1 },
   swatch: { height: 60, alignItems: 'center', justifyContent: 'center', borderRadius: 12 },
-  name: { textAlign: 'center' },
 }));

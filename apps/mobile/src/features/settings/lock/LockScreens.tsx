@@ -54,7 +54,7 @@ export function HiddenChatsLockScreen(): ReactNode {
   const { appLock } = useServices();
   useBackButton(closeHiddenChats);
   return (
-    <Screen>
+    <Screen avoidsKeyboard={false}>
       <Header title={t('lock.hiddenChats')} onBack={closeHiddenChats} />
       <IdentityPrompt onVerified={() => appLock.unlockScreens()} />
     </Screen>

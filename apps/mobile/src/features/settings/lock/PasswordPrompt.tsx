@@ -1,4 +1,5 @@
 import { passwordSchema, settingsEndpoints } from '@messenger/protocol';
+import { router } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
@@ -22,7 +23,11 @@ export function PasswordPrompt({ onVerified }: { onVerified: () => void }): Reac
     onSubmit: (body) => api.sendRequest(settingsEndpoints.checkPassword, { body }).then(onVerified),
   });
 
-  if (!hasPassword) return <EmptyState icon={KeyRound} title={t('lock.passwordMissing')} />;
+  if (!hasPassword) {
+    // A pushed screen would open underneath the lock screen of a hidden chat.
+    const action = { label: t('auth.setPassword'), onPress: () => router.replace('/settings/password') };
+    return <EmptyState icon={KeyRound} title={t('lock.passwordMissing')} action={action} />;
+  }
   return (
     <FormBody description={t('lock.passwordDescription')}>
       <PasswordField form={form} name="password" />

@@ -1,12 +1,12 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Lock from 'lucide-react-native/icons/lock';
-import { type ReactNode, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { AccessibilityInfo, ScrollView, View } from 'react-native';
 import { t } from '../../../i18n/translate';
 import { useRunAction } from '../../../shell/use-run-action';
 import type { MenuAction } from '../../../ui/ActionSheet';
 import { Gradient } from '../../../ui/Gradient';
-import { Text } from '../../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../../ui/Text';
 import { createThemedStyles, palette, SCREEN_PADDING } from '../../../ui/theme';
 import { useIsShortWindow } from '../../../ui/use-is-short-window';
 import { PinKeypad } from './PinKeypad';
@@ -38,6 +38,10 @@ export function PinEntry({
   const runAction = useRunAction();
   const [digits, setDigits] = useState('');
   const [isSubmitting, setIsSubmitting] = useState(false);
+
+  useEffect(() => {
+    if (errorText && !isSubmitting) AccessibilityInfo.announceForAccessibility(errorText);
+  }, [errorText, isSubmitting]);
 
   async function submitPin(pin: string): Promise<void> {
     setIsSubmitting(true);
@@ -77,8 +81,8 @@ export function PinEntry({
         ))}
       </View>
       <Text
-        aria-live="polite"
         variant="subhead"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         color={errorText ? 'danger' : 'secondaryText'}
         style={[styles.text, styles.hint]}
       >
@@ -97,7 +101,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 16, padding: SCREEN_PADDING },
   iconTile: { padding: 15, borderRadius: 17 },
   text: { textAlign: 'center' },
-  hint: { minHeight: 40 },
+  // The height of two lines at the largest font scale, so that an error does not move the keypad.
+  hint: { minHeight: 52 },
   dots: { flexDirection: 'row', gap: 16 },
   dot: { width: 14, height: 14, borderRadius: 7, borderWidth: 1.5, borderColor: colors.accent },
   filledDot: { backgroundColor: colors.accent },

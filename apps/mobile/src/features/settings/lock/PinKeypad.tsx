@@ -15,7 +15,7 @@ interface PinKeypadProps {
   onDigit: (digit: string) => void;
   onDelete: () => void;
   /** The key to the left of zero. */
-  extraKey?: MenuAction;
+  extraKey?: MenuAction & { isPrimary?: boolean };
 }
 
 export function PinKeypad({ onDigit, onDelete, extraKey }: PinKeypadProps): ReactNode {

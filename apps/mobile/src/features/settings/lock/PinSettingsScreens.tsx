@@ -74,7 +74,7 @@ export function SetPinScreen(): ReactNode {
   const { appLock } = useServices();
   const [isReplacement] = useState(appLock.pinRecord.value !== null);
   return (
-    <Screen>
+    <Screen avoidsKeyboard={false}>
       <Header title={t('lock.pinCode')} />
       {isReplacement ? <ReplacementPinEntry /> : <FirstPinEntry />}
     </Screen>

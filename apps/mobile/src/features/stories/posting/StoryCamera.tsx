@@ -5,8 +5,8 @@ import X from 'lucide-react-native/icons/x';
 import Zap from 'lucide-react-native/icons/zap';
 import ZapOff from 'lucide-react-native/icons/zap-off';
 import { type ReactNode, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { defer } from 'rxjs';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { concat, defer, filter, switchMap } from 'rxjs';
 import { t } from '../../../i18n/translate';
 import { useServices } from '../../../shell/app-services';
 import { useIsScreenVisible } from '../../../shell/use-is-screen-visible';
@@ -19,15 +19,27 @@ import { Text } from '../../../ui/Text';
 import { MIN_TOUCH_SIZE, palette, SCREEN_PADDING } from '../../../ui/theme';
 import { useRunOutsideCall } from '../../calls/use-run-outside-call';
 import { StoryFrame } from '../StoryScreen';
+import { pickStoryMedia } from './pick-story-media';
 import { ShutterButton } from './ShutterButton';
 import { useStoryCapture } from './use-story-capture';
 
+/** Requests the permission once, and reads it again on each return from the system's settings. */
+function useIsCameraPermitted(): boolean | undefined {
+  const { camera, isForeground } = useServices();
+  const results = useMemo(() => {
+    const foregroundResults = isForeground.pipe(filter(Boolean), switchMap(camera.hasPermission));
+    return concat(defer(camera.requestPermission), foregroundResults);
+  }, [camera, isForeground]);
+  return useObservable(results);
+}
+
 export function StoryCamera({ onCapture }: { onCapture: (media: LocalMedia[]) => void }): ReactNode {
-  const { camera, mediaPicker, reportError, showToast } = useServices();
+  const services = useServices();
+  const { camera, reportError, showToast } = services;
   const runAction = useRunAction();
   const runOutsideCall = useRunOutsideCall();
   const isScreenVisible = useIsScreenVisible();
-  const isPermitted = useObservable(useMemo(() => defer(camera.requestPermission), [camera]));
+  const isPermitted = useIsCameraPermitted();
   const capture = useStoryCapture(onCapture);
   const [facing, setFacing] = useState<'front' | 'back'>('back');
   const [isFlashOn, setIsFlashOn] = useState(false);
@@ -42,13 +54,18 @@ export function StoryCamera({ onCapture }: { onCapture: (media: LocalMedia[]) =>
   return (
     <>
       <StoryFrame>
-        {isPermitted === false && <PermissionNotice permission="camera" />}
+        {isPermitted === false && (
+          <ScrollView bounces={false} contentContainerStyle={styles.notice}>
+            <PermissionNotice permission="camera" />
+          </ScrollView>
+        )}
         {isPermitted && isScreenVisible && (
           // On iOS a CameraView reports that it is ready only once, so each mode gets a new view.
           <camera.Preview
             key={capture.mode}
             mode={capture.mode}
             facing={facing}
+            ratio="16:9"
             videoQuality="720p"
             isFlashOn={isFlashOn}
             onReady={capture.attachCamera}
@@ -57,12 +74,14 @@ export function StoryCamera({ onCapture }: { onCapture: (media: LocalMedia[]) =>
         )}
         <View style={styles.header}>
           <IconButton {...buttonProps} icon={X} label={t('general.close')} onPress={navigateBack} />
-          <IconButton
-            {...buttonProps}
-            icon={isFlashOn ? Zap : ZapOff}
-            label={t(isFlashOn ? 'stories.camera.turnFlashOff' : 'stories.camera.turnFlashOn')}
-            onPress={() => setIsFlashOn(!isFlashOn)}
-          />
+          {isPermitted && (
+            <IconButton
+              {...buttonProps}
+              icon={isFlashOn ? Zap : ZapOff}
+              label={t(isFlashOn ? 'stories.camera.turnFlashOff' : 'stories.camera.turnFlashOn')}
+              onPress={() => setIsFlashOn(!isFlashOn)}
+            />
+          )}
         </View>
       </StoryFrame>
       <View style={styles.controls}>
@@ -70,7 +89,7 @@ export function StoryCamera({ onCapture }: { onCapture: (media: LocalMedia[]) =>
           {...buttonProps}
           icon={Images}
           label={t('stories.camera.gallery')}
-          onPress={() => runAction(mediaPicker.pickFromGallery().then(onCapture))}
+          onPress={() => runAction(pickStoryMedia(services).then(onCapture))}
         />
         {isPermitted && (
           <>
@@ -97,6 +116,7 @@ export function StoryCamera({ onCapture }: { onCapture: (media: LocalMedia[]) =>
 }
 
 const styles = StyleSheet.create({
+  notice: { flexGrow: 1 },
   header: {
     position: 'absolute',
     top: 10,

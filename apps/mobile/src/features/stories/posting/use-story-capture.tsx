@@ -6,7 +6,7 @@ import { useServices } from '../../../shell/app-services';
 import { useRunAction } from '../../../shell/use-run-action';
 import { useOverlay } from '../../../ui/OverlayProvider';
 import { PermissionSheet } from '../../../ui/PermissionNotice';
-import { interruptPlayback } from '../../media/exclusive-playback';
+import { acquireAudioOutput } from '../../media/exclusive-playback';
 
 type CaptureStatus = 'idle' | 'takingPhoto' | 'startingVideo' | 'recording';
 
@@ -49,9 +49,12 @@ export function useStoryCapture(onCapture: (media: LocalMedia[]) => void): Story
 
   async function recordVideo(controls: CameraControls): Promise<void> {
     isVideoRequestedRef.current = false;
-    interruptPlayback();
+    const releaseAudioOutput = acquireAudioOutput(() => controls.stopRecording());
     setStatus('recording');
-    const uri = await controls.recordVideo(MAX_SHORT_VIDEO_DURATION_MS).finally(() => changeMode('idle'));
+    const uri = await controls.recordVideo(MAX_SHORT_VIDEO_DURATION_MS).finally(() => {
+      releaseAudioOutput();
+      changeMode('idle');
+    });
     onCapture([{ type: 'video', uri }]);
   }
 

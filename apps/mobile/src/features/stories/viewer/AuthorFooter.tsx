@@ -11,11 +11,10 @@ import { useRunAction } from '../../../shell/use-run-action';
 import { TextButton } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
 import { useOverlay } from '../../../ui/OverlayProvider';
-import { ProgressRing } from '../../../ui/ProgressRing';
 import { MAX_COMPACT_FONT_SCALE, Text } from '../../../ui/Text';
 import { MIN_TOUCH_SIZE, palette } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
-import { useTransferProgress } from '../../media/use-media';
+import { StoryUploadRing } from '../StoryUploadRing';
 import { ViewersSheet } from './ViewersSheet';
 
 function StoryStatus({ story }: { story: StoryItem }): ReactNode {
@@ -23,12 +22,11 @@ function StoryStatus({ story }: { story: StoryItem }): ReactNode {
   const runAction = useRunAction();
   const { showOverlay } = useOverlay();
   const { id, status, failureCode, viewCount = 0, likeCount = 0 } = story;
-  const progress = useTransferProgress(story.attachment.key) ?? 0;
 
   if (failureCode) {
     return (
-      <View style={styles.status}>
-        <Text role="alert" variant="footnote" color="danger" style={styles.text}>
+      <View style={styles.failure}>
+        <Text role="alert" variant="footnote" color="danger" style={styles.failureText}>
           {getErrorCodeText(failureCode)}
         </Text>
         <TextButton label={t('stories.sendAgain')} onPress={() => runAction(requeueOutboxItem(client, id))} />
@@ -38,7 +36,7 @@ function StoryStatus({ story }: { story: StoryItem }): ReactNode {
   if (status === 'uploading') {
     return (
       <View style={styles.status}>
-        <ProgressRing progress={progress} size={22} color={palette.white} />
+        <StoryUploadRing story={story} size={22} />
         <Text maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.text}>
           {t('stories.posting')}
         </Text>
@@ -79,4 +77,6 @@ const styles = StyleSheet.create({
     paddingLeft: 4,
   },
   text: { flex: 1 },
+  failure: { flex: 1, alignItems: 'flex-start' },
+  failureText: { paddingHorizontal: 8 },
 });

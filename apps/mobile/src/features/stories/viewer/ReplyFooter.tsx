@@ -8,7 +8,7 @@ import { t } from '../../../i18n/translate';
 import { useClient, useServices } from '../../../shell/app-services';
 import { useRunAction } from '../../../shell/use-run-action';
 import { IconButton } from '../../../ui/IconButton';
-import { MAX_FONT_SCALE, typography } from '../../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, typography } from '../../../ui/Text';
 import { darkTheme, MIN_TOUCH_SIZE, palette } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 
@@ -62,7 +62,7 @@ export function ReplyFooter({
         placeholderTextColor={darkTheme.colors.secondaryText}
         keyboardAppearance="dark"
         enterKeyHint="send"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         value={text}
         onChangeText={onChangeText}
         onFocus={() => onFocusChange(true)}

@@ -62,7 +62,12 @@ export function StoryHeader({ story, author, children }: StoryHeaderProps): Reac
       <View style={styles.row}>
         {author && <Avatar subject={getUserAvatar(author)} size={38} />}
         <View style={styles.labels}>
-          <Text variant="headline" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+          <Text
+            variant="headline"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            style={styles.name}
+          >
             {author && getUserName(author)}
           </Text>
           {story.status === 'live' && (
@@ -89,4 +94,5 @@ const styles = StyleSheet.create({
   scrimFade: { position: 'absolute', top: '100%', width: '100%', height: 90, pointerEvents: 'none' },
   row: { flexDirection: 'row', alignItems: 'center', paddingLeft: 14, paddingRight: 4 },
   labels: { flex: 1, gap: 1, marginLeft: 10 },
+  name: { textAlign: 'left' },
 });

@@ -6,7 +6,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { getErrorText } from '../../../i18n/error-text';
 import { t } from '../../../i18n/translate';
-import { palette } from '../../../ui/theme';
+import { darkTheme, palette } from '../../../ui/theme';
 import { FinishCallNotice } from '../../calls/FinishCallNotice';
 import { useHasCall } from '../../calls/use-has-call';
 import { MediaThumbnail } from '../../media/bubbles/MediaThumbnail';
@@ -63,6 +63,8 @@ function VideoPlayback({ source, ...props }: LoadAttemptProps & { source: Player
   const player = useVideoPlayer(source);
   const { status } = useEvent(player, 'statusChange', { status: player.status });
   useReportState(props, status === 'readyToPlay', status === 'error' ? t('media.playbackFailed') : undefined);
+  // A stream is not cached, so the file is downloaded for offline replay once playback can start.
+  useMediaUri(attachment, 'original', { autoDownload: status === 'readyToPlay' });
   useEventListener(player, 'playToEnd', onEnd);
   useExclusivePlayback(!isPaused, () => player.pause());
   useEffect(() => {
@@ -74,6 +76,7 @@ function VideoPlayback({ source, ...props }: LoadAttemptProps & { source: Player
     <VideoView
       player={player}
       nativeControls={false}
+      allowsVideoFrameAnalysis={false}
       contentFit={getContentFit(attachment)}
       surfaceType="textureView"
       style={styles.media}
@@ -124,5 +127,12 @@ export function StoryMedia({ children, ...props }: StoryMediaProps & { children:
 
 const styles = StyleSheet.create({
   media: { position: 'absolute', width: '100%', height: '100%' },
-  notice: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: palette.scrim },
+  notice: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    padding: 4,
+    backgroundColor: darkTheme.colors.surface,
+  },
 });

@@ -11,9 +11,11 @@ import { t } from '../../../i18n/translate';
 import { useClient } from '../../../shell/app-services';
 import { useIsScreenVisible } from '../../../shell/use-is-screen-visible';
 import { useWithConfirmation } from '../../../ui/ActionSheet';
+import { KeepAwake } from '../../../ui/KeepAwake';
 import { IsOverlayVisibleContext } from '../../../ui/OverlayProvider';
 import { palette } from '../../../ui/theme';
 import { useHasCall } from '../../calls/use-has-call';
+import { useVoiceState } from '../../media/voice/use-voice-state';
 import { useAccount } from '../../users/use-account';
 import { useUser } from '../../users/use-user';
 import { StoryFrame } from '../StoryScreen';
@@ -56,6 +58,7 @@ export function StoryPage({
   const author = useUser(story.authorId);
   const isScreenVisible = useIsScreenVisible();
   const hasCall = useHasCall();
+  const isVoicePlaying = useVoiceState((state) => state?.isPlaying ?? false);
   const isOverlayVisible = use(IsOverlayVisibleContext);
   const [isLoaded, setIsLoaded] = useState(false);
   const [isHeld, setIsHeld] = useState(false);
@@ -66,7 +69,12 @@ export function StoryPage({
   const { id, attachment } = story;
   const isOwn = story.authorId === client.userId;
   const hasReply = replyText.trim() !== '';
-  const isPaused = isHeld || isTyping || hasReply || isOverlayVisible || !isScreenVisible;
+  const hasFailed = story.status === 'failed';
+  // A video pauses a voice message when it starts to load. The user can then resume that message in the voice bar.
+  const isInterrupted = attachment.type === 'video' && isLoaded && isVoicePlaying;
+  const isPaused =
+    isHeld || isTyping || hasReply || hasFailed || isInterrupted || isOverlayVisible || !isScreenVisible;
+  const isPlaying = isLoaded && !isPaused;
 
   const isFirstView = isLoaded && isScreenVisible && !isOwn && !isExpired && !story.isViewed;
   useEffect(() => {
@@ -88,6 +96,7 @@ export function StoryPage({
   const showNextStory = (): void => onStep('nextStory');
   return (
     <Animated.View style={[styles.page, dragStyle]}>
+      {isPlaying && <KeepAwake />}
       {isExpired ? (
         <StoryFrame>
           <ExpiredStoryNotice />
@@ -116,7 +125,7 @@ export function StoryPage({
               index={index}
               storyCount={storyCount}
               durationMs={attachment.durationMs ?? PHOTO_DURATION_MS}
-              isRunning={isLoaded && !isPaused}
+              isRunning={isPlaying}
               onEnd={attachment.type === 'photo' ? showNextStory : undefined}
             />
           </StoryHeader>

@@ -1,5 +1,5 @@
 import { type Client, observeStories, observeStoryStrip } from '@messenger/client';
-import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { Stack, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { defer, firstValueFrom, map, type Observable, switchMap } from 'rxjs';
 import { useClient } from '../../../shell/app-services';
@@ -16,6 +16,9 @@ import {
   type StoryStep,
 } from './story-navigation';
 import { StoryPage } from './StoryPage';
+
+// From iOS 26 the back swipe starts anywhere on the screen, where it would replace the swipe to the previous author.
+const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 /** Muted authors play only when they are opened directly. */
 async function listAuthorIds(client: Client, userId: string, isFromStrip: boolean): Promise<string[]> {
@@ -60,7 +63,7 @@ function StoryPlayer({ playlist, initialAuthorId, initialStoryId }: StoryPlayerP
   // Preloads the next story into the media cache.
   useMediaUri(nextStory?.attachment, 'original');
 
-  function takeStep(step: StoryStep): void {
+  function applyStep(step: StoryStep): void {
     const target = story && findStepTarget(playlist, story, step);
     if (target) setSelectedStory(target);
     else navigateBack();
@@ -78,7 +81,7 @@ function StoryPlayer({ playlist, initialAuthorId, initialStoryId }: StoryPlayerP
       isExpired={!stories.includes(story)}
       replyText={replyText}
       onReplyTextChange={setReplyText}
-      onStep={takeStep}
+      onStep={applyStep}
     />
   );
 }
@@ -95,6 +98,7 @@ export function StoryViewerScreen(): ReactNode {
   );
   return (
     <StoryScreen>
+      <Stack.Screen options={SCREEN_OPTIONS} />
       {playlist && <StoryPlayer playlist={playlist} initialAuthorId={userId} initialStoryId={storyId} />}
     </StoryScreen>
   );

@@ -4,7 +4,6 @@ import { router } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
 import Heart from 'lucide-react-native/icons/heart';
 import { type ReactNode, useCallback, useEffect } from 'react';
-import { View } from 'react-native';
 import { skip } from 'rxjs';
 import { t } from '../../../i18n/translate';
 import { useClient } from '../../../shell/app-services';
@@ -12,6 +11,7 @@ import { useRemotePages } from '../../../store/use-remote-pages';
 import { AvatarRow } from '../../../ui/AvatarRow';
 import { TextButton } from '../../../ui/Button';
 import { EmptyState, RequestState } from '../../../ui/EmptyState';
+import { LabeledIcon } from '../../../ui/LabeledIcon';
 import { Sheet } from '../../../ui/Sheet';
 import { palette } from '../../../ui/theme';
 import { getUserAvatar } from '../../users/user-display';
@@ -20,9 +20,7 @@ import { useAgeText } from './use-age-text';
 function ViewerRow({ user, viewedAt, isLiked }: StoryViewPage['views'][number]): ReactNode {
   const ageText = useAgeText(viewedAt);
   const likeIcon = (
-    <View role="img" aria-label={t('stories.liked')}>
-      <Heart size={22} color={palette.like} fill={palette.like} />
-    </View>
+    <LabeledIcon icon={Heart} label={t('stories.liked')} size={22} color={palette.like} fill={palette.like} />
   );
   return (
     <AvatarRow

@@ -1,32 +1,26 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { AudioPlayback } from '../../../platform/device-audio';
 import { useServices } from '../../../shell/app-services';
-import { usePlayState } from './use-play-state';
+import { usePlayState } from '../voice/use-play-state';
 
-const RATE_STEP = 0.5;
-const MAX_RATE = 2;
-
-export interface VoicePlayback {
+export interface DraftPlayback {
   isPlaying: boolean;
   positionMs: number;
-  rate: number;
   setIsPlaying: (isPlaying: boolean) => void;
   seekTo: (positionMs: number) => void;
-  selectNextRate: () => void;
 }
 
-/** A native player exists only while isPlaying is true. Playback waits until uri is defined. */
-export function useVoicePlayback(uri: string | undefined): VoicePlayback {
+/** A native player exists only while isPlaying is true. */
+export function useDraftPlayback(uri: string): DraftPlayback {
   const { audio } = useServices();
   const { isPlaying, setIsPlaying, handleError } = usePlayState();
   const playbackRef = useRef<AudioPlayback>(null);
   const [positionMs, setPositionMs] = useState(0);
-  const [rate, setRate] = useState(1);
 
   const startPlayback = useEffectEvent((sourceUri: string) =>
     audio.startPlayback(sourceUri, {
       positionMs,
-      rate,
+      rate: 1,
       onProgress: setPositionMs,
       onPause: () => setIsPlaying(false),
       onFinish() {
@@ -38,10 +32,10 @@ export function useVoicePlayback(uri: string | undefined): VoicePlayback {
   );
 
   useEffect(() => {
-    if (!isPlaying || !uri) return;
+    if (!isPlaying) return;
     playbackRef.current = startPlayback(uri);
     return () => {
-      playbackRef.current?.release();
+      playbackRef.current?.releasePlayer();
       playbackRef.current = null;
     };
   }, [isPlaying, uri]);
@@ -51,11 +45,5 @@ export function useVoicePlayback(uri: string | undefined): VoicePlayback {
     playbackRef.current?.seekTo(newPositionMs);
   }
 
-  function selectNextRate(): void {
-    const nextRate = rate < MAX_RATE ? rate + RATE_STEP : 1;
-    setRate(nextRate);
-    playbackRef.current?.setRate(nextRate);
-  }
-
-  return { isPlaying, positionMs, rate, setIsPlaying, seekTo, selectNextRate };
+  return { isPlaying, positionMs, setIsPlaying, seekTo };
 }

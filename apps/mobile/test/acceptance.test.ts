@@ -1,0 +1,3 @@
+import { listTestFiles, loadTestFiles } from './support/load-tests';
+
+loadTestFiles(listTestFiles('acceptance'));
