@@ -1,12 +1,12 @@
-// These packages ship code that Node cannot run. Babel is needed for Flow types, and for exports that a test spies on.
-const BABEL_PACKAGES = ['@?expo[^/]*', '@react-native', 'jest-expo', 'react-native'];
-const ESBUILD_PACKAGES = [
+// These packages ship code that Node cannot run.
+const UNTRANSPILED_PACKAGES = [
+  '@?expo[^/]*',
+  '@?react-native[^/]*',
   '@noble',
   '@reduxjs',
-  'expo-router',
   'immer',
+  'jest-expo',
   'lucide-react-native',
-  'react-native-[^/]+',
   'react-redux',
   'standard-navigation',
 ];
@@ -20,17 +20,16 @@ function createProject(platform) {
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
     testPathIgnorePatterns: ['/test/native/'],
     testEnvironment: '<rootDir>/test/support/environment.js',
+    testEnvironmentOptions: { platform },
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     transform: {
       '/lucide-react-native/.+/icons/': '<rootDir>/test/support/icon-transformer.js',
-      [`/node_modules/(${ESBUILD_PACKAGES.join('|')})/.+\\.(m?js|tsx?)$`]: [
-        '<rootDir>/test/support/esbuild-transformer.js',
-        { platform },
-      ],
-      '\\.[jt]sx?$': ['babel-jest', { caller }],
+      // Sucrase is many times faster than Babel, but cannot parse React Native's Flow syntax.
+      '/node_modules/@?react-native/.+\\.js$': ['babel-jest', { caller }],
+      '\\.(m?js|tsx?)$': ['@sucrase/jest-plugin', { jsxRuntime: 'automatic', production: true }],
     },
     transformIgnorePatterns: [
-      `/node_modules/(?!(${[...BABEL_PACKAGES, ...ESBUILD_PACKAGES].join('|')})/)`,
+      `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
       '/node_modules/react-native/Libraries/Renderer/implementations/',
     ],
     // Reading a global is slow in Jest's sandbox, and React reads these for each element.

@@ -29,9 +29,11 @@ process.once('beforeExit', () => process.exit());
  * sockets and SQLite. setup.ts makes the sandbox import these same modules.
  */
 module.exports = class AppTestEnvironment extends ReactNativeEnvironment {
-  async setup() {
-    await super.setup();
+  constructor(config, context) {
+    super(config, context);
     this.global.nodeModuleByName = nodeModuleByName;
+    // In a bundle, Babel inlines this variable.
+    this.global.process.env.EXPO_OS = config.projectConfig.testEnvironmentOptions.platform;
   }
 
   /** Jest cannot clear the timers of these modules, and warns if one keeps its process running. */
