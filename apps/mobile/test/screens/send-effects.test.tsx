@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   enterText,
   expectNoText,
@@ -30,6 +30,16 @@ it('plays the chosen effect for the sender', async () => {
   await pressButton('Send with effect');
 
   await expectNoText('Send with effect');
+  await expectText('Fireworks effect');
+});
+
+it('plays an effect whose row appears in the same render as a change of the chat', async () => {
+  const { alice, chatId } = await openConversation(server);
+  await findTouchableText('Hi Alice');
+
+  // act defers every update to one render.
+  await act(() => sendFromDevice(alice, chatId, 'Happy new year', { effect: FIREWORKS }));
+
   await expectText('Fireworks effect');
 });
 

@@ -16,9 +16,10 @@ import { VoiceBarOffset } from '../media/voice/VoiceBar';
 import { type ChatControls, ChatControlsContext, type ComposerMode } from './chat-controls';
 import { ChatHeader } from './ChatHeader';
 import { ChatFooter } from './composer/ChatFooter';
-import { EffectLayer, type EffectLayerHandle } from './EffectLayer';
+import { EffectLayer } from './EffectLayer';
 import { PinnedCapsule } from './PinnedCapsule';
 import { MessageList, type MessageListHandle } from './timeline/MessageList';
+import { useEffectQueue } from './use-effect-queue';
 
 export function ChatScreen({ chat }: ChatProps): ReactNode {
   const { seq } = useLocalSearchParams<{ seq?: string }>();
@@ -26,7 +27,7 @@ export function ChatScreen({ chat }: ChatProps): ReactNode {
   const { wallpaper } = useTheme();
   const isVisible = useIsScreenVisible();
   const listRef = useRef<MessageListHandle>(null);
-  const effectLayerRef = useRef<EffectLayerHandle>(null);
+  const { activeEffect, enqueueEffect, dequeueEffect } = useEffectQueue();
   const [composerMode, setComposerMode] = useState<ComposerMode | null>(null);
   const [capsulesHeight, setCapsulesHeight] = useState(0);
   const gameButtonInset = useGameButtonInset(chat.id);
@@ -34,9 +35,9 @@ export function ChatScreen({ chat }: ChatProps): ReactNode {
     (): ChatControls => ({
       setComposerMode,
       jumpToMessage: (targetSeq) => listRef.current?.jumpToMessage(targetSeq),
-      playEffect: (message) => effectLayerRef.current?.playEffect(message),
+      playEffect: enqueueEffect,
     }),
-    [],
+    [enqueueEffect],
   );
 
   useEffect(() => {
@@ -72,7 +73,9 @@ export function ChatScreen({ chat }: ChatProps): ReactNode {
             {chat.type === 'group' && <GameCapsule chatId={chat.id} />}
           </View>
           {chat.type === 'group' && <FloatingGameButton chatId={chat.id} />}
-          <EffectLayer ref={effectLayerRef} />
+          {isVisible && activeEffect && (
+            <EffectLayer key={activeEffect.messageId} {...activeEffect} onFinished={dequeueEffect} />
+          )}
         </Gradient>
         <ChatFooter chat={chat} mode={composerMode} onSent={handleSent} />
       </Screen>

@@ -1,50 +1,18 @@
-import type { MessageView } from '@messenger/client';
-import { Fragment, type ReactNode, type Ref, useImperativeHandle, useState } from 'react';
-import { useServices } from '../../shell/app-services';
-import { useIsScreenVisible } from '../../shell/use-is-screen-visible';
-import { getEffectByKey } from '../effects/effect-catalog';
+import type { ReactNode } from 'react';
 import { EffectAnimation } from '../effects/EffectAnimation';
-import type { Sticker } from '../stickers/sticker-store';
 import { StickerZoom } from '../stickers/StickerZoom';
+import type { QueuedEffect } from './use-effect-queue';
 
-const MAX_QUEUED_EFFECT_COUNT = 3;
-
-interface QueuedEffect {
-  messageId: string;
-  effect: number;
-  sticker?: Sticker;
-}
-
-export interface EffectLayerHandle {
-  /** Does nothing for a message that has neither an effect nor a premium sticker. */
-  playEffect: (message: MessageView) => void;
-}
-
-/** Plays the effects of messages one after another, over the chat, while the screen is visible. */
-export function EffectLayer({ ref }: { ref: Ref<EffectLayerHandle> }): ReactNode {
-  const isVisible = useIsScreenVisible();
-  const { stickerStore } = useServices();
-  const [queue, setQueue] = useState<QueuedEffect[]>([]);
-
-  useImperativeHandle(ref, () => ({
-    playEffect(message) {
-      const sticker = stickerStore.findSticker(message.stickerId);
-      const effect = sticker?.effectKey ? getEffectByKey(sticker.effectKey) : message.effect;
-      if (!effect) return;
-      setQueue((entries) =>
-        entries.some(({ messageId }) => messageId === message.id)
-          ? entries
-          : [...entries, { messageId: message.id, effect, sticker }].slice(0, MAX_QUEUED_EFFECT_COUNT),
-      );
-    },
-  }));
-
-  const [entry] = queue;
-  if (!isVisible || !entry) return null;
+/** Plays the effect of one message over the chat. */
+export function EffectLayer({
+  effect,
+  sticker,
+  onFinished,
+}: QueuedEffect & { onFinished: () => void }): ReactNode {
   return (
-    <Fragment key={entry.messageId}>
-      <EffectAnimation effect={entry.effect} onFinished={() => setQueue((entries) => entries.slice(1))} />
-      {entry.sticker && <StickerZoom sticker={entry.sticker} />}
-    </Fragment>
+    <>
+      <EffectAnimation effect={effect} onFinished={onFinished} />
+      {sticker && <StickerZoom sticker={sticker} />}
+    </>
   );
 }
