@@ -22,7 +22,8 @@ import {
 } from '../support';
 import { listUserStories, postStory } from '../support/test-stories';
 
-const server = setUpServer();
+// Emptying a database of this size takes far longer than dropping it.
+const server = setUpServer({}, { reusesDatabase: false });
 
 const NEW_USERS_SQL = 'insert into users (created_at) select now() from generate_series(1, $2) returning id';
 
