@@ -11,7 +11,7 @@ import { storiesMigration } from './migrations/007-stories';
 import { callsMigration } from './migrations/009-calls';
 import { notificationsMigration } from './migrations/010-notifications';
 import { gamesMigration } from './migrations/011-games';
-import { accountDeletionsMigration } from './migrations/013-account-deletions';
+import { accountDeletionsMigration } from './migrations/012-account-deletions';
 
 // A released migration never changes. Add a new one instead.
 const SQL_BY_MIGRATION_NAME = {
@@ -25,7 +25,7 @@ const SQL_BY_MIGRATION_NAME = {
   '009-calls': callsMigration,
   '010-notifications': notificationsMigration,
   '011-games': gamesMigration,
-  '013-account-deletions': accountDeletionsMigration,
+  '012-account-deletions': accountDeletionsMigration,
 };
 
 function createMigration(statements: string): Migration {

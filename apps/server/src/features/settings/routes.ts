@@ -76,7 +76,6 @@ export function registerSettingsRoutes(http: HttpServer, context: ServerContext)
       await rateLimiter.consumePoint('exportPerUser', identity.userId);
       return reply
         .type('application/json; charset=utf-8')
-        .header('cache-control', 'no-store')
         .send(Readable.from(serializeExport(context, identity)));
     },
   });
