@@ -1,13 +1,13 @@
 import { type GameView, openGame } from '@messenger/client';
 import { canManageGames } from '@messenger/protocol';
 import { isEliminated } from '@messenger/sea-battle';
-import { Stack } from 'expo-router';
 import ShipIcon from 'lucide-react-native/icons/ship';
 import { type ReactNode, useState } from 'react';
 import { t } from '../../i18n/translate';
 import { useClient } from '../../shell/app-services';
 import { ConnectionBanner } from '../../shell/ConnectionBanner';
 import { useAppSelector } from '../../store/store';
+import { EdgeBackGesture } from '../../ui/EdgeBackGesture';
 import { EmptyState, LoadingState } from '../../ui/EmptyState';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
@@ -23,9 +23,6 @@ import { PlayerPage } from './play/PlayerPage';
 import { SpectatorPage } from './play/SpectatorPage';
 import { ResultPage, type ResultPageProps } from './ResultPage';
 import { useGame, useGameRequest } from './use-game';
-
-// From iOS 26, the back gesture starts anywhere by default, and would compete with dragging a ship to the right.
-const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 function NewGamePrompt({ chat, title }: ChatProps & { title: string }): ReactNode {
   const client = useClient();
@@ -86,7 +83,7 @@ export function GameScreen({ chat }: ChatProps): ReactNode {
   const hasSyncedChats = useAppSelector((state) => state.session.hasSyncedChats);
   return (
     <ThemeContext value={theme}>
-      <Stack.Screen options={SCREEN_OPTIONS} />
+      <EdgeBackGesture />
       <Screen backgroundColor={theme.colors.background}>
         {game && <GameContent chat={chat} latestGame={game} />}
         {game === null && (

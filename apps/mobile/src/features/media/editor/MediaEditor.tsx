@@ -1,5 +1,5 @@
 import type { LocalMedia } from '@messenger/client';
-import { Stack, useIsFocused } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Trash from 'lucide-react-native/icons/trash';
@@ -9,6 +9,7 @@ import { useRunAction } from '../../../shell/use-run-action';
 import { useSubjectValue } from '../../../store/use-observable';
 import { useWithConfirmation } from '../../../ui/ActionSheet';
 import { IsCoveredContext } from '../../../ui/covered-context';
+import { EdgeBackGesture } from '../../../ui/EdgeBackGesture';
 import { EmptyState, LoadingState } from '../../../ui/EmptyState';
 import { OverlayProvider } from '../../../ui/OverlayProvider';
 import { Screen } from '../../../ui/Screen';
@@ -18,9 +19,6 @@ import { EditorHeader } from './EditorHeader';
 import { EditorWorkspace } from './EditorWorkspace';
 import { hasEdits } from './edits';
 import { useEditorSession } from './use-editor-session';
-
-// From iOS 26 the back swipe starts anywhere on the screen, where it would interrupt drawing and cropping.
-const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 interface MediaEditorProps {
   /** Photos and videos. The editor imports them, and on unmount discards those that are not queued. */
@@ -130,7 +128,7 @@ export function MediaEditor(props: MediaEditorProps): ReactNode {
   const isFocused = useIsFocused();
   return (
     <ThemeContext value={darkTheme}>
-      <Stack.Screen options={SCREEN_OPTIONS} />
+      <EdgeBackGesture />
       {isFocused && <StatusBar style="light" />}
       <OverlayProvider>
         <Screen>

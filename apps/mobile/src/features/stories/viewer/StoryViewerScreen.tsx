@@ -1,9 +1,10 @@
 import { type Client, observeStories, observeStoryStrip } from '@messenger/client';
-import { Stack, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { defer, firstValueFrom, map, type Observable, switchMap } from 'rxjs';
 import { useClient } from '../../../shell/app-services';
 import { useObservable } from '../../../store/use-observable';
+import { EdgeBackGesture } from '../../../ui/EdgeBackGesture';
 import { navigateBack } from '../../../ui/Header';
 import { useMediaUri } from '../../media/use-media';
 import { StoryScreen } from '../StoryScreen';
@@ -16,9 +17,6 @@ import {
   type StoryStep,
 } from './story-navigation';
 import { StoryPage } from './StoryPage';
-
-// From iOS 26 the back swipe starts anywhere on the screen, where it would replace the swipe to the previous author.
-const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 /** Muted authors play only when they are opened directly. */
 async function listAuthorIds(client: Client, userId: string, isFromStrip: boolean): Promise<string[]> {
@@ -98,7 +96,7 @@ export function StoryViewerScreen(): ReactNode {
   );
   return (
     <StoryScreen>
-      <Stack.Screen options={SCREEN_OPTIONS} />
+      <EdgeBackGesture />
       {playlist && <StoryPlayer playlist={playlist} initialAuthorId={userId} initialStoryId={storyId} />}
     </StoryScreen>
   );
