@@ -12,8 +12,6 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 function createProject(platform) {
-  // With this engine, Babel keeps the syntax that it keeps in a phone's bundle.
-  const caller = { name: 'metro', bundler: 'jest', platform, engine: 'hermes' };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -24,9 +22,7 @@ function createProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     transform: {
       '/lucide-react-native/.+/icons/': '<rootDir>/test/support/icon-transformer.js',
-      // Sucrase is many times faster than Babel, but cannot parse React Native's Flow syntax.
-      '/node_modules/@?react-native/.+\\.js$': ['babel-jest', { caller }],
-      '\\.(m?js|tsx?)$': ['@sucrase/jest-plugin', { jsxRuntime: 'automatic', production: true }],
+      '\\.(m?js|tsx?)$': ['<rootDir>/test/support/source-transformer.js', { platform }],
     },
     transformIgnorePatterns: [
       `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,

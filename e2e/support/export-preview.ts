@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 export const PREVIEW_DIRECTORY = fileURLToPath(new URL('../../apps/mobile/dev', import.meta.url));
 
 export default function exportPreview() {
-  // The screen tests run at the same time, and each further worker would load and warm up Babel again.
+  // The other tests run at the same time, and each further Metro worker would load and warm up Babel again.
   execSync('npx expo export --platform web --no-minify --max-workers 1', {
     cwd: PREVIEW_DIRECTORY,
     env: {

@@ -37,7 +37,7 @@ it('plays an effect whose row appears in the same render as a change of the chat
   const { alice, chatId } = await openConversation(server);
   await findTouchableText('Hi Alice');
 
-  // act defers every update to one render.
+  // Sending updates both the chat and its timeline. act commits the two updates in one render.
   await act(() => sendFromDevice(alice, chatId, 'Happy new year', { effect: FIREWORKS }));
 
   await expectText('Fireworks effect');

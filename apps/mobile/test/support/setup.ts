@@ -1,16 +1,18 @@
 import 'react-native-gesture-handler/jestSetup';
-// It installs mocks. Loading it here gives a test the same modules alone and in a suite.
+// It mocks expo-linking. Loading it here gives a test the same modules alone and in a suite.
 import 'expo-router/testing-library';
 import { configure } from '@testing-library/react-native';
 import { failOnConsoleError } from './console-errors';
 import { simulateScrollViews } from './native-layout';
 
 // These libraries have native code, and each ships its own mock.
-jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+
+// expo-router/testing-library installs the same mock, but would first load the whole of the real package.
+jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
 
 jest.mock('expo-video', () => jest.requireActual('./fake-video'));
 
