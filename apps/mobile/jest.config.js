@@ -22,7 +22,7 @@ function createProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     transform: {
       '/lucide-react-native/.+/icons/': '<rootDir>/test/support/icon-transformer.js',
-      '\\.(m?js|tsx?)$': ['<rootDir>/test/support/source-transformer.js', { platform }],
+      '\\.(m?js|tsx?)$': '<rootDir>/test/support/source-transformer.js',
     },
     transformIgnorePatterns: [
       `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,

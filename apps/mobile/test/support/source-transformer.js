@@ -1,8 +1,13 @@
 const sucraseTransformer = require('@sucrase/jest-plugin');
-const babelJest = require('babel-jest');
+const { createTransformer } = require('babel-jest');
 
 // `production` only selects jsx() instead of jsxDEV(). React's development build still runs, with its warnings.
 const SUCRASE_OPTIONS = { jsxRuntime: 'automatic', production: true };
+
+const babelTransformer = createTransformer({ caller: { name: 'metro', bundler: 'jest', engine: 'hermes' } });
+
+// Jest has one cache for each preset, but no result depends on the platform.
+const resultByInput = new Map();
 
 /** Sucrase cannot parse React Native's Flow syntax, and only Babel compiles the app's worklets. */
 function needsBabel(source, path) {
@@ -10,14 +15,16 @@ function needsBabel(source, path) {
   return /'(worklet|react-native-gesture-handler|react-native-reanimated)'/.test(source);
 }
 
+function transformSource(source, path, options) {
+  if (needsBabel(source, path)) return babelTransformer.process(source, path, options);
+  return sucraseTransformer.process(source, path, { ...options, transformerConfig: SUCRASE_OPTIONS });
+}
+
 /** A Jest transformer that uses Sucrase where it can, because Babel is many times slower on an empty cache. */
-exports.createTransformer = function createTransformer({ platform }) {
-  const caller = { name: 'metro', bundler: 'jest', platform, engine: 'hermes' };
-  const babelTransformer = babelJest.createTransformer({ caller });
-  return {
-    process: (source, path, options) =>
-      needsBabel(source, path)
-        ? babelTransformer.process(source, path, options)
-        : sucraseTransformer.process(source, path, { ...options, transformerConfig: SUCRASE_OPTIONS }),
-  };
+module.exports = {
+  process(source, path, options) {
+    const input = path + source;
+    if (!resultByInput.has(input)) resultByInput.set(input, transformSource(source, path, options));
+    return resultByInput.get(input);
+  },
 };

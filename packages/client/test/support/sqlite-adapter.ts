@@ -15,6 +15,14 @@ sqlitePrototype.transaction = function createTransaction(operation: () => void) 
   return createDurableTransaction.call(this, operation);
 };
 
+// The phone's driver prepares each query once per connection. The Node driver would prepare it for every call.
+const prepareNewStatement = sqlitePrototype.prepare;
+sqlitePrototype.prepare = function getCachedStatement(query: string) {
+  this.statementByQuery ??= {};
+  this.statementByQuery[query] ??= prepareNewStatement.call(this, query);
+  return this.statementByQuery[query];
+};
+
 /** Opens a new connection to the device's SQLite file in directory. */
 export function createSqliteAdapter(directory: string): ClientDependencies['databaseAdapter'] {
   return new SQLiteAdapter({ ...databaseAdapterOptions, dbName: join(directory, 'messenger.db') });
