@@ -8,7 +8,6 @@ import {
 } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Duplex } from 'node:stream';
-import { buffer as readBuffer } from 'node:stream/consumers';
 import { WebSocket, WebSocketServer } from 'ws';
 
 /** One HTTP request or response, or one socket frame. text is `METHOD /path` for HTTP, and the frame otherwise. */
@@ -103,14 +102,14 @@ export class NetworkProxy {
   private async forwardRequest(request: IncomingMessage, response: ServerResponse) {
     const text = `${request.method} ${request.url}`;
     if (await this.isDropped({ type: 'request', text })) return response.destroy();
-    const requestBody = await readBuffer(request);
+    const requestBody = Buffer.concat(await request.toArray());
     const serverRequest = createRequest(this.targetUrl + request.url, {
       agent: this.agent,
       method: request.method,
       headers: request.headers,
     });
     const [serverResponse] = await once(serverRequest.end(requestBody), 'response');
-    const body = await readBuffer(serverResponse);
+    const body = Buffer.concat(await serverResponse.toArray());
     if (await this.isDropped({ type: 'response', text })) return response.destroy();
     response.writeHead(serverResponse.statusCode, serverResponse.headers).end(body);
   }
